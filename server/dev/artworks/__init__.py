@@ -1,0 +1,6 @@
+"""Sample street art: SVG drawings rendered as photographs of painted walls."""
+
+from dev.artworks.catalogue import ARTWORKS, Artwork, Variant
+from dev.artworks.renderer import VIEWS, View, render_artwork
+
+__all__ = ["ARTWORKS", "VIEWS", "Artwork", "Variant", "View", "render_artwork"]
