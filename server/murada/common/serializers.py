@@ -1,0 +1,65 @@
+import math
+from collections.abc import Mapping
+from typing import Any
+
+from rest_framework import serializers
+from rest_framework.fields import Field
+
+COORDINATE_DECIMALS = 6
+
+
+class OutputSerializer(serializers.Serializer):
+    # Base of response bodies: read-only fields are required in the schema. A docstring here
+    # would become the schema description of every subclass.
+
+    def get_fields(self) -> dict[str, Field]:
+        fields = super().get_fields()
+        for field in fields.values():
+            field.read_only = True
+        return fields
+
+
+class FiniteFloatField(serializers.FloatField):
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class CoordinateField(FiniteFloatField):
+    def to_internal_value(self, data: Any) -> float:
+        return round(super().to_internal_value(data), COORDINATE_DECIMALS)
+
+
+class LatitudeField(CoordinateField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-90, max_value=90, **kwargs)
+
+
+class LongitudeField(CoordinateField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-180, max_value=180, **kwargs)
+
+
+class PositionSerializer(serializers.Serializer):
+    lat = LatitudeField()
+    lng = LongitudeField()
+
+
+class FieldErrorSerializer(OutputSerializer):
+    code = serializers.CharField()
+    message = serializers.CharField()
+
+
+class ErrorBodySerializer(FieldErrorSerializer):
+    fields = serializers.DictField(child=FieldErrorSerializer(many=True))
+
+
+def validate_input(
+    serializer_class: type[serializers.Serializer], data: Mapping[str, Any] | list[Any]
+) -> dict[str, Any]:
+    """Returns the validated request body or query parameters, or raises a 400."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,112 @@
+from django.contrib.gis.db.models import PointField
+from django.contrib.postgres.indexes import GistIndex
+from django.db import models
+from django.db.models import Case, F, Func, Q, Value, When
+from django.db.models.functions import Cast, Round
+
+from murada.accounts.models import User
+from murada.accounts.models.content import Content, ContentQuerySet
+from murada.common.geometry import WGS84_SRID, Position
+from murada.murals.models.categories import Style, Theme
+
+HIDDEN_LOCATION_DECIMALS = 3
+
+
+def build_public_coordinate(field_name: str) -> Case:
+    rounded_coordinate = Cast(Round(field_name, HIDDEN_LOCATION_DECIMALS), models.FloatField())
+    return Case(When(is_location_hidden=True, then=rounded_coordinate), default=F(field_name))
+
+
+def build_public_point() -> Func:
+    coordinates = (build_public_coordinate("lng"), build_public_coordinate("lat"))
+    point = Func(*coordinates, function="ST_MakePoint", output_field=PointField())
+    return Func(point, Value(WGS84_SRID), function="ST_SetSRID", output_field=PointField())
+
+
+class MuralQuerySet(ContentQuerySet["Mural"]):
+    pass
+
+
+class Mural(Content):
+    artist = models.ForeignKey(
+        User, models.SET_NULL, null=True, blank=True, related_name="credited_murals", db_index=False
+    )
+    artist_name = models.CharField(max_length=80, blank=True)
+    style = models.CharField(max_length=16, choices=Style, default=Style.OTHER)
+    theme = models.CharField(max_length=16, choices=Theme, default=Theme.OTHER)
+    tags = models.ManyToManyField("Tag", through="MuralTag", related_name="murals")
+    # The calendar date on which the artwork was made.
+    created_date = models.DateField(null=True, blank=True)
+    cover_photo = models.OneToOneField(
+        "Photo", models.SET_NULL, null=True, blank=True, related_name="+"
+    )
+
+    # The exact position and address, which only the owner receives.
+    lat = models.FloatField()
+    lng = models.FloatField()
+    address = models.CharField(max_length=250, blank=True)
+    address_without_number = models.CharField(max_length=250, blank=True)
+    neighbourhood = models.CharField(max_length=120, blank=True)
+    # The inverse of the owner's show_location.
+    is_location_hidden = models.BooleanField(default=False)
+    # What everyone else receives, and what every filter, sort and route line uses.
+    public_lat = models.GeneratedField(
+        expression=build_public_coordinate("lat"), output_field=models.FloatField(), db_persist=True
+    )
+    public_lng = models.GeneratedField(
+        expression=build_public_coordinate("lng"), output_field=models.FloatField(), db_persist=True
+    )
+    public_location = models.GeneratedField(
+        expression=build_public_point(),
+        output_field=PointField(spatial_index=False),
+        db_persist=True,
+    )
+
+    # Set while the work is painted over or removed.
+    gone_at = models.DateTimeField(null=True, blank=True)
+    confirmed_at = models.DateTimeField(null=True, blank=True)
+
+    photo_count = models.PositiveSmallIntegerField(default=0)
+    like_count = models.PositiveIntegerField(default=0)
+    comment_count = models.PositiveIntegerField(default=0)
+    save_count = models.PositiveIntegerField(default=0)
+
+    objects = MuralQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(lat__range=(-90, 90), lng__range=(-180, 180)),
+                name="mural_position_range",
+            ),
+            models.CheckConstraint(
+                condition=Q(artist__isnull=True) | Q(artist_name=""), name="mural_one_credit"
+            ),
+        ]
+        indexes = [
+            GistIndex(fields=["public_location"], name="mural_public_location"),
+            models.Index(fields=["owner", "-published_at", "-id"], name="mural_owner_newest"),
+            models.Index(
+                fields=["artist", "-published_at", "-id"],
+                condition=Q(artist__isnull=False),
+                name="mural_artist_newest",
+            ),
+        ]
+
+    @property
+    def is_gone(self) -> bool:
+        return self.gone_at is not None
+
+    @property
+    def public_position(self) -> Position:
+        return Position(self.public_lat, self.public_lng)
+
+    @property
+    def public_address(self) -> str:
+        return self.address_without_number if self.is_location_hidden else self.address
+
+    def get_position(self, viewer: User | None) -> Position:
+        return Position(self.lat, self.lng) if self.is_owned_by(viewer) else self.public_position
+
+    def get_address(self, viewer: User | None) -> str:
+        return self.address if self.is_owned_by(viewer) else self.public_address

@@ -1,0 +1,9 @@
+from murada.accounts.models import User
+from murada.murals.models import Mural
+from murada.murals.models.mural import MuralQuerySet
+from murada.murals.selectors.summaries import select_mural_summaries
+
+
+def list_own_murals(*, owner: User) -> MuralQuerySet:
+    murals = Mural.objects.filter_visible(owner).filter(owner=owner)
+    return select_mural_summaries(murals, owner).order_by("-created_at", "-id")

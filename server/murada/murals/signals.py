@@ -1,0 +1,11 @@
+"""Events for the apps above this one, sent inside the transaction that causes them."""
+
+from django.dispatch import Signal
+
+# mural: Mural. Sent once, when its last declared photo has been processed.
+mural_published = Signal()
+# mural: Mural. A published mural got a linked artist.
+mural_credited = Signal()
+# mural_ids: list[UUID]. They were created or published, or their text, tags, credit, position,
+# visibility, status or gone state changed.
+murals_changed = Signal()
