@@ -1,4 +1,5 @@
 import uuid
+from datetime import datetime, timedelta
 from typing import Self
 
 from django.db import models
@@ -9,6 +10,8 @@ from murada.accounts.models import User
 from murada.accounts.models.relationships import match_blocked
 from murada.common.models import Reportable
 from murada.murals.models.mural import Mural
+
+COMMENT_EDIT_WINDOW = timedelta(minutes=15)
 
 
 class CommentStatus(models.TextChoices):
@@ -46,3 +49,25 @@ class Comment(Reportable):
 
     def __str__(self) -> str:
         return self.body
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.status == CommentStatus.DELETED
+
+    @property
+    def shown_author(self) -> User | None:
+        return None if self.is_deleted else self.author
+
+    @property
+    def shown_body(self) -> str:
+        return "" if self.is_deleted else self.body
+
+    @property
+    def editable_until(self) -> datetime:
+        return self.created_at + COMMENT_EDIT_WINDOW
+
+    def is_deletable_by(self, viewer: User | None) -> bool:
+        return viewer is not None and self.author_id == viewer.id and not self.is_deleted
+
+    def is_editable_by(self, viewer: User | None) -> bool:
+        return self.is_deletable_by(viewer) and timezone.now() <= self.editable_until
