@@ -3,6 +3,106 @@ info:
   title: Murada API
   version: 1.0.0
 paths:
+  /geocode/reverse:
+    get:
+      operationId: reverse_geocode
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - geocode
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeocodedAddress'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /geocode/search:
+    get:
+      operationId: search_places
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - street
+          - neighbourhood
+          - city
+          type: string
+          minLength: 1
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - en
+          - es
+          - ca
+          type: string
+          minLength: 1
+        description: Defaults to the Accept-Language header.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With lng, ranks nearby places first.
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+        required: true
+      tags:
+      - geocode
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/murals:
     get:
       operationId: list_own_murals
@@ -75,6 +175,38 @@ components:
       required:
       - code
       - message
+    GeocodedAddress:
+      type: object
+      description: An unknown part is an empty string; outside imported cities, every
+        part is.
+      properties:
+        address:
+          type: string
+          readOnly: true
+        street:
+          type: string
+          readOnly: true
+        house_number:
+          type: string
+          readOnly: true
+        neighbourhood:
+          type: string
+          readOnly: true
+        city:
+          type: string
+          readOnly: true
+      required:
+      - address
+      - city
+      - house_number
+      - neighbourhood
+      - street
+    Kind:
+      enum:
+      - street
+      - neighbourhood
+      - city
+      type: string
     MuralSummary:
       type: object
       description: A mural in a list.
@@ -240,6 +372,54 @@ components:
       - upload_state
       - url
       - width
+    Place:
+      type: object
+      properties:
+        name:
+          type: string
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/Kind'
+          readOnly: true
+        context:
+          type: string
+          readOnly: true
+          description: The enclosing neighbourhood, city or country.
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        zoom:
+          type: integer
+          readOnly: true
+      required:
+      - context
+      - kind
+      - lat
+      - lng
+      - name
+      - zoom
+    PlaceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+          readOnly: true
+        next_cursor:
+          type: string
+          readOnly: true
+          nullable: true
+          description: 'Null: there is one page.'
+      required:
+      - next_cursor
+      - results
     Style:
       enum:
       - graffiti

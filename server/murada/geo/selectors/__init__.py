@@ -1,0 +1,12 @@
+from murada.geo.selectors.addresses import GeocodedAddress, reverse_geocode
+from murada.geo.selectors.places import search_places
+from murada.geo.selectors.tiles import get_city_tile, get_city_tiles_version, get_world_tile
+
+__all__ = [
+    "GeocodedAddress",
+    "get_city_tile",
+    "get_city_tiles_version",
+    "get_world_tile",
+    "reverse_geocode",
+    "search_places",
+]

@@ -1,0 +1,120 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from babel import Locale
+from django.contrib.gis.db.models.functions import GeometryDistance
+from django.contrib.gis.geos import Point
+from django.contrib.postgres.search import TrigramWordSimilarity
+from django.db.models import Case, Expression, Q, QuerySet, When
+
+from murada.common.text import normalize_search_text
+from murada.geo.models import Place, PlaceKind
+from murada.geo.projection import scale_distance, unproject_point
+
+MAX_RESULT_COUNT = 10
+CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT
+MIN_MAJOR_CITY_POPULATION = 200_000
+MIN_TYPO_QUERY_LENGTH = 4
+DUPLICATE_DISTANCE_M = 10_000
+
+
+@dataclass(frozen=True)
+class PlaceResult:
+    name: str
+    kind: str
+    context: str
+    lat: float
+    lng: float
+    zoom: int
+
+
+def search_places(
+    *, query: str, language: str, kind: str | None = None, near: Point | None = None
+) -> list[PlaceResult]:
+    """Find places by word prefixes of query, or by similarity when no prefix matches."""
+    text = normalize_search_text(query)
+    if not text:
+        return []
+    places = Place.objects.defer("boundary", "search_aliases")
+    if kind:
+        places = places.filter(kind=kind)
+    words = text.split()
+    matches = (
+        _match_prefixes(places, words, near)
+        # A street is typed with its house number as often as without.
+        or _match_prefixes(places, [word for word in words if not word.isdigit()], near)
+        or _match_similar(places, text)
+    )
+    return [_build_result(place, language) for place in _drop_duplicates(matches)]
+
+
+def _match_prefixes(places: QuerySet[Place], words: list[str], near: Point | None) -> list[Place]:
+    if not words:
+        return []
+    # Later words can name the context, as in "Pallars Barcelona" or "Valencia Venezuela".
+    condition = Q(search_aliases__contains=f" {words[0]}")
+    for word in words[1:]:
+        condition &= Q(search_aliases__contains=f" {word}") | Q(search_context__contains=f" {word}")
+    ordering: list[Expression] = [_rank_relevance(" ".join(words))]
+    if near:
+        # Every town has a Carrer Major; cities stay in order of population.
+        ordering.append(Case(When(city__isnull=False, then=GeometryDistance("location", near))))
+    return list(places.filter(condition).order_by(*ordering, "-importance")[:CANDIDATE_COUNT])
+
+
+def _rank_relevance(text: str) -> Case:
+    """Rank whole names before whole words before prefixes, and imported places first in each."""
+    is_imported = Q(city__isnull=False)
+    is_major_city = Q(importance__gte=MIN_MAJOR_CITY_POPULATION)
+    has_whole_name = Q(search_aliases__contains=f"| {text} |")
+    conditions = [
+        has_whole_name & is_imported,
+        has_whole_name & is_major_city,
+        Q(search_aliases__contains=f" {text} ") & is_imported,
+        Q(search_name=text),
+        is_imported & ~Q(kind=PlaceKind.STREET),
+        Q(search_name__startswith=text) & is_major_city,
+        is_imported,
+        Q(search_name__contains=text),
+    ]
+    ranks = [When(condition, then=rank) for rank, condition in enumerate(conditions)]
+    return Case(*ranks, default=len(ranks))
+
+
+def _match_similar(places: QuerySet[Place], text: str) -> list[Place]:
+    if len(text) < MIN_TYPO_QUERY_LENGTH:
+        return []
+    similar_places = places.filter(search_aliases__trigram_word_similar=text).order_by(
+        TrigramWordSimilarity(text, "search_name").desc(), "-importance"
+    )
+    return list(similar_places[:CANDIDATE_COUNT])
+
+
+def _drop_duplicates(places: Iterable[Place]) -> list[Place]:
+    """Keep the first of a place that the world data and the imports each hold."""
+    unique_places: list[Place] = []
+    for place in places:
+        if not any(_is_duplicate(place, other) for other in unique_places):
+            unique_places.append(place)
+    return unique_places[:MAX_RESULT_COUNT]
+
+
+def _is_duplicate(place: Place, other: Place) -> bool:
+    max_distance = scale_distance(DUPLICATE_DISTANCE_M, at=place.location)
+    return (
+        place.search_name == other.search_name
+        and place.city_id != other.city_id
+        and place.location.distance(other.location) < max_distance
+    )
+
+
+def _build_result(place: Place, language: str) -> PlaceResult:
+    lat, lng = unproject_point(place.location)
+    return PlaceResult(
+        name=place.name,
+        kind=place.kind,
+        context=place.context or Locale(language).territories.get(place.country_code, ""),
+        lat=round(lat, 6),
+        lng=round(lng, 6),
+        zoom=place.zoom,
+    )

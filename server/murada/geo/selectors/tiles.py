@@ -1,0 +1,20 @@
+import hashlib
+
+from murada.geo.models import City, Tile
+from murada.geo.tiles import render_tile
+
+
+def get_city_tiles_version() -> str:
+    """Return a value that changes whenever a city is imported or removed."""
+    imports = list(City.objects.order_by("pk").values_list("pk", "imported_at"))
+    return hashlib.sha256(repr(imports).encode()).hexdigest()[:12]
+
+
+def get_city_tile(z: int, x: int, y: int) -> bytes | None:
+    data = Tile.objects.filter(z=z, x=x, y=y).values_list("data", flat=True).first()
+    return bytes(data) if data else None
+
+
+def get_world_tile(z: int, x: int, y: int) -> bytes | None:
+    """World tiles are many and cheap, so they are rendered on request."""
+    return render_tile(z, x, y, is_world=True)

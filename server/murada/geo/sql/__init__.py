@@ -1,0 +1,32 @@
+"""Runs the named, parameterised SQL files of this directory."""
+
+from collections.abc import Iterable, Sequence
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+from django.db import connection
+
+
+@cache
+def _read_sql(name: str) -> str:
+    return (Path(__file__).parent / f"{name}.sql").read_text(encoding="utf-8")
+
+
+def execute_sql(name: str, /, **parameters: object) -> None:
+    with connection.cursor() as cursor:
+        cursor.execute(_read_sql(name), parameters)
+
+
+def fetch_rows(name: str, /, **parameters: object) -> list[tuple[Any, ...]]:
+    with connection.cursor() as cursor:
+        cursor.execute(_read_sql(name), parameters)
+        return list(cursor.fetchall())
+
+
+def copy_rows(table: str, columns: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
+    """Stream rows into table with COPY, which is several times faster than bulk_create."""
+    statement = f"COPY {table} ({', '.join(columns)}) FROM STDIN"
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            copy.write_row(row)
