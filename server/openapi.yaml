@@ -135,6 +135,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /me/routes:
+    get:
+      operationId: list_own_routes
+      description: The signed-in user's routes, including incomplete and hidden ones.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRouteSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     ContentStatus:
@@ -338,6 +370,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedRouteSummaryList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteSummary'
+        next_cursor:
+          type: string
+          nullable: true
     Photo:
       type: object
       properties:
@@ -420,6 +465,119 @@ components:
       required:
       - next_cursor
       - results
+    RouteSummary:
+      type: object
+      description: A route in a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        theme:
+          allOf:
+          - $ref: '#/components/schemas/Theme'
+          readOnly: true
+        distance_m:
+          type: integer
+          readOnly: true
+          description: The length of the line.
+        duration_s:
+          type: integer
+          readOnly: true
+          description: The walking time.
+        stop_count:
+          type: integer
+          readOnly: true
+        cover_photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+          description: Of the first three stops.
+        lat:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+          description: Of the first stop.
+        lng:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+          description: Of the first stop.
+        start_distance_m:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+          description: From the request's position to the first stop.
+        follower_count:
+          type: integer
+          readOnly: true
+        is_following:
+          type: boolean
+          readOnly: true
+        is_saved:
+          type: boolean
+          readOnly: true
+        has_changed:
+          type: boolean
+          readOnly: true
+          description: Since the viewer followed the route.
+        is_approximate:
+          type: boolean
+          readOnly: true
+        is_incomplete:
+          type: boolean
+          readOnly: true
+        visibility:
+          allOf:
+          - $ref: '#/components/schemas/Visibility'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ContentStatus'
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - cover_photos
+      - distance_m
+      - duration_s
+      - follower_count
+      - has_changed
+      - id
+      - is_approximate
+      - is_following
+      - is_incomplete
+      - is_saved
+      - lat
+      - lng
+      - owner
+      - published_at
+      - start_distance_m
+      - status
+      - stop_count
+      - theme
+      - title
+      - updated_at
+      - visibility
     Style:
       enum:
       - graffiti

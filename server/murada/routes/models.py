@@ -1,9 +1,13 @@
+from typing import Self
+
+from django.contrib.gis.db.models import PointField
 from django.db import models
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from murada.accounts.models import User
 from murada.accounts.models.content import Content, ContentQuerySet
+from murada.geo.walking.walk import Leg, Walk
 from murada.murals.models import Mural, Tag
 from murada.murals.models.categories import Theme
 
@@ -12,35 +16,59 @@ MAX_STOP_COUNT = 30
 
 
 class RouteQuerySet(ContentQuerySet["Route"]):
-    pass
+    def filter_complete(self) -> Self:
+        return self.filter(is_incomplete=False)
 
 
 class Route(Content):
     theme = models.CharField(max_length=16, choices=Theme, default=Theme.OTHER)
     tags = models.ManyToManyField(Tag, related_name="routes", blank=True)
-    # An encoded polyline through the public positions of the active stops.
+    follower_count = models.PositiveIntegerField(default=0)
+
+    # services/lines.py derives the rest from the public positions of the active stops.
+    stop_positions = models.JSONField(default=list, blank=True)
+    start_location = PointField(null=True, blank=True)
+    # Encoded polylines: the whole line, and one [geometry, distance_m] pair for each leg.
     geometry = models.TextField(blank=True)
+    legs = models.JSONField(default=list, blank=True)
     distance_m = models.PositiveIntegerField(default=0)
     duration_s = models.PositiveIntegerField(default=0)
     stop_count = models.PositiveSmallIntegerField(default=0)
     is_approximate = models.BooleanField(default=False)
     is_incomplete = models.BooleanField(default=False)
-    follower_count = models.PositiveIntegerField(default=0)
+    # Null while the route waits for another routing attempt.
+    routed_at = models.DateTimeField(null=True, blank=True)
 
     objects = RouteQuerySet.as_manager()
 
     class Meta:
         indexes = [
-            models.Index(fields=["owner", "-published_at", "-id"], name="route_owner_newest")
+            models.Index(fields=["owner", "-published_at", "-id"], name="route_owner_newest"),
+            models.Index(
+                fields=["routed_at"], condition=Q(is_approximate=True), name="route_approximate"
+            ),
         ]
+
+    @property
+    def walk(self) -> Walk:
+        return Walk([Leg(*leg) for leg in self.legs], is_approximate=self.is_approximate)
+
+
+class RouteStopQuerySet(models.QuerySet["RouteStop"]):
+    def filter_visible(self, viewer: User | None) -> Self:
+        """Keeps the stops that `viewer` gets. A block can hide a stop of a public route."""
+        murals = Mural.objects.filter_listed(viewer).filter(id=OuterRef("mural_id"))
+        return self.filter(Exists(murals), is_active=True)
 
 
 class RouteStop(models.Model):
     route = models.ForeignKey(Route, models.CASCADE, related_name="stops", db_index=False)
     mural = models.ForeignKey(Mural, models.CASCADE, related_name="route_stops")
     position = models.PositiveSmallIntegerField()
-    # False while a report hides the mural, so that a dismissal can restore the stop.
+    # False while the mural is hidden by reports or unpublished, so that the stop can return.
     is_active = models.BooleanField(default=True)
+
+    objects = RouteStopQuerySet.as_manager()
 
     class Meta:
         ordering = ["position"]

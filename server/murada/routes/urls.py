@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from murada.routes.views.own_routes import OwnRoutesView
+
+urlpatterns = [path("me/routes", OwnRoutesView.as_view())]

@@ -1,0 +1,55 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from murada.accounts.models.content import ContentStatus, Visibility
+from murada.accounts.serializers.summary import UserSummarySerializer
+from murada.common.serializers import OutputSerializer
+from murada.murals.models import Mural
+from murada.murals.models.categories import Theme
+from murada.murals.serializers.summary import PhotoSerializer
+
+
+def list_first_murals(route: Any) -> list[Mural]:
+    """Reads the `first_stops` that select_route_summaries prefetches."""
+    return [stop.mural for stop in route.first_stops]
+
+
+class RouteSummarySerializer(OutputSerializer):
+    """A route in a list."""
+
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    owner = UserSummarySerializer(allow_null=True)
+    theme = serializers.ChoiceField(Theme.choices)
+    distance_m = serializers.IntegerField(help_text="The length of the line.")
+    duration_s = serializers.IntegerField(help_text="The walking time.")
+    stop_count = serializers.IntegerField(source="visible_stop_count")
+    cover_photos = serializers.SerializerMethodField(help_text="Of the first three stops.")
+    lat = serializers.SerializerMethodField(help_text="Of the first stop.")
+    lng = serializers.SerializerMethodField(help_text="Of the first stop.")
+    start_distance_m = serializers.FloatField(
+        allow_null=True, help_text="From the request's position to the first stop."
+    )
+    follower_count = serializers.IntegerField()
+    is_following = serializers.BooleanField()
+    is_saved = serializers.BooleanField()
+    has_changed = serializers.BooleanField(help_text="Since the viewer followed the route.")
+    is_approximate = serializers.BooleanField()
+    is_incomplete = serializers.BooleanField()
+    visibility = serializers.ChoiceField(Visibility.choices)
+    status = serializers.ChoiceField(ContentStatus.choices)
+    published_at = serializers.DateTimeField(allow_null=True)
+    updated_at = serializers.DateTimeField()
+
+    @extend_schema_field(PhotoSerializer(many=True))
+    def get_cover_photos(self, route: Any) -> Any:
+        photos = [mural.cover_photo for mural in list_first_murals(route) if mural.cover_photo]
+        return PhotoSerializer(photos, many=True, context=self.context).data
+
+    def get_lat(self, route: Any) -> float | None:
+        return next((mural.public_lat for mural in list_first_murals(route)), None)
+
+    def get_lng(self, route: Any) -> float | None:
+        return next((mural.public_lng for mural in list_first_murals(route)), None)
