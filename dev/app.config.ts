@@ -1,0 +1,11 @@
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import { createAppConfig } from "../app.config";
+
+const config: ExpoConfig = {
+  ...createAppConfig("../assets"),
+  platforms: ["ios", "android", "web"],
+  web: { output: "single", favicon: "../assets/icon.png" },
+};
+
+export default config;

@@ -1,0 +1,10 @@
+import { createFakeServices } from "@dev/testing/fake-services";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useLanguageStore } from "@/lib/i18n/language-store";
+import { provideServices } from "@/services/provider";
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  provideServices(createFakeServices());
+  useLanguageStore.setState({ chosenLanguage: null });
+});

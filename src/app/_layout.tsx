@@ -1,0 +1,49 @@
+import { Stack } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { AppProviders } from "@/shared/app-providers/AppProviders";
+import { useAppearance } from "@/shared/app-providers/useAppearance";
+import { useTheme } from "@/theme/useTheme";
+
+SplashScreen.preventAutoHideAsync();
+
+/** A deep link opens above the tabs, so that Back leads to the map. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+/** Routes that render a `SheetScreen`. */
+const SHEET_ROUTES: string[] = [];
+
+// A contained modal stays below the dialogs and toasts of the root view on iOS.
+const sheetOptions = {
+  presentation: "containedTransparentModal",
+  animation: "fade",
+  contentStyle: { backgroundColor: "transparent" },
+} as const;
+
+const RootLayout = () => {
+  const { colors, scheme } = useTheme();
+  const { isReady } = useAppearance();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <AppProviders>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
+        <Stack.Screen name="(tabs)" />
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={sheetOptions} />
+        ))}
+      </Stack>
+    </AppProviders>
+  );
+};
+
+export default RootLayout;

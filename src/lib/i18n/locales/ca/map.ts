@@ -1,0 +1,5 @@
+import type { map as english } from "@/lib/i18n/locales/en/map";
+
+export const map: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,3 @@
+import { Screen } from "@/shared/ui/screen/Screen";
+
+export const MapScreen = () => <Screen isFullBleed />;

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler } from "react-native";
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
+export const useAndroidBack = (onBack: () => void, isEnabled = true): void => {
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack());
+    return () => subscription.remove();
+  }, [isEnabled]);
+};

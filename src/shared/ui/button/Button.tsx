@@ -1,0 +1,89 @@
+import type { LucideIcon } from "lucide-react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { Icon } from "@/shared/ui/icon/Icon";
+import { Text } from "@/shared/ui/text/Text";
+import { Touchable, type TouchableProps } from "@/shared/ui/touchable/Touchable";
+import type { ColorName } from "@/theme/colors";
+import { borderWidth, controlHeight, radius, spacing } from "@/theme/scales";
+import { useTheme } from "@/theme/useTheme";
+
+const variants = {
+  primary: { fill: "accent", border: "accent", content: "onFill" },
+  route: { fill: "route", border: "route", content: "onFill" },
+  secondary: { fill: "surface", border: "border", content: "textPrimary" },
+  selected: { fill: "accentBackground", border: "accentText", content: "accentText" },
+  danger: { fill: "surface", border: "error", content: "error" },
+  ghost: { fill: "transparent", border: "transparent", content: "textPrimary" },
+} satisfies Record<string, Record<"fill" | "border" | "content", ColorName>>;
+
+export type ButtonProps = Omit<TouchableProps, "children"> & {
+  label: string;
+  variant?: Exclude<keyof typeof variants, "selected">;
+  icon?: LucideIcon;
+  isIconFilled?: boolean;
+  isCompact?: boolean;
+  /** Shares the width of a row equally with its flexible siblings. */
+  isFlexible?: boolean;
+  isLoading?: boolean;
+};
+
+export const Button = ({
+  label,
+  variant = "secondary",
+  icon,
+  isIconFilled,
+  isCompact,
+  isFlexible,
+  isLoading,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) => {
+  const { colors } = useTheme();
+  const { fill, border, content } = variants[props.isSelected ? "selected" : variant];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      hitSlop={isCompact ? spacing.xs : undefined}
+      {...props}
+      onPress={isLoading ? undefined : onPress}
+      style={[
+        styles.button,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+        isCompact && styles.compact,
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[content]} />}
+      {icon && !isLoading && <Icon icon={icon} size="sm" color={content} isFilled={isIconFilled} />}
+      <Text
+        variant="bodyStrong"
+        color={content}
+        style={[styles.label, isCompact && styles.compactLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    minHeight: controlHeight.regular,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderWidth,
+    borderRadius: radius.control,
+  },
+  compact: { minHeight: controlHeight.compact, paddingHorizontal: spacing.md },
+  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  label: { flexShrink: 1, textAlign: "center", lineHeight: 19 },
+  compactLabel: { fontSize: 14 },
+});

@@ -1,0 +1,93 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { onlineManager } from "@tanstack/react-query";
+import { type ReactElement, type Ref, useState } from "react";
+import { RefreshControl, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { NextPageFooter } from "@/shared/ui/paged-list/NextPageFooter";
+import {
+  QueryPlaceholder,
+  type QueryPlaceholderProps,
+  type QueryStatus,
+} from "@/shared/ui/query-state/QueryPlaceholder";
+import { spacing } from "@/theme/scales";
+import { useTheme } from "@/theme/useTheme";
+
+/** The part of a `useInfiniteQuery` result that the list reads. */
+export type PagedQuery<Item> = QueryStatus & {
+  data: { pages: { results: Item[] }[] } | undefined;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+};
+
+export type PagedListProps<Item> = Omit<FlashListProps<Item>, "data"> &
+  Omit<QueryPlaceholderProps, "query"> & {
+    /** Shown when the query has no rows, usually an `EmptyState`. */
+    empty: ReactElement;
+    ref?: Ref<FlashListRef<Item>>;
+  } & (
+    | { query: PagedQuery<Item>; items?: undefined }
+    // `items` replaces the query's rows, to add pending writes or section headers.
+    | { query: PagedQuery<unknown>; items: Item[] }
+  );
+
+/** A FlashList over a cursor-paged query, with every state and pull to refresh. */
+export const PagedList = <Item,>(props: PagedListProps<Item>) => {
+  const { query, items, empty, skeleton, errorTitle, contentContainerStyle, ...listProps } = props;
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const rows = props.items ? props.items : props.query.data?.pages.flatMap((page) => page.results);
+
+  const refreshRows = async () => {
+    if (!onlineManager.isOnline()) return;
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  };
+  const loadNextPage = () => {
+    const isIdle = query.fetchStatus === "idle" && !query.isFetchNextPageError;
+    if (query.hasNextPage && isIdle) query.fetchNextPage();
+  };
+
+  return (
+    <FlashList
+      data={rows}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshRows}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+      ListEmptyComponent={
+        query.data ? (
+          empty
+        ) : (
+          <QueryPlaceholder query={query} skeleton={skeleton} errorTitle={errorTitle} />
+        )
+      }
+      ListFooterComponent={
+        <NextPageFooter
+          isLoading={query.isFetchingNextPage}
+          hasFailed={query.isFetchNextPageError}
+          onRetry={() => query.fetchNextPage()}
+        />
+      }
+      {...listProps}
+      contentContainerStyle={StyleSheet.flatten([
+        { paddingBottom: bottom + spacing.lg },
+        !rows?.length && { flexGrow: 1 },
+        contentContainerStyle,
+      ])}
+    />
+  );
+};
