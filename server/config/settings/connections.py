@@ -29,9 +29,12 @@ def build_caches(redis_url: str) -> dict[str, Any]:
     }
 
 
-def build_channel_layers(redis_url: str) -> dict[str, Any]:
+def build_channel_layers(redis_url: str, key_prefix: str = "asgi") -> dict[str, Any]:
     # socket_timeout must exceed the layer's 5 s blocking read, or an idle WebSocket disconnects.
     host = {"address": redis_url, "socket_timeout": 15, "max_connections": 1000}
     return {
-        "default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}
+        "default": {
+            "BACKEND": "channels_redis.core.RedisChannelLayer",
+            "CONFIG": {"hosts": [host], "prefix": key_prefix},
+        }
     }

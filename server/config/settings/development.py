@@ -17,8 +17,8 @@ CHANNEL_LAYERS = build_channel_layers(REDIS_URL)
 CELERY_BROKER_URL = REDIS_URL
 vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 
-# The browser preview calls the API from another origin.
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+# daphne serves runserver. The browser preview calls the API from another origin.
+INSTALLED_APPS = ["daphne", *INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]
 ROOT_URLCONF = "dev.urls"
