@@ -3,6 +3,195 @@ info:
   title: Murada API
   version: 1.0.0
 paths:
+  /blocks:
+    get:
+      operationId: list_blocked_users
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRelatedUserList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /blocks/{user_id}:
+    put:
+      operationId: create_block
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_block
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /comments/{comment_id}:
+    patch:
+      operationId: update_comment
+      parameters:
+      - in: path
+        name: comment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCommentEditRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_comment
+      parameters:
+      - in: path
+        name: comment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /follows:
+    post:
+      operationId: create_follow
+      description: Follows a user or route. The status is `pending` until a private
+        profile approves.
+      tags:
+      - follows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /follows/{target_type}/{target_id}:
+    delete:
+      operationId: delete_follow
+      parameters:
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+          enum:
+          - route
+          - user
+        required: true
+      tags:
+      - follows
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /geocode/reverse:
     get:
       operationId: reverse_geocode
@@ -103,6 +292,131 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /likes:
+    put:
+      operationId: set_like
+      tags:
+      - likes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LikeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeState'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/follow-requests:
+    get:
+      operationId: list_follow_requests
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRelatedUserList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/follow-requests/{user_id}:
+    put:
+      operationId: approve_follow_request
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: decline_follow_request
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/followers/{user_id}:
+    delete:
+      operationId: remove_follower
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/murals:
     get:
       operationId: list_own_murals
@@ -167,8 +481,242 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /murals/{mural_id}/comments:
+    get:
+      operationId: list_comments
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: create_comment
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCommentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications:
+    get:
+      operationId: list_notifications
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/read:
+    post:
+      operationId: mark_notifications_read
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/unread-count:
+    get:
+      operationId: get_unread_count
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /saves:
+    put:
+      operationId: set_save
+      tags:
+      - saves
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SaveState'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    Comment:
+      type: object
+      description: A comment. A deleted one keeps its row, without author or body.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mural_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        body:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CommentStatus'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        edited_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        can_edit:
+          type: boolean
+          readOnly: true
+        can_delete:
+          type: boolean
+          readOnly: true
+        editable_until:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+      required:
+      - author
+      - body
+      - can_delete
+      - can_edit
+      - created_at
+      - editable_until
+      - edited_at
+      - id
+      - mural_id
+      - status
+    CommentStatus:
+      enum:
+      - visible
+      - hidden
+      - deleted
+      type: string
+    ContentKind:
+      enum:
+      - mural
+      - route
+      type: string
     ContentStatus:
       enum:
       - active
@@ -207,6 +755,45 @@ components:
       required:
       - code
       - message
+    FollowRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        target_type:
+          $ref: '#/components/schemas/FollowTargetType'
+        target_id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - target_id
+      - target_type
+    FollowResult:
+      type: object
+      properties:
+        status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+        follower_count:
+          type: integer
+          readOnly: true
+      required:
+      - follower_count
+      - status
+    FollowState:
+      enum:
+      - none
+      - pending
+      - accepted
+      type: string
+    FollowTargetType:
+      enum:
+      - user
+      - route
+      type: string
     GeocodedAddress:
       type: object
       description: An unknown part is an empty string; outside imported cities, every
@@ -239,6 +826,40 @@ components:
       - neighbourhood
       - city
       type: string
+    LikeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        mural_id:
+          type: string
+          format: uuid
+        is_liked:
+          type: boolean
+      required:
+      - id
+      - is_liked
+      - mural_id
+    LikeState:
+      type: object
+      properties:
+        is_liked:
+          type: boolean
+          readOnly: true
+        like_count:
+          type: integer
+          readOnly: true
+      required:
+      - is_liked
+      - like_count
+    MarkReadRequest:
+      type: object
+      properties:
+        until:
+          type: string
+          format: date-time
+          description: Leaves notifications created after this time unread.
     MuralSummary:
       type: object
       description: A mural in a list.
@@ -357,6 +978,101 @@ components:
       - theme
       - title
       - visibility
+    NewCommentRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+      required:
+      - body
+      - id
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/NotificationType'
+          readOnly: true
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        target_type:
+          allOf:
+          - $ref: '#/components/schemas/NotificationTargetType'
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+        target_title:
+          type: string
+          readOnly: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          readOnly: true
+          nullable: true
+        comment_body:
+          type: string
+          readOnly: true
+          nullable: true
+        read:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actor
+      - comment_body
+      - created_at
+      - id
+      - photo
+      - read
+      - target_id
+      - target_title
+      - target_type
+      - type
+    NotificationTargetType:
+      enum:
+      - mural
+      - route
+      - user
+      type: string
+    NotificationType:
+      enum:
+      - new_mural
+      - new_route
+      - comment
+      - like
+      - follow
+      - follow_request
+      - credit
+      type: string
+    PaginatedCommentList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedMuralSummaryList:
       type: object
       required:
@@ -367,6 +1083,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MuralSummary'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedRelatedUserList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RelatedUser'
         next_cursor:
           type: string
           nullable: true
@@ -383,6 +1125,13 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PatchedCommentEditRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 500
     Photo:
       type: object
       properties:
@@ -465,6 +1214,42 @@ components:
       required:
       - next_cursor
       - results
+    RelatedUser:
+      type: object
+      description: A user in a list of followers, followed users, requests or blocks.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        is_artist:
+          type: boolean
+          readOnly: true
+        profile_public:
+          type: boolean
+          readOnly: true
+        follow_status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+      required:
+      - avatar_url
+      - display_name
+      - follow_status
+      - handle
+      - id
+      - is_artist
+      - profile_public
     RouteSummary:
       type: object
       description: A route in a list.
@@ -578,6 +1363,36 @@ components:
       - title
       - updated_at
       - visibility
+    SaveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        target_type:
+          $ref: '#/components/schemas/ContentKind'
+        target_id:
+          type: string
+          format: uuid
+        is_saved:
+          type: boolean
+      required:
+      - id
+      - is_saved
+      - target_id
+      - target_type
+    SaveState:
+      type: object
+      properties:
+        is_saved:
+          type: boolean
+          readOnly: true
+        save_count:
+          type: integer
+          readOnly: true
+      required:
+      - is_saved
+      - save_count
     Style:
       enum:
       - graffiti
@@ -604,6 +1419,14 @@ components:
       - neighbourhood
       - other
       type: string
+    UnreadCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+          readOnly: true
+      required:
+      - unread_count
     UploadState:
       enum:
       - pending

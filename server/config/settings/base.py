@@ -65,6 +65,7 @@ TEMPLATES = [
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
+ASGI_APPLICATION = "config.asgi.application"
 APPEND_SLASH = False
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -118,6 +119,12 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "Locale": "murada.accounts.models.user.Locale",
         "Style": "murada.murals.models.categories.Style",
         "Theme": "murada.murals.models.categories.Theme",
+        "ContentKind": "murada.social.models.ContentKind",
+        "FollowState": "murada.accounts.follow_status.FollowState",
+        "FollowTargetType": "murada.social.models.FollowTargetType",
+        "NotificationTargetType": "murada.notifications.models.NotificationTargetType",
+        "NotificationType": "murada.accounts.models.user.NotificationType",
+        "CommentStatus": "murada.murals.models.comment.CommentStatus",
     },
 }
 
@@ -128,6 +135,15 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+
+PERIODIC_TASK_INTERVALS = {
+    "murada.notifications.tasks.resume_stalled_fan_outs": timedelta(minutes=1),
+    "murada.social.tasks.approve_pending_follows": timedelta(minutes=5),
+    "murada.social.tasks.purge_toggle_receipts": timedelta(hours=1),
+}
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval} for task, interval in PERIODIC_TASK_INTERVALS.items()
+}
 
 LOGGING = {
     "version": 1,

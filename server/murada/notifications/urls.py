@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from murada.notifications.views import MarkReadView, NotificationsView, UnreadCountView
+
+urlpatterns = [
+    path("notifications", NotificationsView.as_view()),
+    path("notifications/unread-count", UnreadCountView.as_view()),
+    path("notifications/read", MarkReadView.as_view()),
+]

@@ -1,0 +1,24 @@
+from django.db.models import Case, Subquery, When
+
+from murada.accounts.models import User
+from murada.accounts.models.user import NotificationType
+from murada.notifications.models import Notification, NotificationQuerySet, filter_actor_comments
+
+# The badge shows "99+" past this count, so counting stops there.
+MAX_UNREAD_COUNT = 100
+
+
+def list_notifications(*, recipient: User) -> NotificationQuerySet:
+    newest_body = Subquery(filter_actor_comments().order_by("-created_at").values("body")[:1])
+    return (
+        Notification.objects.filter_visible(recipient)
+        .select_related("actor", "mural__cover_photo", "route")
+        .defer("mural__public_location", "route__geometry")
+        .annotate(comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)))
+        .order_by("-created_at", "-id")
+    )
+
+
+def count_unread_notifications(*, recipient: User) -> int:
+    unread_notifications = Notification.objects.filter_visible(recipient).filter(is_read=False)
+    return unread_notifications[:MAX_UNREAD_COUNT].count()
