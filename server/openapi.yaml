@@ -3,6 +3,107 @@ info:
   title: Murada API
   version: 1.0.0
 paths:
+  /auth/magic:
+    post:
+      operationId: request_sign_in_link
+      description: Mails a sign-in link and code. Answers 202 whether or not the account
+        exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInLinkRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refresh_session
+      description: Rotates the token pair. Answers 401 once the session has ended.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/sign-out:
+    post:
+      operationId: sign_out
+      description: Ends the session of `refresh` and removes its device's push token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/verify:
+    post:
+      operationId: verify_sign_in
+      description: Exchanges a mail's token or code for a session, and creates the
+        account if needed.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationRequest'
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /blocks:
     get:
       operationId: list_blocked_users
@@ -312,6 +413,76 @@ paths:
               schema:
                 $ref: '#/components/schemas/LikeState'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me:
+    get:
+      operationId: get_me
+      description: The signed-in user's profile and settings.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: update_me
+      description: Changes the given profile fields and settings.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/device:
+    put:
+      operationId: register_device
+      description: Stores the push token of this session's device until the session
+        ends.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -723,6 +894,15 @@ components:
       - hidden
       - deleted
       type: string
+    DeviceRequest:
+      type: object
+      properties:
+        push_token:
+          type: string
+          minLength: 1
+          maxLength: 512
+      required:
+      - push_token
     ErrorBody:
       type: object
       properties:
@@ -853,6 +1033,12 @@ components:
       required:
       - is_liked
       - like_count
+    Locale:
+      enum:
+      - es
+      - en
+      - ca
+      type: string
     MarkReadRequest:
       type: object
       properties:
@@ -860,6 +1046,97 @@ components:
           type: string
           format: date-time
           description: Leaves notifications created after this time unread.
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        is_artist:
+          type: boolean
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        bio:
+          type: string
+          readOnly: true
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          readOnly: true
+        home_city:
+          type: string
+          readOnly: true
+        home_lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        home_lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        profile_public:
+          type: boolean
+          readOnly: true
+        show_location:
+          type: boolean
+          readOnly: true
+        disabled_notification_types:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationType'
+          readOnly: true
+        is_moderator:
+          type: boolean
+          readOnly: true
+        has_generated_handle:
+          type: boolean
+          readOnly: true
+        follower_count:
+          type: integer
+          readOnly: true
+        following_count:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - avatar_url
+      - bio
+      - created_at
+      - disabled_notification_types
+      - display_name
+      - email
+      - follower_count
+      - following_count
+      - handle
+      - has_generated_handle
+      - home_city
+      - home_lat
+      - home_lng
+      - id
+      - is_artist
+      - is_moderator
+      - locale
+      - profile_public
+      - show_location
     MuralSummary:
       type: object
       description: A mural in a list.
@@ -1132,6 +1409,48 @@ components:
           type: string
           minLength: 1
           maxLength: 500
+    PatchedMeUpdateRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 40
+        handle:
+          type: string
+          minLength: 1
+          maxLength: 100
+        bio:
+          type: string
+          maxLength: 300
+        is_artist:
+          type: boolean
+        locale:
+          $ref: '#/components/schemas/Locale'
+        home_city:
+          type: string
+          maxLength: 120
+        home_lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        home_lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        profile_public:
+          type: boolean
+        show_location:
+          type: boolean
+        disabled_notification_types:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationType'
+          maxItems: 20
     Photo:
       type: object
       properties:
@@ -1214,6 +1533,15 @@ components:
       required:
       - next_cursor
       - results
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - refresh
     RelatedUser:
       type: object
       description: A user in a list of followers, followed users, requests or blocks.
@@ -1393,6 +1721,18 @@ components:
       required:
       - is_saved
       - save_count
+    SignInLinkRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          $ref: '#/components/schemas/Locale'
+      required:
+      - email
     Style:
       enum:
       - graffiti
@@ -1419,6 +1759,18 @@ components:
       - neighbourhood
       - other
       type: string
+    TokenPair:
+      type: object
+      properties:
+        access:
+          type: string
+          readOnly: true
+        refresh:
+          type: string
+          readOnly: true
+      required:
+      - access
+      - refresh
     UnreadCount:
       type: object
       properties:
@@ -1459,6 +1811,23 @@ components:
       - handle
       - id
       - is_artist
+    VerificationRequest:
+      type: object
+      description: Either the link's `token`, or `email` and the mail's `code`.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
     Visibility:
       enum:
       - public

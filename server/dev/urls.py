@@ -1,6 +1,9 @@
+from django.urls import path
+
 from config.urls import handler404, handler500
 from config.urls import urlpatterns as production_urlpatterns
+from dev.sessions import DevSessionView
 
 __all__ = ["handler404", "handler500", "urlpatterns"]
 
-urlpatterns = [*production_urlpatterns]
+urlpatterns = [path("dev/sessions", DevSessionView.as_view()), *production_urlpatterns]

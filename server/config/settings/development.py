@@ -9,6 +9,8 @@ SECRET_KEY = "development-only-secret-key-that-production-never-reads"
 # A phone reaches the development server by this computer's LAN address.
 ALLOWED_HOSTS = ["*"]
 PUBLIC_URL = env.str("PUBLIC_URL", default=f"http://localhost:{env.int('API_PORT', default=8000)}")
+# With PREVIEW_URL set, sign-in links open the browser preview instead of the installed app.
+APP_URL = f"{env.str('PREVIEW_URL')}/" if "PREVIEW_URL" in env else "murada://"
 
 DATABASES = build_databases(env.str("DATABASE_URL", default="postgres://localhost:5432/murada"))
 REDIS_URL = env.str("REDIS_URL", default="redis://localhost:6379/0")

@@ -1,7 +1,8 @@
 import uuid
-from typing import Self
+from typing import Any, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.hashers import make_password
 from django.contrib.auth.models import PermissionsMixin
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -10,6 +11,7 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from murada.accounts.models.relationships import match_blocked
+from murada.accounts.naming import generate_names, is_generated_handle
 from murada.common.models import Reportable
 
 
@@ -41,6 +43,10 @@ class NotificationType(models.TextChoices):
 ENABLED_USER_STATUSES = [UserStatus.ACTIVE, UserStatus.HIDDEN]
 
 
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
 class UserQuerySet(models.QuerySet["User"]):
     def filter_visible(self, viewer: "User | None") -> Self:
         """Keeps the users whose profile `viewer` may open."""
@@ -53,7 +59,19 @@ class UserQuerySet(models.QuerySet["User"]):
 
 
 class BaseManager(BaseUserManager["User"]):
-    pass
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return self.get(email=normalize_email(username or ""))
+
+    def create_user(self, email: str, password: str | None = None, **fields: Any) -> "User":
+        """Creates a user with generated names. Only the admin site's operators have a password."""
+        names = generate_names()
+        while self.filter(handle=names.handle).exists():
+            names = generate_names()
+        fields = {**names._asdict(), **fields}
+        return self.create(email=normalize_email(email), password=make_password(password), **fields)
+
+    def create_superuser(self, email: str, password: str | None = None) -> "User":
+        return self.create_user(email, password, is_staff=True, is_superuser=True)
 
 
 UserManager = BaseManager.from_queryset(UserQuerySet)
@@ -100,3 +118,7 @@ class User(AbstractBaseUser, PermissionsMixin, Reportable):
     @property
     def is_active(self) -> bool:  # type: ignore[override]
         return self.status in ENABLED_USER_STATUSES
+
+    @property
+    def has_generated_handle(self) -> bool:
+        return is_generated_handle(self.handle)
