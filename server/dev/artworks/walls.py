@@ -113,7 +113,7 @@ def compute_paint_coverage() -> Image.Image:
     )
     edge = (edge_distance - 9 + get_noise(7, 260) * 2 + get_noise(40) * 2 + get_noise(2) * 2) / 4
     flakes = get_noise(4) * 0.5 + get_noise(9) * 0.6 + get_noise(150) * 0.5 + (ROWS / bottom) ** 6
-    opacity = 0.965 + get_noise(40) * 0.02 - np.clip((flakes - 2.5) * 3, 0, 0.8)
+    opacity = 0.965 + get_noise(40) * 0.02 - np.clip((flakes - 2.3) * 3, 0, 0.8)
     return convert_to_band(np.minimum(edge, opacity)).crop(PAINT_BOX)
 
 
@@ -132,10 +132,10 @@ def build_wall(name: str) -> Wall:
     slope = surface.depth - np.roll(surface.depth, (2, 1), axis=(0, 1))
     return Wall(
         albedo=albedo,
-        shadows=convert_to_band(1 + np.clip(slope * 0.3, -0.55, 0) - compute_grime()).convert(
+        shadows=convert_to_band(1 + np.clip(slope * 0.36, -0.55, 0) - compute_grime()).convert(
             "RGB"
         ),
-        highlights=convert_to_band(0.03 + np.clip(slope * 0.1, -0.02, 0.13)).convert("RGB"),
+        highlights=convert_to_band(0.05 + np.clip(slope * 0.12, -0.05, 0.14)).convert("RGB"),
         paint_coverage=compute_paint_coverage(),
     )
 
@@ -143,9 +143,10 @@ def build_wall(name: str) -> Wall:
 @cache
 def build_light(index: int) -> Image.Image:
     """Return a multiplier from cool shade to warm sun, for `index` below LIGHT_COUNT."""
-    foliage = get_noise(40) * 0.6 + get_noise(150) * 0.5 + (COLUMNS - ROWS * 1.2 - 750) / 260
+    leaves = get_noise(16, 22) * 0.7 + get_noise(40) * 0.7 + get_noise(150) * 0.4
+    foliage = leaves + (COLUMNS - ROWS * 1.2 - 620) / 190
     shade = (
-        np.clip(foliage, 0, 0.75),
+        np.clip(foliage, 0, 0.6),
         np.clip((330 - ROWS - COLUMNS * 0.36) / 16, 0, 0.8),
         np.clip((ROWS + COLUMNS * 0.7 - 1480) / 26, 0, 0.7),
         COLUMNS / SCENE_WIDTH * 0.3,
