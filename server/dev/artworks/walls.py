@@ -101,7 +101,8 @@ def compute_grime() -> Field:
     """Return the darkening from rain streaks, stains and splashes near the ground."""
     streaks = np.clip(get_noise(7, 260) + get_noise(150), 0, 3) * (1.2 - ROWS / GROUND_Y) * 0.05
     splashes = np.clip((ROWS + get_noise(40) * 14 - GROUND_Y + 90) / 90, 0, 1) ** 2 * 0.34
-    return streaks + splashes + get_noise(40) * 0.014 + get_noise(2) * 0.022
+    grime: Field = streaks + splashes + get_noise(40) * 0.014 + get_noise(2) * 0.022
+    return grime
 
 
 @cache
@@ -152,4 +153,5 @@ def build_light(index: int) -> Image.Image:
         COLUMNS / SCENE_WIDTH * 0.3,
     )[index]
     vignette = ((COLUMNS / SCENE_WIDTH - 0.45) ** 2 + (ROWS / GROUND_Y - 0.45) ** 2) * 0.7
-    return ImageOps.colorize(convert_to_band(shade + vignette), "#fffdf6", "#8e96b0")
+    darkness = (shade + vignette).astype(np.float32)
+    return ImageOps.colorize(convert_to_band(darkness), "#fffdf6", "#8e96b0")
