@@ -78,10 +78,32 @@ STATIC_URL = "static/"
 STATIC_ROOT = BASE_DIR / "var" / "static"
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 
+# The prefix of links that open the installed app.
+APP_URL = "murada://"
+DEFAULT_FROM_EMAIL = "Murada <sign-in@localhost>"
+EMAIL_TIMEOUT = 20
+
+# Named on the terms, privacy and account deletion pages.
+OPERATOR_NAME = "Murada"
+CONTACT_EMAIL = "contact@localhost"
+
+# A sign-in provider without a client id is off.
+GOOGLE_SIGN_IN = {
+    "client_id": env.str("GOOGLE_CLIENT_ID", default=""),
+    "keys_url": "https://www.googleapis.com/oauth2/v1/certs",
+}
+APPLE_SIGN_IN = {
+    "client_id": env.str("APPLE_CLIENT_ID", default=""),
+    "team_id": env.str("APPLE_TEAM_ID", default=""),
+    "key_id": env.str("APPLE_KEY_ID", default=""),
+    "private_key": env.str("APPLE_PRIVATE_KEY", default="", multiline=True),
+    "api_url": "https://appleid.apple.com",
+}
+
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 REST_FRAMEWORK: dict[str, Any] = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["murada.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticatedOrReadOnly"],
     "DEFAULT_PARSER_CLASSES": ["murada.common.json.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["murada.common.json.JsonRenderer"],
@@ -131,12 +153,17 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 # Separate queues keep sign-in mail from waiting behind photos or a large fan-out.
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES: dict[str, Any] = {"default": {}, "mail": {}, "photos": {}, "fan_out": {}}
+CELERY_TASK_ROUTES = {
+    "murada.accounts.tasks.*_sign_in_mail": {"queue": "mail"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 
 PERIODIC_TASK_INTERVALS = {
+    "murada.accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+    "murada.accounts.tasks.enqueue_unsent_sign_in_mail": timedelta(seconds=30),
     "murada.notifications.tasks.resume_stalled_fan_outs": timedelta(minutes=1),
     "murada.social.tasks.approve_pending_follows": timedelta(minutes=5),
     "murada.social.tasks.purge_toggle_receipts": timedelta(hours=1),

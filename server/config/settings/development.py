@@ -10,7 +10,8 @@ SECRET_KEY = "development-only-secret-key-that-production-never-reads"
 ALLOWED_HOSTS = ["*"]
 PUBLIC_URL = env.str("PUBLIC_URL", default=f"http://localhost:{env.int('API_PORT', default=8000)}")
 # With PREVIEW_URL set, sign-in links open the browser preview instead of the installed app.
-APP_URL = f"{env.str('PREVIEW_URL')}/" if "PREVIEW_URL" in env else "murada://"
+if "PREVIEW_URL" in env:
+    APP_URL = f"{env.str('PREVIEW_URL')}/"
 
 DATABASES = build_databases(env.str("DATABASE_URL", default="postgres://localhost:5432/murada"))
 REDIS_URL = env.str("REDIS_URL", default="redis://localhost:6379/0")

@@ -1,5 +1,3 @@
-from unittest.mock import Mock
-
 import pytest
 
 from murada.accounts.signals import user_changed
@@ -70,13 +68,17 @@ def test_patch_ignores_role_and_email(user, user_client):
 
 
 def test_signal_names_only_changed_fields(user_client):
-    receiver = Mock(spec=lambda **kwargs: None)
-    user_changed.connect(receiver)
+    changes = []
+
+    def record_change(changed_fields, **kwargs):
+        changes.append(changed_fields)
+
+    user_changed.connect(record_change)
 
     user_client.patch("/me", {"show_location": False, "profile_public": True})
 
-    user_changed.disconnect(receiver)
-    assert receiver.call_args.kwargs["changed_fields"] == {"show_location"}
+    user_changed.disconnect(record_change)
+    assert changes == [{"show_location"}]
 
 
 def test_editing_profile_ends_exemption_from_automatic_hiding(create_client, db):
