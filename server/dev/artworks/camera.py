@@ -44,6 +44,6 @@ def solve_perspective(quad: Quad) -> list[float]:
 def project_scene(scene: Image.Image, view: View, seed: int) -> Image.Image:
     quads = VIEW_QUADS[view]
     coefficients = solve_perspective(quads[seed % len(quads)])
-    return scene.transform(
-        PHOTO_SIZE, Image.Transform.PERSPECTIVE, coefficients, Image.Resampling.BILINEAR
-    )
+    # Front views are close to 1:1 scale, where NEAREST barely aliases and is much cheaper.
+    resampling = Image.Resampling.NEAREST if view == "front" else Image.Resampling.BILINEAR
+    return scene.transform(PHOTO_SIZE, Image.Transform.PERSPECTIVE, coefficients, resampling)

@@ -9,19 +9,19 @@ from PIL import Image, ImageChops
 
 from dev.artworks.camera import View, project_scene
 from dev.artworks.catalogue import get_variant
-from dev.artworks.raster import PAINT_BOX, PAINT_SIZE, SCENE_WIDTH, rasterize_svg
-from dev.artworks.walls import LIGHT_COUNT, build_light, build_wall
+from dev.artworks.raster import PAINT_BOX, PAINT_SIZE, SCENE_WIDTH, convert_to_band, rasterize_svg
+from dev.artworks.walls import LIGHT_COUNT, build_light, build_wall, compute_grime
 
 JPEG_QUALITY = 84
 # Rasterizing dominates the CPU time. Upscaling from this width also softens edges like spray paint.
-DRAWING_RASTER_WIDTH = 720
+DRAWING_RASTER_WIDTH = 680
 STREET_NAMES = ("drainpipe", "balcony", "bollards")
 
 
 @cache
 def load_drawing(slug: str) -> Image.Image:
     drawing = rasterize_svg(f"drawings/{slug}.svg", DRAWING_RASTER_WIDTH)
-    return drawing.resize(PAINT_SIZE, Image.Resampling.LANCZOS)
+    return drawing.resize(PAINT_SIZE, Image.Resampling.BICUBIC)
 
 
 @cache
@@ -31,7 +31,9 @@ def load_pavement() -> Image.Image:
 
 @cache
 def load_street(name: str) -> Image.Image:
-    return Image.alpha_composite(load_pavement(), rasterize_svg(f"street/{name}.svg", SCENE_WIDTH))
+    fixtures = rasterize_svg(f"street/{name}.svg", SCENE_WIDTH)
+    grime = convert_to_band(1 - compute_grime()).convert("RGBA")
+    return ImageChops.multiply(Image.alpha_composite(load_pavement(), fixtures), grime)
 
 
 def rotate_hue(image: Image.Image, degrees: int) -> Image.Image:
@@ -62,8 +64,8 @@ def compose_scene(slug: str, variant_index: int) -> Image.Image:
     street = load_street(STREET_NAMES[seed % len(STREET_NAMES)])
     scene = wall.albedo.copy()
     scene.paste(paint, PAINT_BOX, ImageChops.multiply(drawing.getchannel("A"), wall.paint_coverage))
-    scene.paste(street, mask=street)
     scene = ImageChops.add(ImageChops.multiply(scene, wall.shadows), wall.highlights)
+    scene.paste(street, mask=street)
     return ImageChops.multiply(scene, build_light(seed % LIGHT_COUNT))
 
 
