@@ -1,15 +1,20 @@
+from typing import Self
+
 from django.contrib.gis.db.models import PointField
 from django.contrib.postgres.indexes import GistIndex
 from django.db import models
 from django.db.models import Case, F, Func, Q, Value, When
-from django.db.models.functions import Cast, Round
+from django.db.models.functions import Cast, Lower, Round
 
 from murada.accounts.models import User
-from murada.accounts.models.content import Content, ContentQuerySet
+from murada.accounts.models.content import Content, ContentQuerySet, ContentStatus, Visibility
 from murada.common.geometry import WGS84_SRID, Position
 from murada.murals.models.categories import Style, Theme
 
 HIDDEN_LOCATION_DECIMALS = 3
+# Combining accents, white space and the punctuation that varies between spellings of one name.
+ARTIST_KEY_IGNORED_PATTERN = r"[\u0300-\u036f\s.·'’_@-]"
+IS_PURGEABLE = Q(status=ContentStatus.DELETED) | Q(published_at__isnull=True)
 
 
 def build_public_coordinate(field_name: str) -> Case:
@@ -23,8 +28,18 @@ def build_public_point() -> Func:
     return Func(point, Value(WGS84_SRID), function="ST_SetSRID", output_field=PointField())
 
 
+def build_artist_key(name: F | Value) -> Func:
+    """Returns the SQL form of an artist name that ignores case, accents and spacing."""
+    text_field: models.TextField = models.TextField()
+    decomposed_name = Func(name, template="normalize(%(expressions)s, NFKD)")
+    arguments = (decomposed_name, Value(ARTIST_KEY_IGNORED_PATTERN), Value(""), Value("g"))
+    return Lower(Func(*arguments, function="regexp_replace", output_field=text_field))
+
+
 class MuralQuerySet(ContentQuerySet["Mural"]):
-    pass
+    def filter_artist_name(self, artist_name: str) -> Self:
+        """Keeps the murals whose free-text credit is any spelling of `artist_name`."""
+        return self.exclude(artist_key="").filter(artist_key=build_artist_key(Value(artist_name)))
 
 
 class Mural(Content):
@@ -32,6 +47,11 @@ class Mural(Content):
         User, models.SET_NULL, null=True, blank=True, related_name="credited_murals", db_index=False
     )
     artist_name = models.CharField(max_length=80, blank=True)
+    artist_key = models.GeneratedField(
+        expression=build_artist_key(F("artist_name")),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
     style = models.CharField(max_length=16, choices=Style, default=Style.OTHER)
     theme = models.CharField(max_length=16, choices=Theme, default=Theme.OTHER)
     tags = models.ManyToManyField("Tag", through="MuralTag", related_name="murals")
@@ -91,11 +111,22 @@ class Mural(Content):
                 condition=Q(artist__isnull=False),
                 name="mural_artist_newest",
             ),
+            models.Index(
+                fields=["artist_key", "-published_at", "-id"],
+                condition=~Q(artist_key=""),
+                name="mural_artist_name_newest",
+            ),
+            models.Index(fields=["updated_at"], condition=IS_PURGEABLE, name="mural_purgeable"),
         ]
 
     @property
     def is_gone(self) -> bool:
         return self.gone_at is not None
+
+    @property
+    def is_visible_to_guests(self) -> bool:
+        is_live = self.status == ContentStatus.ACTIVE and self.published_at is not None
+        return is_live and self.visibility == Visibility.PUBLIC
 
     @property
     def public_position(self) -> Position:
@@ -110,3 +141,6 @@ class Mural(Content):
 
     def get_address(self, viewer: User | None) -> str:
         return self.address if self.is_owned_by(viewer) else self.public_address
+
+    def is_credited_to(self, viewer: User | None) -> bool:
+        return viewer is not None and self.artist_id == viewer.id

@@ -1,6 +1,7 @@
 """What one user records about one mural."""
 
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
 from murada.accounts.models import User
@@ -39,3 +40,14 @@ class Sighting(Reaction):
     reported_at = models.DateTimeField(default=timezone.now)
     # Stays set when the user later reports the work gone.
     seen_at = models.DateTimeField(null=True, blank=True)
+    # The client's id for the latest write, which identifies a replay.
+    write_id = models.UUIDField(null=True, blank=True)
+
+    class Meta(Reaction.Meta):
+        indexes = [
+            models.Index(
+                fields=["user", "-seen_at", "-mural"],
+                condition=Q(seen_at__isnull=False),
+                name="sighting_seen_log",
+            )
+        ]

@@ -1,3 +1,4 @@
+import unicodedata
 import uuid
 
 from django.db import models
@@ -5,6 +6,17 @@ from django.db.models import Q
 from django.db.models.functions import Lower
 
 MAX_TAG_LENGTH = 60
+MAX_TAGS_PER_MURAL = 10
+
+
+def normalize_tag_name(text: str) -> str:
+    """Returns the stored form of a tag: lower case, without `#`, with one form of apostrophe."""
+    name = unicodedata.normalize("NFKC", text.replace("´", "'")).lower().replace("’", "'")
+    return " ".join(name.replace("#", " ").split())
+
+
+def get_neighbourhood_tag_name(neighbourhood: str) -> str:
+    return normalize_tag_name(neighbourhood)[:MAX_TAG_LENGTH]
 
 
 class TagKind(models.TextChoices):
