@@ -7,4 +7,4 @@ class MuralsConfig(AppConfig):
     name = "murada.murals"
 
     def ready(self) -> None:
-        import_module("murada.murals.receivers")
+        import_module(f"{self.name}.receivers")

@@ -1,0 +1,120 @@
+import uuid
+
+import pytest
+
+from murada.accounts.tests.factories import UserFactory
+from murada.murals.tests.factories import MuralFactory
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def mural():
+    return MuralFactory(artist=UserFactory(is_artist=True))
+
+
+@pytest.fixture
+def report(create_client, mural):
+    """Returns a function that reports a state as `user`, or as a new user."""
+
+    def report_state(state, user=None, write_id=None):
+        body = {"id": write_id or uuid.uuid4(), "state": state}
+        return create_client(user or UserFactory()).put(f"/murals/{mural.id}/sighting", body).json()
+
+    return report_state
+
+
+def mark_seen(client, mural):
+    return client.put(f"/murals/{mural.id}/sighting", {"id": uuid.uuid4(), "state": "seen"})
+
+
+def test_seen_confirms_the_work(report):
+    presence = report("seen")
+
+    assert (presence["is_seen"], presence["sighting_state"]) == (True, "seen")
+    assert presence["confirmed_at"] is not None
+
+
+@pytest.mark.parametrize(
+    ("states", "is_expected_gone"),
+    [
+        (["gone"], False),
+        (["gone", "gone"], True),
+        (["gone", "seen", "gone"], False),
+        (["gone", "gone", "seen"], True),
+        (["gone", "gone", "seen", "seen"], False),
+        (["seen", "gone", "gone", "seen"], True),
+        (["gone", "gone", "seen", "seen", "gone"], False),
+    ],
+)
+def test_other_users_need_two_reports_since_the_last_change(report, states, is_expected_gone):
+    assert [report(state) for state in states][-1]["is_gone"] is is_expected_gone
+
+
+@pytest.mark.parametrize("role", ["owner", "artist"])
+def test_owner_or_artist_decides_alone(mural, report, role):
+    presences = [report(state, getattr(mural, role)) for state in ("gone", "seen")]
+
+    assert [presence["is_gone"] for presence in presences] == [True, False]
+
+
+def test_one_user_counts_once(user, report):
+    report("gone", user)
+
+    assert report("gone", user)["is_gone"] is False
+
+
+def test_replay_does_not_restore_a_work_marked_gone_since(mural, report):
+    write_id = uuid.uuid4()
+    report("seen", mural.owner, write_id)
+    report("gone", mural.artist)
+
+    assert report("seen", mural.owner, write_id)["is_gone"] is True
+
+
+def test_gone_report_keeps_the_seen_mark(user, report):
+    report("seen", user)
+
+    assert report("gone", user)["is_seen"] is True
+
+
+def test_undo_returns_to_the_previous_confirmation(mural, user, user_client, report):
+    expected_date = report("seen")["confirmed_at"]
+    report("seen", user)
+
+    presence = user_client.delete(f"/murals/{mural.id}/sighting").json()
+
+    assert (presence["is_seen"], presence["confirmed_at"]) == (False, expected_date)
+
+
+def test_undo_of_a_deciding_gone_report_restores_the_work(mural, user, user_client, report):
+    report("gone")
+    report("gone", user)
+
+    assert user_client.delete(f"/murals/{mural.id}/sighting").json()["is_gone"] is False
+
+
+def test_invisible_mural_returns_404(user_client):
+    assert mark_seen(user_client, MuralFactory(visibility="private")).status_code == 404
+
+
+def test_seen_log_pages_through_the_users_own_marks(user_client, report):
+    murals = MuralFactory.create_batch(2)
+    for mural in murals:
+        mark_seen(user_client, mural)
+    report("seen")
+
+    first_page = user_client.get("/me/seen-murals", {"limit": 1}).json()
+    last_page = user_client.get("/me/seen-murals", {"cursor": first_page["next_cursor"]}).json()
+
+    ids = [row["id"] for row in first_page["results"] + last_page["results"]]
+    assert ids == [str(mural.id) for mural in reversed(murals)]
+
+
+def test_seen_log_query_count_does_not_grow_with_rows(mural, user_client, count_queries):
+    mark_seen(user_client, mural)
+    expected_count = count_queries(user_client, "/me/seen-murals")
+    for other_mural in MuralFactory.create_batch(3):
+        mark_seen(user_client, other_mural)
+
+    assert count_queries(user_client, "/me/seen-murals") == expected_count
