@@ -652,6 +652,153 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /me/seen-murals:
+    get:
+      operationId: list_seen_murals
+      description: The signed-in user's private seen log, latest first.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMuralSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /murals:
+    post:
+      operationId: create_mural
+      description: Declares a mural, which is published once every photo in `photo_ids`
+        is processed.
+      tags:
+      - murals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMuralRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MuralDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MuralDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /murals/{mural_id}:
+    get:
+      operationId: get_mural
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MuralDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: update_mural
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateMuralRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MuralDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_mural
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /murals/{mural_id}/comments:
     get:
       operationId: list_comments
@@ -715,6 +862,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Comment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /murals/{mural_id}/credit:
+    delete:
+      operationId: remove_credit
+      description: Lets the linked artist remove their credit.
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /murals/{mural_id}/photos:
+    post:
+      operationId: upload_photo
+      description: Receives the file of a photo that the mural declares in `photo_ids`.
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadPhotoRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoUpload'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /murals/{mural_id}/sighting:
+    put:
+      operationId: set_sighting
+      description: Records that the user saw the work, or found it gone.
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetSightingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MuralPresence'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_sighting
+      description: Undoes the user's seen mark or gone report.
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MuralPresence'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /murals/duplicates:
+    get:
+      operationId: find_duplicates
+      description: Lists up to three murals within 15 m that have a similar title,
+        nearest first.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: title
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuplicateList'
           description: ''
         4XX:
           description: The request was refused.
@@ -794,6 +1107,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /photos/{photo_id}.jpg:
+    get:
+      operationId: get_photo
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /saves:
     put:
       operationId: set_save
@@ -813,6 +1155,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SaveState'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /thumbnails/{photo_id}.jpg:
+    get:
+      operationId: get_thumbnail
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thumbnails
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: The request was refused.
@@ -894,6 +1265,64 @@ components:
       - hidden
       - deleted
       type: string
+    CreateMuralRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        description:
+          type: string
+          maxLength: 1000
+        artist_id:
+          type: string
+          format: uuid
+          nullable: true
+        artist_name:
+          type: string
+          maxLength: 80
+        style:
+          $ref: '#/components/schemas/Style'
+        theme:
+          $ref: '#/components/schemas/Theme'
+        created_date:
+          type: string
+          format: date
+          nullable: true
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagRequest'
+          maxItems: 10
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - lat
+      - lng
+      - photo_ids
+      - title
     DeviceRequest:
       type: object
       properties:
@@ -903,6 +1332,16 @@ components:
           maxLength: 512
       required:
       - push_token
+    DuplicateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+      required:
+      - results
     ErrorBody:
       type: object
       properties:
@@ -1000,12 +1439,6 @@ components:
       - house_number
       - neighbourhood
       - street
-    Kind:
-      enum:
-      - street
-      - neighbourhood
-      - city
-      type: string
     LikeRequest:
       type: object
       properties:
@@ -1137,6 +1570,248 @@ components:
       - locale
       - profile_public
       - show_location
+    MuralDetail:
+      type: object
+      description: Everything that the first view of a mural shows.
+      properties:
+        is_gone:
+          type: boolean
+          readOnly: true
+        is_seen:
+          type: boolean
+          readOnly: true
+        gone_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        confirmed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        sighting_state:
+          allOf:
+          - $ref: '#/components/schemas/SightingState'
+          readOnly: true
+          nullable: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        artist:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        artist_name:
+          type: string
+          readOnly: true
+        style:
+          allOf:
+          - $ref: '#/components/schemas/Style'
+          readOnly: true
+        theme:
+          allOf:
+          - $ref: '#/components/schemas/Theme'
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        address:
+          type: string
+          readOnly: true
+        neighbourhood:
+          type: string
+          readOnly: true
+        distance_m:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        cover_photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          readOnly: true
+          nullable: true
+        visibility:
+          allOf:
+          - $ref: '#/components/schemas/Visibility'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ContentStatus'
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        photo_count:
+          type: integer
+          readOnly: true
+        like_count:
+          type: integer
+          readOnly: true
+        comment_count:
+          type: integer
+          readOnly: true
+        save_count:
+          type: integer
+          readOnly: true
+        is_liked:
+          type: boolean
+          readOnly: true
+        is_saved:
+          type: boolean
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        created_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        is_location_hidden:
+          type: boolean
+          readOnly: true
+        artist_follow_status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/MuralTag'
+          readOnly: true
+        latest_comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+          readOnly: true
+        nearby:
+          type: array
+          items:
+            $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+        more_by_artist:
+          type: array
+          items:
+            $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+        can_edit:
+          type: boolean
+          readOnly: true
+        can_delete:
+          type: boolean
+          readOnly: true
+        can_remove_credit:
+          type: boolean
+          readOnly: true
+        can_report:
+          type: boolean
+          readOnly: true
+      required:
+      - address
+      - artist
+      - artist_follow_status
+      - artist_name
+      - can_delete
+      - can_edit
+      - can_remove_credit
+      - can_report
+      - comment_count
+      - confirmed_at
+      - cover_photo
+      - created_at
+      - created_date
+      - description
+      - distance_m
+      - gone_at
+      - id
+      - is_gone
+      - is_liked
+      - is_location_hidden
+      - is_saved
+      - is_seen
+      - lat
+      - latest_comments
+      - like_count
+      - lng
+      - more_by_artist
+      - nearby
+      - neighbourhood
+      - owner
+      - photo_count
+      - photos
+      - published_at
+      - save_count
+      - sighting_state
+      - status
+      - style
+      - tags
+      - theme
+      - title
+      - updated_at
+      - visibility
+    MuralPresence:
+      type: object
+      description: Whether the work is still there, and what the viewer reported.
+      properties:
+        is_gone:
+          type: boolean
+          readOnly: true
+        is_seen:
+          type: boolean
+          readOnly: true
+        gone_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        confirmed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        sighting_state:
+          allOf:
+          - $ref: '#/components/schemas/SightingState'
+          readOnly: true
+          nullable: true
+      required:
+      - confirmed_at
+      - gone_at
+      - is_gone
+      - is_seen
+      - sighting_state
     MuralSummary:
       type: object
       description: A mural in a list.
@@ -1255,6 +1930,24 @@ components:
       - theme
       - title
       - visibility
+    MuralTag:
+      type: object
+      properties:
+        name:
+          type: string
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/TagKind'
+          readOnly: true
+        is_neighbourhood:
+          type: boolean
+          readOnly: true
+          description: The server derived it from lat and lng.
+      required:
+      - is_neighbourhood
+      - kind
+      - name
     NewCommentRequest:
       type: object
       properties:
@@ -1451,6 +2144,57 @@ components:
           items:
             $ref: '#/components/schemas/NotificationType'
           maxItems: 20
+    PatchedUpdateMuralRequest:
+      type: object
+      description: An omitted field keeps its value. `photo_ids` reorders, removes
+        and declares photos.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        description:
+          type: string
+          maxLength: 1000
+        artist_id:
+          type: string
+          format: uuid
+          nullable: true
+        artist_name:
+          type: string
+          maxLength: 80
+        style:
+          $ref: '#/components/schemas/Style'
+        theme:
+          $ref: '#/components/schemas/Theme'
+        created_date:
+          type: string
+          format: date
+          nullable: true
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagRequest'
+          maxItems: 10
     Photo:
       type: object
       properties:
@@ -1485,6 +2229,24 @@ components:
       - upload_state
       - url
       - width
+    PhotoUpload:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        storage_key:
+          type: string
+          readOnly: true
+        upload_state:
+          allOf:
+          - $ref: '#/components/schemas/UploadState'
+          readOnly: true
+      required:
+      - id
+      - storage_key
+      - upload_state
     Place:
       type: object
       properties:
@@ -1493,7 +2255,7 @@ components:
           readOnly: true
         kind:
           allOf:
-          - $ref: '#/components/schemas/Kind'
+          - $ref: '#/components/schemas/PlaceKind'
           readOnly: true
         context:
           type: string
@@ -1517,6 +2279,12 @@ components:
       - lng
       - name
       - zoom
+    PlaceKind:
+      enum:
+      - street
+      - neighbourhood
+      - city
+      type: string
     PlaceList:
       type: object
       properties:
@@ -1721,6 +2489,22 @@ components:
       required:
       - is_saved
       - save_count
+    SetSightingRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/SightingState'
+      required:
+      - id
+      - state
+    SightingState:
+      enum:
+      - seen
+      - gone
+      type: string
     SignInLinkRequest:
       type: object
       properties:
@@ -1746,6 +2530,25 @@ components:
       - sticker
       - other
       type: string
+    TagKind:
+      enum:
+      - style
+      - theme
+      - place
+      type: string
+    TagRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/TagKind'
+          default: theme
+      required:
+      - name
     Theme:
       enum:
       - portrait
@@ -1779,6 +2582,18 @@ components:
           readOnly: true
       required:
       - unread_count
+    UploadPhotoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
     UploadState:
       enum:
       - pending

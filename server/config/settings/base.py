@@ -39,7 +39,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "django.middleware.gzip.GZipMiddleware",
+    "murada.common.middleware.SelectiveGZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.locale.LocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -146,6 +146,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "FollowTargetType": "murada.social.models.FollowTargetType",
         "NotificationTargetType": "murada.notifications.models.NotificationTargetType",
         "NotificationType": "murada.accounts.models.user.NotificationType",
+        "SightingState": "murada.murals.models.reactions.SightingState",
+        "TagKind": "murada.murals.models.tag.TagKind",
         "CommentStatus": "murada.murals.models.comment.CommentStatus",
     },
 }
@@ -154,6 +156,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES: dict[str, Any] = {"default": {}, "mail": {}, "photos": {}, "fan_out": {}}
 CELERY_TASK_ROUTES = {
+    "murada.murals.tasks.process_photo": {"queue": "photos"},
     "murada.accounts.tasks.*_sign_in_mail": {"queue": "mail"},
 }
 CELERY_TASK_IGNORE_RESULT = True
@@ -162,6 +165,8 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 
 PERIODIC_TASK_INTERVALS = {
+    "murada.murals.tasks.enqueue_stalled_photos": timedelta(minutes=1),
+    "murada.murals.tasks.purge_expired_murals": timedelta(hours=1),
     "murada.accounts.tasks.delete_expired_credentials": timedelta(hours=1),
     "murada.accounts.tasks.enqueue_unsent_sign_in_mail": timedelta(seconds=30),
     "murada.notifications.tasks.resume_stalled_fan_outs": timedelta(minutes=1),

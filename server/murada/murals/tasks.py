@@ -3,7 +3,7 @@ from celery import shared_task
 from murada.murals.services import processing, purge
 
 
-@shared_task(queue="photos")
+@shared_task
 def process_photo(photo_id: str) -> None:
     processing.process_photo(photo_id=photo_id)
 
@@ -14,11 +14,11 @@ def enqueue_stalled_photos() -> None:
         process_photo.delay(str(photo_id))
 
 
-@shared_task(queue="photos")
+@shared_task
 def purge_removed_photos() -> None:
     purge.purge_removed_photos()
 
 
-@shared_task(queue="photos")
+@shared_task
 def purge_expired_murals() -> None:
     purge.purge_expired_murals()
