@@ -15,5 +15,5 @@ def list_seen_murals(*, user: User) -> MuralQuerySet:
     murals = Mural.objects.filter_visible(user).filter(
         sighting_set__user=user, sighting_set__seen_at__isnull=False
     )
-    murals = murals.annotate(seen_at=F("sighting_set__seen_at"))
-    return select_mural_summaries(murals, user).order_by("-seen_at", "-id")
+    summaries = select_mural_summaries(murals, user)
+    return summaries.annotate(seen_at=F("sighting_set__seen_at")).order_by("-seen_at", "-id")

@@ -103,5 +103,5 @@ def _load_summaries(
     if not nearest:
         return []
     distance = Case(*(When(id=pk, then=Value(round(meters, 1))) for meters, pk in nearest))
-    murals = Mural.objects.filter(id__in=[pk for _, pk in nearest]).annotate(distance_m=distance)
-    return list(select_mural_summaries(murals, viewer).order_by("distance_m", "id"))
+    murals = select_mural_summaries(Mural.objects.filter(id__in=[pk for _, pk in nearest]), viewer)
+    return list(murals.annotate(distance_m=distance).order_by("distance_m", "id"))
