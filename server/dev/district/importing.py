@@ -86,12 +86,9 @@ def _add_coast(document: OsmDocument) -> None:
     for column, row in promenade:
         ramp = [(column, layout.FIRST_ROW), (column, row)]
         document.add_way(_convert(ramp), {"highway": "footway"})
-    shore = [
-        (column, row)
-        for column, row in layout.COASTLINE
-        if layout.FIRST_COLUMN <= column <= layout.LAST_COLUMN
-    ]
-    document.add_area(_convert([*shore, promenade[-1], promenade[0]]), {"natural": "beach"})
+    beach_start = (layout.BEACH_SHORE[0][0], layout.PROMENADE_ROW)
+    beach = [beach_start, *layout.BEACH_SHORE, promenade[-1]]
+    document.add_area(_convert(beach), {"natural": "beach"})
 
 
 def _convert(points: Iterable[GridPoint]) -> list[Position]:

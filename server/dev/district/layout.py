@@ -73,9 +73,15 @@ HIGHWAY_VALUES = {
     "Carrer de la Marina": "secondary",
     "Carrer de Bac de Roda": "secondary",
     "Carrer de Felip II": "secondary",
-    "Passeig de Sant Joan": "tertiary",
-    "Carrer de Badajoz": "tertiary",
-    "Carrer de Pujades": "tertiary",
+    "Passeig de Sant Joan": "secondary",
+    "Carrer de Mallorca": "tertiary",
+    "Carrer dels Almogàvers": "tertiary",
+    "Avinguda d'Icària": "secondary",
+    "Carrer del Taulat": "secondary",
+    "Carrer de Bilbao": "tertiary",
+    "Carrer de Badajoz": "secondary",
+    "Carrer de la Independència": "secondary",
+    "Carrer de Pujades": "secondary",
     "Rambla del Poblenou": "pedestrian",
 }
 # An avenue has a node wherever it crosses a column.
@@ -103,12 +109,20 @@ LAKE: list[GridPoint] = [
 
 PROMENADE_NAME = "Passeig Marítim del Bogatell"
 PROMENADE_ROW = -13.5
-# From south-west to north-east, which puts the sea on its right.
+# Four beaches, with a breakwater between each two.
+BEACH_SHORE: list[GridPoint] = [
+    *((-3.2, -14.6), (-2.6, -14.3), (-1.8, -14.15), (-1, -14.2), (-0.2, -14.45)),
+    *((-0.1, -15), (0.1, -15), (0.2, -14.45), (1.2, -14.15), (2.5, -14.05), (3.8, -14.15)),
+    *((4.8, -14.4), (4.9, -14.95), (5.1, -14.95), (5.2, -14.4), (6, -14.1), (7, -14), (8, -14.1)),
+    *((8.8, -14.35), (8.9, -14.9), (9.1, -14.9), (9.2, -14.35), (10, -14.05), (11, -13.95)),
+    *((12, -14), (13, -14.1)),
+]
+# Runs north-east, with the sea on its right, and meets the world layer's coast at the bounds.
 COASTLINE: list[GridPoint] = [
-    *((-34, -22), (-20, -17.5), (-12, -15.4), (-9, -14.6), (-6.2, -14.7), (-6, -15.9)),
-    *((-3.4, -15.9), (-3.2, -14.6), (-2, -14.3), (-0.3, -14.5), (0, -15), (0.3, -14.5)),
-    *((2.5, -14.2), (4.7, -14.4), (5, -14.9), (5.3, -14.4), (7, -14.1), (8.7, -14.3)),
-    *((9, -14.8), (9.3, -14.3), (11, -14.1), (13, -14.3), (22, -14.5), (34, -12)),
+    *((-11, -21.6), (-8.55, -18.1), (-7.2, -16.2), (-6.2, -15.5), (-5.8, -16.2), (-3.2, -16.2)),
+    *((-3.2, -16), (-5.3, -15.9), (-5.3, -14.7), (-3.7, -14.7), (-3.7, -15.6), (-3.4, -15.6)),
+    *BEACH_SHORE,
+    *((13.55, -14.15), (17, -14.2)),
 ]
 
 NEIGHBOURHOODS: dict[str, list[GridPoint]] = {

@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import Iterable
+from typing import NamedTuple, cast
 
 from django.contrib.gis.db.models.functions import GeometryDistance
 from django.contrib.gis.geos import GEOSGeometry, Point
@@ -11,12 +12,22 @@ from murada.common.text import normalize_search_text
 from murada.geo.importing.tags import NAME_KEYS
 from murada.geo.models import City, MapFeature, Place, PlaceKind, Street
 from murada.geo.projection import scale_distance
-from murada.geo.selectors.addresses import find_municipality, find_neighbourhood
+from murada.geo.selectors.addresses import list_localities
 from murada.geo.sql import fetch_rows
 
 PLACE_ZOOMS = {PlaceKind.CITY: 12, PlaceKind.NEIGHBOURHOOD: 14, PlaceKind.STREET: 16}
 NEIGHBOURHOOD_LABEL_MIN_ZOOM = 12
 MAX_DISTANCE_FROM_STREETS_M = 100
+
+
+class StagedPlace(NamedTuple):
+    """A place with a label_min_zoom also gets a label, with these properties."""
+
+    properties: dict[str, str]
+    location: Point
+    label_min_zoom: int | None = None
+    boundary: GEOSGeometry | None = None
+    importance: int = 0
 
 
 def build_search_fields(names: Iterable[str], context: str) -> dict[str, str]:
@@ -30,32 +41,37 @@ def build_search_fields(names: Iterable[str], context: str) -> dict[str, str]:
 
 
 def import_places(city: City) -> None:
-    """Create the places of city. Neighbourhoods precede streets, whose context names them."""
-    _import_named_areas(city)
-    if not Place.objects.filter(city=city, kind=PlaceKind.NEIGHBOURHOOD).exists():
-        _import_neighbourhoods_from_world(city)
-    if not Place.objects.filter(city=city, search_name=normalize_search_text(city.name)).exists():
-        _build_place(city, PlaceKind.CITY, {"name": city.name}, _get_street_centre()).save()
-    Place.objects.bulk_create(
-        (
-            _build_place(city, PlaceKind.STREET, json.loads(names), _parse_point(point), length_m)
-            for names, length_m, point in fetch_rows("select_staged_streets")
-        ),
-        batch_size=1000,
-    )
+    """Create the places of city from the largest kind down, since a context names larger ones."""
+    areas = _list_staged_areas()
+    towns = [area for area in areas if area.properties["kind"] == "locality"]
+    neighbourhoods = [area for area in areas if area.properties["kind"] != "locality"]
+    town_names = {normalize_search_text(town.properties["name"]) for town in towns}
+    if normalize_search_text(city.name) not in town_names:
+        # The centre of the bounds can lie in the sea; the median of the streets cannot.
+        [(centre,)] = fetch_rows("select_street_centre")
+        towns.append(StagedPlace({"name": city.name}, _parse_point(centre)))
+    _create_places(city, PlaceKind.CITY, towns)
+    _create_places(city, PlaceKind.NEIGHBOURHOOD, neighbourhoods or _list_world_districts(city))
+    _create_places(city, PlaceKind.STREET, _list_staged_streets())
 
 
-def _import_named_areas(city: City) -> None:
-    for properties_json, min_zoom, point, boundary in fetch_rows("select_staged_places"):
-        properties, location = json.loads(properties_json), _parse_point(point)
-        kind = PlaceKind.CITY if properties["kind"] == "locality" else PlaceKind.NEIGHBOURHOOD
-        place = _build_place(city, kind, properties, location)
-        place.boundary = boundary and GEOSGeometry(boundary)
-        place.save()
-        _create_label(city, properties, location, min_zoom)
+def _list_staged_areas() -> list[StagedPlace]:
+    return [
+        StagedPlace(
+            json.loads(properties), _parse_point(point), min_zoom, outline and GEOSGeometry(outline)
+        )
+        for properties, min_zoom, point, outline in fetch_rows("select_staged_places")
+    ]
 
 
-def _import_neighbourhoods_from_world(city: City) -> None:
+def _list_staged_streets() -> list[StagedPlace]:
+    return [
+        StagedPlace(json.loads(names), _parse_point(point), importance=length_m)
+        for names, length_m, point in fetch_rows("select_staged_streets")
+    ]
+
+
+def _list_world_districts(city: City) -> list[StagedPlace]:
     """GeoNames lists the districts of large cities, which stand in when the extract has none."""
     max_distance = scale_distance(MAX_DISTANCE_FROM_STREETS_M, at=city.bounds.centroid)
     nearby_streets = Street.objects.filter(
@@ -64,36 +80,62 @@ def _import_neighbourhoods_from_world(city: City) -> None:
     world_places = Place.objects.filter(
         Exists(nearby_streets), city=None, location__within=city.bounds
     )
-    # The most populous one is the city itself.
-    for district in world_places.order_by("-importance")[1:]:
-        properties = {"kind": "neighbourhood", "name": district.name}
-        _build_place(city, PlaceKind.NEIGHBOURHOOD, properties, district.location).save()
-        _create_label(city, properties, district.location, NEIGHBOURHOOD_LABEL_MIN_ZOOM)
+    return [
+        StagedPlace(
+            {"kind": "neighbourhood", "name": place.name},
+            place.location,
+            NEIGHBOURHOOD_LABEL_MIN_ZOOM,
+        )
+        # The most populous one is the city itself.
+        for place in world_places.order_by("-importance")[1:]
+    ]
 
 
-def _build_place(
-    city: City, kind: PlaceKind, properties: dict[str, str], location: Point, importance: int = 0
-) -> Place:
-    context = _describe_context(city, kind, location)
-    names = [properties[key] for key in NAME_KEYS if key in properties]
-    return Place(
-        city=city,
-        kind=kind,
-        name=properties["name"],
-        context=context,
-        country_code=_find_country_code(location) if kind == PlaceKind.CITY else "",
-        importance=importance,
-        zoom=PLACE_ZOOMS[kind],
-        location=location,
-        **build_search_fields(names, context),
+def _create_places(city: City, kind: PlaceKind, staged_places: list[StagedPlace]) -> None:
+    contexts = _list_contexts(city, kind, [staged.location for staged in staged_places])
+    Place.objects.bulk_create(
+        _build_place(city, kind, staged, context)
+        for staged, context in zip(staged_places, contexts, strict=True)
+    )
+    MapFeature.objects.bulk_create(
+        MapFeature(
+            city=city,
+            layer="places",
+            min_zoom=staged.label_min_zoom,
+            properties=staged.properties,
+            geometry=staged.location,
+        )
+        for staged in staged_places
+        if staged.label_min_zoom is not None
     )
 
 
-def _describe_context(city: City, kind: PlaceKind, location: Point) -> str:
+def _list_contexts(city: City, kind: PlaceKind, locations: list[Point]) -> list[str]:
+    """A city's context is its country, which search names in the user's language."""
     if kind == PlaceKind.CITY:
-        return ""
-    neighbourhood = find_neighbourhood(location) if kind == PlaceKind.STREET else ""
-    return ", ".join(filter(None, (neighbourhood, find_municipality(location) or city.name)))
+        return [""] * len(locations)
+    contexts = []
+    for neighbourhood, municipality in list_localities(locations):
+        town = municipality or city.name
+        has_neighbourhood = kind == PlaceKind.STREET and neighbourhood
+        contexts.append(f"{neighbourhood}, {town}" if has_neighbourhood else town)
+    return contexts
+
+
+def _build_place(city: City, kind: PlaceKind, staged: StagedPlace, context: str) -> Place:
+    names = [staged.properties[key] for key in NAME_KEYS if key in staged.properties]
+    return Place(
+        city=city,
+        kind=kind,
+        name=names[0],
+        context=context,
+        country_code=_find_country_code(staged.location) if kind == PlaceKind.CITY else "",
+        importance=staged.importance,
+        zoom=PLACE_ZOOMS[kind],
+        location=staged.location,
+        boundary=staged.boundary,
+        **build_search_fields(names, context),
+    )
 
 
 def _find_country_code(location: Point) -> str:
@@ -101,19 +143,5 @@ def _find_country_code(location: Point) -> str:
     return world_places.values_list("country_code", flat=True).first() or ""
 
 
-def _create_label(city: City, properties: dict[str, str], location: Point, min_zoom: int) -> None:
-    MapFeature.objects.create(
-        city=city, layer="places", min_zoom=min_zoom, properties=properties, geometry=location
-    )
-
-
-def _get_street_centre() -> Point:
-    """The centre of the bounds can lie in the sea; the median of the streets cannot."""
-    [(point,)] = fetch_rows("select_street_centre")
-    return _parse_point(point)
-
-
 def _parse_point(hex_ewkb: str) -> Point:
-    point = GEOSGeometry(hex_ewkb)
-    assert isinstance(point, Point)
-    return point
+    return cast("Point", GEOSGeometry(hex_ewkb))

@@ -1,18 +1,25 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import TypeVar
+from typing import NamedTuple, TypeVar
 
 from django.contrib.gis.db.models.functions import Area, GeometryDistance
 from django.contrib.gis.geos import Point
 from django.db.models import Model, QuerySet
 
-from murada.geo.models import Address, City, Place, PlaceKind, Street
+from murada.geo.models import Address, City, Street
 from murada.geo.projection import project_point, scale_distance
+from murada.geo.sql import fetch_rows
 
 MAX_ADDRESS_DISTANCE_M = 50
 MAX_STREET_DISTANCE_M = 300
 MAX_NEIGHBOURHOOD_DISTANCE_M = 1200
 
 ModelT = TypeVar("ModelT", bound=Model)
+
+
+class Locality(NamedTuple):
+    neighbourhood: str
+    municipality: str
 
 
 @dataclass(frozen=True)
@@ -35,44 +42,36 @@ def reverse_geocode(*, lat: float, lng: float) -> GeocodedAddress | None:
     city = City.objects.filter(bounds__intersects=point).order_by(Area("bounds")).first()
     if city is None:
         return None
+    [locality] = list_localities([point])
     street, house_number = _find_street_and_house_number(point)
     return GeocodedAddress(
         street=street,
         house_number=house_number,
-        neighbourhood=find_neighbourhood(point),
-        city=find_municipality(point) or city.name,
+        neighbourhood=locality.neighbourhood,
+        city=locality.municipality or city.name,
     )
 
 
-def find_neighbourhood(point: Point) -> str:
-    """Name the smallest neighbourhood that contains point, or the nearest without a boundary."""
-    neighbourhoods = Place.objects.filter(kind=PlaceKind.NEIGHBOURHOOD)
-    place = _find_containing(neighbourhoods, point) or _find_nearest(
-        neighbourhoods.filter(boundary=None), "location", point, MAX_NEIGHBOURHOOD_DISTANCE_M
+def list_localities(points: Sequence[Point]) -> list[Locality]:
+    """Return the Locality of each of points, which belong to one city, in one query."""
+    if not points:
+        return []
+    rows = fetch_rows(
+        "select_localities",
+        points=[point.ewkt for point in points],
+        max_distance=scale_distance(MAX_NEIGHBOURHOOD_DISTANCE_M, at=points[0]),
     )
-    return place.name if place else ""
-
-
-def find_municipality(point: Point) -> str:
-    place = _find_containing(Place.objects.filter(kind=PlaceKind.CITY), point)
-    return place.name if place else ""
+    return [Locality(*row) for row in rows]
 
 
 def _find_street_and_house_number(point: Point) -> tuple[str, str]:
     # Both parts come from one row: at a corner, the nearest street is often not the address's.
-    if address := _find_nearest(Address.objects.all(), "geometry", point, MAX_ADDRESS_DISTANCE_M):
+    if address := _find_nearest(Address.objects.all(), point, MAX_ADDRESS_DISTANCE_M):
         return address.street, address.house_number
-    street = _find_nearest(Street.objects.all(), "geometry", point, MAX_STREET_DISTANCE_M)
+    street = _find_nearest(Street.objects.all(), point, MAX_STREET_DISTANCE_M)
     return (street.name if street else ""), ""
 
 
-def _find_containing(places: QuerySet[Place], point: Point) -> Place | None:
-    containing_places = places.filter(boundary__intersects=point)
-    return containing_places.only("name").order_by(Area("boundary")).first()
-
-
-def _find_nearest(
-    queryset: QuerySet[ModelT], field_name: str, point: Point, max_distance_m: float
-) -> ModelT | None:
-    within_range = {f"{field_name}__dwithin": (point, scale_distance(max_distance_m, at=point))}
-    return queryset.filter(**within_range).order_by(GeometryDistance(field_name, point)).first()
+def _find_nearest(queryset: QuerySet[ModelT], point: Point, max_distance_m: float) -> ModelT | None:
+    rows = queryset.filter(geometry__dwithin=(point, scale_distance(max_distance_m, at=point)))
+    return rows.defer("geometry").order_by(GeometryDistance("geometry", point)).first()

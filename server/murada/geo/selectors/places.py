@@ -65,14 +65,17 @@ def _match_prefixes(places: QuerySet[Place], words: list[str], near: Point | Non
 def _rank_relevance(text: str) -> Case:
     """Rank whole names before whole words before prefixes, and imported places first in each."""
     is_imported = Q(city__isnull=False)
+    is_imported_area = is_imported & ~Q(kind=PlaceKind.STREET)
     is_major_city = Q(importance__gte=MIN_MAJOR_CITY_POPULATION)
     has_whole_name = Q(search_aliases__contains=f"| {text} |")
+    has_whole_words = Q(search_aliases__contains=f" {text} ")
     conditions = [
         has_whole_name & is_imported,
         has_whole_name & is_major_city,
-        Q(search_aliases__contains=f" {text} ") & is_imported,
+        has_whole_words & is_imported_area,
+        has_whole_words & is_imported,
         Q(search_name=text),
-        is_imported & ~Q(kind=PlaceKind.STREET),
+        is_imported_area,
         Q(search_name__startswith=text) & is_major_city,
         is_imported,
         Q(search_name__contains=text),

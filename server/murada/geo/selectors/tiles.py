@@ -1,5 +1,8 @@
 import hashlib
 
+from django.contrib.gis.db.models.functions import Transform
+
+from murada.common.geometry import WGS84_SRID
 from murada.geo.models import City, Tile
 from murada.geo.tiles import render_tile
 
@@ -8,6 +11,12 @@ def get_city_tiles_version() -> str:
     """Return a value that changes whenever a city is imported or removed."""
     imports = list(City.objects.order_by("pk").values_list("pk", "imported_at"))
     return hashlib.sha256(repr(imports).encode()).hexdigest()[:12]
+
+
+def list_city_bounds() -> list[list[tuple[float, float]]]:
+    """Return the ring of (lng, lat) pairs around each imported city."""
+    cities = City.objects.order_by("pk").annotate(outline=Transform("bounds", WGS84_SRID))
+    return [list(city.outline.coords[0]) for city in cities]
 
 
 def get_city_tile(z: int, x: int, y: int) -> bytes | None:

@@ -4,6 +4,8 @@ from typing import Any
 
 Expression = list[Any]
 Layer = dict[str, Any]
+# Closed GeoJSON coordinates: (lng, lat) pairs.
+Ring = list[tuple[float, float]]
 
 CITY_SOURCE = "cities"
 WORLD_SOURCE = "world"

@@ -7,6 +7,7 @@ from murada.geo.styles.expressions import (
     WORLD_SOURCE,
     Expression,
     Layer,
+    Ring,
     build_layer,
     interpolate_zoom,
     match_property,
@@ -19,16 +20,7 @@ SEMIBOLD_FONT = ["Hanken Grotesk SemiBold"]
 CITY_LABELS_MIN_ZOOM = 12
 
 
-def build_covered_labels(palette: Palette, language: str) -> list[Layer]:
-    """World cities at high zoom. They lie under imported cities, so they show outside those."""
-    return [
-        _build_localities(
-            "world-cities-close", WORLD_SOURCE, palette, language, minzoom=CITY_LABELS_MIN_ZOOM
-        )
-    ]
-
-
-def build_labels(palette: Palette, language: str) -> list[Layer]:
+def build_labels(palette: Palette, language: str, city_bounds: list[Ring]) -> list[Layer]:
     is_major = match_property("kind", "major_road", "highway")
     is_minor = [
         "any",
@@ -40,13 +32,18 @@ def build_labels(palette: Palette, language: str) -> list[Layer]:
         _build_streets("minor-street-names", is_minor, 14.5, palette, language),
         _build_streets("major-street-names", is_major, 14, palette, language),
         _build_neighbourhoods(palette, language),
-        _build_localities(
-            "towns", CITY_SOURCE, palette, language, minzoom=CITY_LABELS_MIN_ZOOM, maxzoom=14
-        ),
-        _build_localities(
-            "world-cities", WORLD_SOURCE, palette, language, maxzoom=CITY_LABELS_MIN_ZOOM
-        ),
+        _build_localities("towns", CITY_SOURCE, palette, language)
+        | {"minzoom": CITY_LABELS_MIN_ZOOM, "maxzoom": 14},
+        _build_localities("world-cities", WORLD_SOURCE, palette, language)
+        | {"filter": _filter_world_cities(city_bounds)},
     ]
+
+
+def _filter_world_cities(city_bounds: list[Ring]) -> Expression:
+    is_inside_city = [
+        ["within", {"type": "Polygon", "coordinates": [ring]}] for ring in city_bounds
+    ]
+    return ["any", ["<", ["zoom"], CITY_LABELS_MIN_ZOOM], ["!", ["any", False, *is_inside_city]]]
 
 
 def _build_streets(
@@ -55,7 +52,7 @@ def _build_streets(
     is_sidewalk = match_property("kind_detail", "sidewalk", "crossing", "cycleway")
     layout = {
         "symbol-placement": "line",
-        "symbol-spacing": 320,
+        "symbol-spacing": interpolate_zoom({15: 240, 16: 150}),
         "text-field": _select_name(language),
         "text-font": REGULAR_FONT,
         "text-size": interpolate_zoom({14: 10, 16: 11.5, 19: 14}),
@@ -95,9 +92,7 @@ def _build_neighbourhoods(palette: Palette, language: str) -> Layer:
     )
 
 
-def _build_localities(
-    layer_id: str, source: str, palette: Palette, language: str, **zoom_range: float
-) -> Layer:
+def _build_localities(layer_id: str, source: str, palette: Palette, language: str) -> Layer:
     population = ["coalesce", ["get", "population"], 0]
     layout = {
         "symbol-sort-key": ["*", -1, population],
@@ -119,7 +114,6 @@ def _build_localities(
         filter=match_property("kind", "locality"),
         layout=layout,
         paint=_build_text_paint(palette.place_label, palette),
-        **zoom_range,
     )
 
 

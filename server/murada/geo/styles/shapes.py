@@ -37,7 +37,7 @@ def build_area_layers(palette: Palette) -> list[Layer]:
     }
     building_paint = {
         "fill-color": palette.building,
-        "fill-opacity": interpolate_zoom({13: 0.6, 14: 1}),
+        "fill-opacity": interpolate_zoom({13: 0.85, 14: 1}),
     }
     is_sea = match_property("kind", "ocean")
     is_inland_water = ["all", match_geometry("Polygon"), ["!", is_sea]]
@@ -71,11 +71,11 @@ def build_road_layers(palette: Palette) -> list[Layer]:
         _build_road("paths", is_path, palette.path, {14: 0.3, 16: 0.8, 19: 3}),
         _build_road("service-roads", is_service, palette.minor_street, {14: 0.5, 16: 1.6, 19: 9}),
         _build_road("railways", match_property("kind", "rail"), palette.rail, {12: 0.5, 19: 2}),
-        _build_road("minor-streets", is_minor, palette.minor_street, {12: 0.5, 15: 2.8, 19: 26}),
+        _build_road("minor-streets", is_minor, palette.minor_street, {12: 0.7, 15: 3, 19: 26}),
         _build_road(
-            "tertiary-streets", is_tertiary, palette.minor_street, {11: 0.7, 15: 4, 19: 32}
+            "tertiary-streets", is_tertiary, palette.minor_street, {11: 0.9, 15: 4, 19: 32}
         ),
-        _build_road("major-streets", is_major, palette.major_street, {9: 0.5, 15: 4.5, 19: 36}),
+        _build_road("major-streets", is_major, palette.major_street, {9: 0.7, 15: 4.8, 19: 36}),
     ]
 
 

@@ -57,3 +57,8 @@ def import_document(document, name="Barcelona"):
 
 def import_grid(size=5, origin=GRID_ORIGIN, name="Barcelona"):
     return import_document(build_grid(size, origin), name)
+
+
+def get_grid_rectangle(left, bottom, right, top):
+    corners = [(left, bottom), (right, bottom), (right, top), (left, top)]
+    return [get_grid_position(*corner) for corner in corners]

@@ -10,7 +10,12 @@ from django.utils.text import slugify
 from django.views.decorators.cache import cache_control
 from django.views.decorators.http import conditional_page, require_safe
 
-from murada.geo.selectors import get_city_tile, get_city_tiles_version, get_world_tile
+from murada.geo.selectors import (
+    get_city_tile,
+    get_city_tiles_version,
+    get_world_tile,
+    list_city_bounds,
+)
 from murada.geo.styles.palettes import PALETTES
 from murada.geo.styles.style import build_style
 from murada.geo.tiles import CITY_MAX_ZOOM, WORLD_MAX_ZOOM, WORLD_TILES_VERSION
@@ -33,6 +38,7 @@ def serve_style(request: HttpRequest, theme: str) -> HttpResponse:
         # The host that the client used, since a phone reaches the server by another name.
         base_url=request.build_absolute_uri("/map"),
         city_tiles_version=get_city_tiles_version(),
+        city_bounds=list_city_bounds(),
     )
     return JsonResponse(style)
 

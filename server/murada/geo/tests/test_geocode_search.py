@@ -1,0 +1,134 @@
+import pytest
+
+from murada.geo.tests.factories import create_world_city
+from murada.geo.tests.grid import build_grid, get_grid_position, import_document, import_grid
+
+pytestmark = pytest.mark.django_db
+
+MADRID = (40.42, -3.7)
+
+
+@pytest.fixture
+def search(guest_client):
+    def request_places(query, **parameters):
+        response = guest_client.get("/geocode/search", {"q": query, **parameters})
+        assert response.status_code == 200
+        return response.json()["results"]
+
+    return request_places
+
+
+def list_names(results):
+    return [result["name"] for result in results]
+
+
+def import_street(name, **tags):
+    document = build_grid(size=2)
+    positions = [get_grid_position(0, 0), get_grid_position(1, 1)]
+    document.add_way(positions, {"highway": "residential", "name": name, **tags})
+    import_document(document)
+
+
+def test_street_result_has_context_position_and_zoom(search):
+    import_street("Carrer de Pallars")
+    lat, lng = get_grid_position(0.5, 0.5)
+
+    assert search("pall") == [
+        {
+            "name": "Carrer de Pallars",
+            "kind": "street",
+            "context": "el Poblenou, Barcelona",
+            "lat": pytest.approx(lat, abs=1e-5),
+            "lng": pytest.approx(lng, abs=1e-5),
+            "zoom": 16,
+        }
+    ]
+
+
+@pytest.mark.parametrize(
+    ("name", "queries"),
+    [
+        ("Carrer del Col·legi", ["col·legi", "coŀlegi", "col.legi", "COLLEGI"]),
+        ("Passatge de l'Eixample", ["l’Eixample", "l'Eixample", "eixample"]),
+        ("Carrer d'Àvila", ["avila", " ÀVILA ", "avila 52", "avila barcelona", "carrer d'avlia"]),
+    ],
+)
+def test_every_spelling_finds_the_street(search, name, queries):
+    import_street(name)
+
+    assert [list_names(search(query))[:1] for query in queries] == [[name]] * len(queries)
+
+
+def test_translated_name_finds_the_street(search):
+    import_street("Carrer Nou", **{"name:es": "Calle Nueva"})
+
+    assert list_names(search("nueva")) == ["Carrer Nou"]
+
+
+def test_neighbourhood_precedes_a_street_with_its_name(search):
+    import_street("Rambla del Poblenou")
+
+    assert list_names(search("poblenou")) == ["el Poblenou", "Rambla del Poblenou"]
+
+
+def test_world_city_is_found_by_an_alias_with_its_country_in_the_language(search):
+    create_world_city("London", lat=51.5, lng=-0.1, country_code="GB", aliases=["Londres"])
+
+    [result] = search("londres", lang="ca")
+
+    assert (result["name"], result["context"]) == ("London", "Regne Unit")
+
+
+def test_country_defaults_to_the_accept_language_header(guest_client):
+    create_world_city("Madrid", lat=MADRID[0], lng=MADRID[1])
+
+    response = guest_client.get("/geocode/search?q=madrid", headers={"Accept-Language": "es"})
+
+    assert response.json()["results"][0]["context"] == "España"
+
+
+def test_imported_city_is_listed_once_and_before_its_namesake(search):
+    create_world_city("Barcelona", lat=41.39, lng=2.16)
+    create_world_city("Barcelona", lat=10.1, lng=-64.7, country_code="VE", population=9_000_000)
+    import_grid(size=2)
+
+    assert [result["context"] for result in search("barcelona")] == ["Spain", "Venezuela"]
+
+
+def test_kind_limits_results_to_cities(search):
+    create_world_city("Valencia", lat=39.5, lng=-0.4)
+    import_street("Carrer de València")
+
+    assert list_names(search("valencia", kind="city")) == ["Valencia"]
+
+
+def test_position_ranks_the_nearer_of_two_streets_first(search):
+    import_grid(size=3)
+    import_grid(size=2, origin=MADRID, name="Madrid")
+
+    results = search("carrer vertical 1", lat=MADRID[0], lng=MADRID[1])
+
+    assert results[0]["context"] == "el Poblenou, Madrid"
+
+
+@pytest.mark.parametrize("query", ["", "%", "_", "&", ":*", "|", "\\", "123"])
+def test_query_without_a_word_to_match_returns_no_results(search, query):
+    create_world_city("Madrid", lat=MADRID[0], lng=MADRID[1])
+
+    assert search(query) == []
+
+
+@pytest.mark.parametrize("query", ["a\0b", "a" * 101])
+def test_invalid_query_returns_400_that_names_the_parameter(guest_client, query):
+    response = guest_client.get("/geocode/search", {"q": query})
+
+    assert response.status_code == 400
+    assert list(response.json()["fields"]) == ["q"]
+
+
+def test_query_count_does_not_grow_with_results(guest_client, count_queries):
+    import_grid()
+
+    one_result_count = count_queries(guest_client, "/geocode/search", {"q": "poblenou"})
+
+    assert count_queries(guest_client, "/geocode/search", {"q": "carrer"}) == one_result_count
