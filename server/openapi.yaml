@@ -234,6 +234,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /feed:
+    get:
+      operationId: list_feed
+      description: Murals and routes by followed users, and works credited to followed
+        artists.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 400
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 50
+          minimum: 1
+          default: 20
+      tags:
+      - feed
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /follows:
     post:
       operationId: create_follow
@@ -624,6 +660,68 @@ paths:
     get:
       operationId: list_own_routes
       description: The signed-in user's routes, including incomplete and hidden ones.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRouteSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/saved-murals:
+    get:
+      operationId: list_saved_murals
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMuralSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/saved-routes:
+    get:
+      operationId: list_saved_routes
       parameters:
       - name: cursor
         in: query
@@ -1191,6 +1289,185 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /users/{handle}:
+    get:
+      operationId: get_profile
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users/{handle}/followers:
+    get:
+      operationId: list_followers
+      description: Empty for a private profile that the viewer does not follow.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRelatedUserList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users/{handle}/following:
+    get:
+      operationId: list_following
+      description: Empty for a private profile that the viewer does not follow.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRelatedUserList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users/{handle}/murals:
+    get:
+      operationId: list_profile_murals
+      description: Empty for a private profile that the viewer does not follow.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMuralSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users/{handle}/routes:
+    get:
+      operationId: list_profile_routes
+      description: Empty for a private profile that the viewer does not follow.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRouteSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     Comment:
@@ -1362,6 +1639,58 @@ components:
       - code
       - fields
       - message
+    FeedItem:
+      type: object
+      description: 'A mural or a route: the other field is null.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/ContentKind'
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+        is_credit:
+          type: boolean
+          readOnly: true
+          description: The viewer follows the mural's artist, not its owner.
+        mural:
+          allOf:
+          - $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+          nullable: true
+        route:
+          allOf:
+          - $ref: '#/components/schemas/RouteSummary'
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - is_credit
+      - mural
+      - published_at
+      - route
+      - type
+    FeedPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedItem'
+          readOnly: true
+        next_cursor:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - next_cursor
+      - results
     FieldError:
       type: object
       properties:
@@ -1976,6 +2305,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/UserSummary'
           readOnly: true
+        actor_follow_status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+        is_actor_public:
+          type: boolean
+          readOnly: true
         target_type:
           allOf:
           - $ref: '#/components/schemas/NotificationTargetType'
@@ -1990,8 +2326,9 @@ components:
         photo:
           allOf:
           - $ref: '#/components/schemas/Photo'
-          readOnly: true
           nullable: true
+          readOnly: true
+          description: Of the mural or the route's first stop.
         comment_body:
           type: string
           readOnly: true
@@ -2005,9 +2342,11 @@ components:
           readOnly: true
       required:
       - actor
+      - actor_follow_status
       - comment_body
       - created_at
       - id
+      - is_actor_public
       - photo
       - read
       - target_id
@@ -2301,6 +2640,100 @@ components:
       required:
       - next_cursor
       - results
+    Profile:
+      type: object
+      description: The mural counts and the cover photo include only what the viewer
+        may see.
+      properties:
+        user:
+          allOf:
+          - $ref: '#/components/schemas/ProfileUser'
+          readOnly: true
+        follow_status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+        is_own:
+          type: boolean
+          readOnly: true
+        can_view_content:
+          type: boolean
+          readOnly: true
+        follows_viewer:
+          type: boolean
+          readOnly: true
+        cover_photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          readOnly: true
+          nullable: true
+        mural_count:
+          type: integer
+          readOnly: true
+        credited_count:
+          type: integer
+          readOnly: true
+        seen_credited_count:
+          type: integer
+          readOnly: true
+          description: Seen by the viewer.
+        follow_request_count:
+          type: integer
+          readOnly: true
+          description: 0 on another user's profile.
+      required:
+      - can_view_content
+      - cover_photo
+      - credited_count
+      - follow_request_count
+      - follow_status
+      - follows_viewer
+      - is_own
+      - mural_count
+      - seen_credited_count
+      - user
+    ProfileUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        is_artist:
+          type: boolean
+          readOnly: true
+        bio:
+          type: string
+          readOnly: true
+        profile_public:
+          type: boolean
+          readOnly: true
+        follower_count:
+          type: integer
+          readOnly: true
+        following_count:
+          type: integer
+          readOnly: true
+      required:
+      - avatar_url
+      - bio
+      - display_name
+      - follower_count
+      - following_count
+      - handle
+      - id
+      - is_artist
+      - profile_public
     RefreshTokenRequest:
       type: object
       properties:

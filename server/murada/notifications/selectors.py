@@ -1,8 +1,10 @@
-from django.db.models import Case, Subquery, When
+from django.db.models import Case, Prefetch, Subquery, When
 
+from murada.accounts.follow_status import build_follow_status
 from murada.accounts.models import User
 from murada.accounts.models.user import NotificationType
 from murada.notifications.models import Notification, NotificationQuerySet, filter_actor_comments
+from murada.routes.models import RouteStop
 
 # The badge shows "99+" past this count, so counting stops there.
 MAX_UNREAD_COUNT = 100
@@ -10,11 +12,16 @@ MAX_UNREAD_COUNT = 100
 
 def list_notifications(*, recipient: User) -> NotificationQuerySet:
     newest_body = Subquery(filter_actor_comments().order_by("-created_at").values("body")[:1])
+    stops = RouteStop.objects.filter_visible(recipient).select_related("mural__cover_photo")
     return (
         Notification.objects.filter_visible(recipient)
         .select_related("actor", "mural__cover_photo", "route")
-        .defer("mural__public_location", "route__geometry")
-        .annotate(comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)))
+        .defer("mural__public_location", "route__geometry", "route__legs", "route__start_location")
+        .prefetch_related(Prefetch("route__stops", stops[:1], "first_stops"))
+        .annotate(
+            comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)),
+            actor_follow_status=build_follow_status(recipient, "actor_id"),
+        )
         .order_by("-created_at", "-id")
     )
 

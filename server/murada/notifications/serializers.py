@@ -1,20 +1,27 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from murada.accounts.follow_status import FollowState
 from murada.accounts.models.user import NotificationType
 from murada.accounts.serializers.summary import UserSummarySerializer
 from murada.common.serializers import OutputSerializer
 from murada.murals.serializers.summary import PhotoSerializer
 from murada.notifications.models import Notification, NotificationTargetType
+from murada.routes.serializers.summary import list_first_murals
 
 
 class NotificationSerializer(OutputSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(NotificationType.choices)
     actor = UserSummarySerializer()
+    actor_follow_status = serializers.ChoiceField(FollowState.choices)
+    is_actor_public = serializers.BooleanField(source="actor.profile_public")
     target_type = serializers.ChoiceField(NotificationTargetType.choices)
     target_id = serializers.UUIDField()
     target_title = serializers.SerializerMethodField()
-    photo = PhotoSerializer(source="mural.cover_photo", allow_null=True)
+    photo = serializers.SerializerMethodField(help_text="Of the mural or the route's first stop.")
     comment_body = serializers.CharField(allow_null=True)
     read = serializers.BooleanField(source="is_read")
     created_at = serializers.DateTimeField()
@@ -22,6 +29,15 @@ class NotificationSerializer(OutputSerializer):
     def get_target_title(self, notification: Notification) -> str:
         target = notification.mural or notification.route
         return target.title if target else ""
+
+    @extend_schema_field(PhotoSerializer(allow_null=True))
+    def get_photo(self, notification: Notification) -> Any:
+        mural = notification.mural
+        if notification.route:
+            mural = next(iter(list_first_murals(notification.route)), None)
+        if mural is None or mural.cover_photo is None:
+            return None
+        return PhotoSerializer(mural.cover_photo, context=self.context).data
 
 
 class UnreadCountSerializer(OutputSerializer):

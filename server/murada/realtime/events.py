@@ -24,7 +24,11 @@ def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-def get_session_group(session_id: UUID | str) -> str:
+def get_mural_group(mural_id: UUID) -> str:
+    return f"mural.{mural_id}"
+
+
+def get_session_group(session_id: UUID) -> str:
     return f"session.{session_id}"
 
 

@@ -1,8 +1,16 @@
 from django.urls import path
 
-from murada.social.views import blocks, comments, follows, reactions
+from murada.social.views import blocks, comments, favourites, feed, follows, profiles, reactions
 
 urlpatterns = [
+    path("feed", feed.FeedView.as_view()),
+    path("users/<str:handle>", profiles.ProfileView.as_view()),
+    path("users/<str:handle>/murals", profiles.ProfileMuralsView.as_view()),
+    path("users/<str:handle>/routes", profiles.ProfileRoutesView.as_view()),
+    path("users/<str:handle>/followers", profiles.FollowersView.as_view()),
+    path("users/<str:handle>/following", profiles.FolloweesView.as_view()),
+    path("me/saved-murals", favourites.SavedMuralsView.as_view()),
+    path("me/saved-routes", favourites.SavedRoutesView.as_view()),
     path("likes", reactions.LikesView.as_view()),
     path("saves", reactions.SavesView.as_view()),
     path("follows", follows.FollowsView.as_view()),

@@ -12,12 +12,8 @@ from murada.common.idempotency import find_replayed_row
 from murada.murals.models import Comment, Mural
 from murada.murals.models.comment import COMMENT_EDIT_WINDOW, CommentStatus
 from murada.notifications.services.direct import create_notification
-from murada.realtime.events import publish_messages
+from murada.realtime.events import get_mural_group, publish_messages
 from murada.social.services.reactions import lock_item
-
-
-def get_mural_group(mural_id: UUID) -> str:
-    return f"mural.{mural_id}"
 
 
 @transaction.atomic
