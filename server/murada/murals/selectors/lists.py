@@ -5,6 +5,8 @@ from murada.murals.models import Mural
 from murada.murals.models.mural import MuralQuerySet
 from murada.murals.selectors.summaries import select_mural_summaries
 
+SEEN_LOG_ORDERING = ("-seen_at", "-id")
+
 
 def list_own_murals(*, owner: User) -> MuralQuerySet:
     murals = Mural.objects.filter_visible(owner).filter(owner=owner)
@@ -16,4 +18,4 @@ def list_seen_murals(*, user: User) -> MuralQuerySet:
         sighting_set__user=user, sighting_set__seen_at__isnull=False
     )
     summaries = select_mural_summaries(murals, user)
-    return summaries.annotate(seen_at=F("sighting_set__seen_at")).order_by("-seen_at", "-id")
+    return summaries.annotate(seen_at=F("sighting_set__seen_at")).order_by(*SEEN_LOG_ORDERING)

@@ -104,4 +104,4 @@ def _load_summaries(
         return []
     distance = Case(*(When(id=pk, then=Value(round(meters, 1))) for meters, pk in nearest))
     murals = select_mural_summaries(Mural.objects.filter(id__in=[pk for _, pk in nearest]), viewer)
-    return list(murals.annotate(distance_m=distance).order_by("distance_m", "id"))
+    return list(murals.annotate(distance_m=distance).order_by(distance, "id"))
