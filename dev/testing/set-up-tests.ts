@@ -1,5 +1,7 @@
+import { resetDataLayer } from "@dev/testing/data-layer";
 import { createFakeServices } from "@dev/testing/fake-services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { stopDataLayer } from "@/lib/data-layer/start-data-layer";
 import { useLanguageStore } from "@/lib/i18n/language-store";
 import { provideServices } from "@/services/provider";
 
@@ -7,4 +9,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   provideServices(createFakeServices());
   useLanguageStore.setState({ chosenLanguage: null });
+  await resetDataLayer();
 });
+
+afterEach(stopDataLayer);

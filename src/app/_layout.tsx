@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { AppProviders } from "@/shared/app-providers/AppProviders";
 import { useAppearance } from "@/shared/app-providers/useAppearance";
+import { useDataLayer } from "@/shared/offline/useDataLayer";
 import { useTheme } from "@/theme/useTheme";
 
 SplashScreen.preventAutoHideAsync();
@@ -23,7 +24,9 @@ const sheetOptions = {
 
 const RootLayout = () => {
   const { colors, scheme } = useTheme();
-  const { isReady } = useAppearance();
+  const appearance = useAppearance();
+  const dataLayer = useDataLayer();
+  const isReady = appearance.isReady && dataLayer.isReady;
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,9 +1,25 @@
+import { phoneConnectivity } from "@/services/connectivity/phone-connectivity";
 import { PhoneDatePicker } from "@/services/date-picker/PhoneDatePicker";
+import { createPhoneFileStorage } from "@/services/file-storage/phone-file-storage";
+import { mapLibreOfflineMaps } from "@/services/offline-maps/maplibre-offline-maps";
+import { disabledPushService } from "@/services/push/disabled-push-service";
+import { webSocket } from "@/services/realtime-socket/web-socket";
+import { createSqliteRecordStorage } from "@/services/record-storage/sqlite-record-storage";
 import { phoneShareSheet } from "@/services/share-sheet/phone-share-sheet";
 import { phoneSystemSettings } from "@/services/system-settings/phone-system-settings";
+import { secureTokenStorage } from "@/services/token-storage/secure-token-storage";
 import type { Services } from "@/services/types";
 
 export const phoneServices: Services = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "",
+  connectivity: phoneConnectivity,
+  realtimeSocket: webSocket,
+  push: disabledPushService,
+  tokenStorage: secureTokenStorage,
+  recordStorage: createSqliteRecordStorage(),
+  documentFiles: createPhoneFileStorage("document"),
+  cacheFiles: createPhoneFileStorage("cache"),
+  offlineMaps: mapLibreOfflineMaps,
   DatePicker: PhoneDatePicker,
   shareSheet: phoneShareSheet,
   systemSettings: phoneSystemSettings,

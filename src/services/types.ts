@@ -1,9 +1,27 @@
+import type { Connectivity } from "@/services/connectivity/types";
 import type { DatePicker } from "@/services/date-picker/types";
+import type { FileStorage } from "@/services/file-storage/types";
+import type { OfflineMaps } from "@/services/offline-maps/types";
+import type { PushService } from "@/services/push/types";
+import type { RealtimeSocket } from "@/services/realtime-socket/types";
+import type { RecordStorage } from "@/services/record-storage/types";
 import type { ShareSheet } from "@/services/share-sheet/types";
 import type { SystemSettings } from "@/services/system-settings/types";
+import type { TokenStorage } from "@/services/token-storage/types";
 
 /** Every capability that has more than one implementation. */
 export type Services = {
+  apiUrl: string;
+  connectivity: Connectivity;
+  realtimeSocket: RealtimeSocket;
+  push: PushService;
+  tokenStorage: TokenStorage;
+  recordStorage: RecordStorage;
+  /** Kept until the app removes them. */
+  documentFiles: FileStorage;
+  /** The system may purge these. */
+  cacheFiles: FileStorage;
+  offlineMaps: OfflineMaps;
   DatePicker: DatePicker;
   shareSheet: ShareSheet;
   systemSettings: SystemSettings;

@@ -1,5 +1,5 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { Photo } from "@/shared/ui/photo/Photo";
 import { Text } from "@/shared/ui/text/Text";
 import { avatarColors } from "@/theme/colors";
 import { radius } from "@/theme/scales";
@@ -34,15 +34,7 @@ export const Avatar = ({ name, url, size = "md" }: AvatarProps) => {
       >
         {initial}
       </Text>
-      {url ? (
-        <Image
-          source={url}
-          recyclingKey={url}
-          alt=""
-          transition={150}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {url ? <Photo photo={{ url }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 };

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { isAxiosError } from "axios";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { isConnectionError, isNotFoundError } from "@/lib/api/errors";
 import { RowsSkeleton } from "@/shared/ui/skeleton/RowsSkeleton";
 import { ErrorState } from "@/shared/ui/states/ErrorState";
 import { NotAvailableState } from "@/shared/ui/states/NotAvailableState";
@@ -19,9 +19,6 @@ export type QueryPlaceholderProps = {
   errorTitle?: string;
 };
 
-export const isNotFoundError = (error: unknown): boolean =>
-  isAxiosError(error) && error.response?.status === 404;
-
 /** What a query without data shows: not available, offline, an error, or its skeleton. */
 export const QueryPlaceholder = ({ query, skeleton, errorTitle }: QueryPlaceholderProps) => {
   const { t } = useTranslation();
@@ -29,9 +26,7 @@ export const QueryPlaceholder = ({ query, skeleton, errorTitle }: QueryPlacehold
   const hasFailed = !!error && fetchStatus === "idle";
 
   if (isNotFoundError(error)) return <NotAvailableState />;
-  if (fetchStatus === "paused" || (hasFailed && isAxiosError(error) && !error.response)) {
-    return <OfflineState onRetry={refetch} />;
-  }
+  if (hasFailed && isConnectionError(error)) return <OfflineState onRetry={refetch} />;
   if (hasFailed) return <ErrorState title={errorTitle} onRetry={refetch} />;
 
   return (

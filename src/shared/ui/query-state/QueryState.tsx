@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { isNotFoundError } from "@/lib/api/errors";
 import {
-  isNotFoundError,
   QueryPlaceholder,
   type QueryPlaceholderProps,
   type QueryStatus,

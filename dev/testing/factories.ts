@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+import type { MuralSummary, Photo, UserSummary } from "@/lib/api/generated/types.gen";
+
+export const API_URL = "https://api.test";
+
+/** The user that `signIn()` signs in by default. */
+export const USER_ID = "00000000-0000-4000-8000-000000000001";
+
+export const buildTokens = (userId = USER_ID) => {
+  const claims = JSON.stringify({ user_id: userId, jti: randomUUID() });
+  const access = `header.${Buffer.from(claims).toString("base64url")}.signature`;
+  return { access, refresh: randomUUID() };
+};
+
+export const buildPage = <Row>(results: Row[], nextCursor: string | null = null) => ({
+  results,
+  next_cursor: nextCursor,
+});
+
+export const buildUserSummary = (overrides: Partial<UserSummary> = {}): UserSummary => ({
+  id: randomUUID(),
+  handle: "kobalt",
+  display_name: "Kobalt",
+  avatar_url: null,
+  is_artist: false,
+  ...overrides,
+});
+
+export const buildPhoto = ({ id = randomUUID(), ...overrides }: Partial<Photo> = {}): Photo => ({
+  id,
+  url: `${API_URL}/photos/${id}.jpg`,
+  thumbnail_url: `${API_URL}/photos/${id}/thumbnail.jpg`,
+  width: 2048,
+  height: 1536,
+  blurhash: "L6PZfSi_.AyE_3t7t7R**0o#DgR4",
+  upload_state: "uploaded",
+  ...overrides,
+});
+
+export const buildMuralSummary = (overrides: Partial<MuralSummary> = {}): MuralSummary => ({
+  id: randomUUID(),
+  title: "La veïna",
+  owner: buildUserSummary(),
+  artist: null,
+  artist_name: "",
+  style: "realism",
+  theme: "portrait",
+  lat: 41.3993,
+  lng: 2.1953,
+  address: "Carrer de Pallars, 122",
+  neighbourhood: "el Poblenou",
+  distance_m: null,
+  cover_photo: buildPhoto(),
+  visibility: "public",
+  status: "active",
+  published_at: "2026-05-01T10:00:00Z",
+  photo_count: 1,
+  like_count: 0,
+  comment_count: 0,
+  save_count: 0,
+  is_gone: false,
+  is_liked: false,
+  is_saved: false,
+  is_seen: false,
+  ...overrides,
+});

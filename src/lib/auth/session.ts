@@ -1,0 +1,33 @@
+import { signOut as requestSignOut } from "@/lib/api/generated/sdk.gen";
+import { cancelGuestPrompt, runDeferredAction } from "@/lib/auth/guest-prompt";
+import { getSession, getUserId, useSessionStore } from "@/lib/auth/session-store";
+import { clearSession, saveSession } from "@/lib/auth/stored-session";
+import { removeUserData } from "@/lib/auth/user-data";
+import { loadOutbox } from "@/lib/outbox/load-outbox";
+
+const readUserId = (accessToken: string): string => {
+  const payload = accessToken.split(".")[1] ?? "";
+  return JSON.parse(atob(payload.replace(/-/g, "+").replace(/_/g, "/"))).user_id;
+};
+
+/** Signs in, resumes the user's unsent writes and completes the action that a guest began. */
+export const startSession = async (tokens: { access: string; refresh: string }): Promise<void> => {
+  const { access, refresh } = tokens;
+  const session = { userId: readUserId(access), access, refresh };
+  const isSameUser = session.userId === getUserId();
+  await saveSession(session);
+  useSessionStore.setState({ session, hasExpired: false });
+  if (!isSameUser) await loadOutbox();
+  runDeferredAction();
+};
+
+/** Ends the session and removes the user's local data, unsent writes included. Works offline. */
+export const signOut = async (): Promise<void> => {
+  const session = getSession();
+  if (!session) return;
+  // If this fails, the refresh token is still gone from the device and expires on the server.
+  requestSignOut({ body: { refresh: session.refresh } }).catch(() => undefined);
+  cancelGuestPrompt();
+  await clearSession({ hasExpired: false });
+  await removeUserData(session.userId);
+};

@@ -1,0 +1,73 @@
+import type { QueryKey } from "@tanstack/react-query";
+import type * as sdk from "@/lib/api/generated/sdk.gen";
+import { queryClient } from "@/lib/cache/query-client";
+
+/** The name of a generated client function, such as `getMural`. */
+export type OperationName = keyof typeof sdk;
+
+type JsonObject = Record<string, unknown>;
+
+const isObject = (value: unknown): value is JsonObject =>
+  typeof value === "object" && value !== null;
+
+export const getOperationName = ([head]: QueryKey): string =>
+  String(isObject(head) ? head._id : head);
+
+const getIsOneOf = (queryKey: QueryKey, operations: string[]) =>
+  operations.includes(getOperationName(queryKey));
+
+/** Refetches the mounted queries of these operations, and marks their others as stale. */
+export const invalidateOperations = (...operations: OperationName[]): void =>
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => getIsOneOf(queryKey, operations),
+  });
+
+/** Like `invalidateOperations`, for the queries that have `id` among their parameters. */
+export const invalidateEntity = (id: string, ...operations: OperationName[]): void =>
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey, queryHash }) =>
+      getIsOneOf(queryKey, operations) && queryHash.includes(id),
+  });
+
+const hasEntity = (value: unknown, id: string): boolean =>
+  isObject(value) &&
+  (value.id === id || Object.values(value).some((child) => hasEntity(child, id)));
+
+const mapObjects = (value: unknown, transform: (object: JsonObject) => JsonObject): unknown => {
+  if (Array.isArray(value)) return value.map((child) => mapObjects(child, transform));
+  if (!isObject(value)) return value;
+  const entries = Object.entries(value).map(([key, child]) => [key, mapObjects(child, transform)]);
+  return transform(Object.fromEntries(entries));
+};
+
+const transformQueriesWithEntity = (id: string, transform: (object: JsonObject) => JsonObject) => {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => hasEntity(state.data, id) });
+  for (const query of queries) {
+    const { data, dataUpdatedAt, isInvalidated, fetchStatus } = query.state;
+    queryClient.setQueryData(query.queryKey, mapObjects(data, transform), {
+      updatedAt: dataUpdatedAt,
+    });
+    // A response in flight may predate the change, so its request starts again.
+    if (isInvalidated || fetchStatus === "fetching") {
+      void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    }
+  }
+};
+
+/** Sets fields on every cached copy of an entity. A copy that lacks a field does not gain it. */
+export const patchCachedEntity = <Entity>(id: string, patch: Partial<Entity>): void =>
+  transformQueriesWithEntity(id, (object) => {
+    if (object.id !== id) return object;
+    const changes = Object.entries(patch).filter(([field]) => field in object);
+    return { ...object, ...Object.fromEntries(changes) };
+  });
+
+/** Removes an entity from every cached page. */
+export const removeFromCachedLists = (id: string): void =>
+  transformQueriesWithEntity(id, (object) =>
+    Array.isArray(object.results)
+      ? { ...object, results: object.results.filter((row) => row.id !== id) }
+      : object,
+  );

@@ -1,0 +1,27 @@
+import { getUserId } from "@/lib/auth/session-store";
+import { reportStorageProblem } from "@/lib/cache/storage-problems";
+import { OUTBOX_ACTIONS } from "@/lib/outbox/action-registry";
+import { sendReadyWrites } from "@/lib/outbox/outbox-sender";
+import { readItems } from "@/lib/outbox/outbox-storage";
+import { type PendingWrite, useOutboxStore } from "@/lib/outbox/outbox-store";
+import type { OutboxItem } from "@/lib/outbox/outbox-types";
+
+const toPendingWrite = (item: OutboxItem): PendingWrite[] => {
+  const definition = OUTBOX_ACTIONS.find(({ name }) => name === item.action);
+  if (!definition) {
+    reportStorageProblem("unreadable_write");
+    return [];
+  }
+  const state = item.state === "sending" ? "queued" : item.state;
+  return [{ ...item, state, definition, isWaitingToRetry: false }];
+};
+
+/** Loads the signed-in user's stored writes and starts to send them. */
+export const loadOutbox = async (): Promise<void> => {
+  const userId = getUserId();
+  if (!userId) return;
+  const items = await readItems(userId);
+  if (userId !== getUserId()) return;
+  useOutboxStore.setState({ writes: items.flatMap(toPendingWrite) });
+  sendReadyWrites();
+};

@@ -1,0 +1,6 @@
+/** Holds the serialized session. */
+export type TokenStorage = {
+  read: () => Promise<string | null>;
+  write: (value: string) => Promise<void>;
+  remove: () => Promise<void>;
+};

@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+import { startDataLayer } from "@/lib/data-layer/start-data-layer";
+import { startDataNotices } from "@/shared/offline/data-notices";
+
+/** Restores the stored data, then runs the background tasks for as long as the app is mounted. */
+export const useDataLayer = (): { isReady: boolean } => {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    startDataLayer().finally(() => setIsReady(true));
+  }, []);
+
+  useEffect(() => {
+    if (!isReady) return;
+    const stops = [startDataNotices()];
+    return () => {
+      for (const stop of stops) stop();
+    };
+  }, [isReady]);
+
+  return { isReady };
+};
