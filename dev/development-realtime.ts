@@ -1,6 +1,6 @@
 import { createFakePushService } from "@dev/fakes/fake-push-service";
 import { createMemorySocket } from "@dev/fakes/memory-socket";
-import { randomUUID } from "expo-crypto";
+import { createId } from "@/lib/api/create-id";
 import type { PushService } from "@/services/push/types";
 import type { RealtimeSocket } from "@/services/realtime-socket/types";
 import { webSocket } from "@/services/realtime-socket/web-socket";
@@ -12,8 +12,8 @@ export const createDevelopmentSocket = (): RealtimeSocket => {
   if (process.env.EXPO_PUBLIC_FAKE_SOCKET !== "1") return webSocket;
   const socket = createMemorySocket();
   setInterval(() => {
-    socket.emit({ type: "notification", notification_id: randomUUID() });
-    socket.emit({ type: "feed", target_type: "mural", target_id: randomUUID() });
+    socket.emit({ type: "notification", notification_id: createId() });
+    socket.emit({ type: "feed", target_type: "mural", target_id: createId() });
   }, CANNED_EVENT_INTERVAL_MS);
   return socket;
 };

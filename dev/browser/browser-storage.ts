@@ -49,7 +49,11 @@ export const createBrowserFileStorage = (root: "cache" | "document"): FileStorag
       return url;
     },
     write: (path, content) => writeBlob(path, new Blob([content], { type: "image/jpeg" })),
-    copy: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
+    copy: async (sourceUri, path) => {
+      const blob = await (await fetch(sourceUri)).blob();
+      await writeBlob(path, blob);
+      return blob.size;
+    },
     getFormPart: async (path) => {
       const blob = await readBlob(path);
       if (!blob) throw new Error(`File ${path} does not exist.`);

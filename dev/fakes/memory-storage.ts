@@ -33,7 +33,10 @@ export const createMemoryFileStorage = (rootUri: string) => {
     paths,
     getUri: async (path) => (paths.has(path) ? `${storage.rootUri}/${path}` : null),
     write: async (path) => void paths.add(path),
-    copy: async (_sourceUri, path) => void paths.add(path),
+    copy: async (_sourceUri, path) => {
+      paths.add(path);
+      return 1;
+    },
     getFormPart: async (path) => {
       const uri = await storage.getUri(path);
       if (!uri) throw new Error(`File ${path} does not exist.`);

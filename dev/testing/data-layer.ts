@@ -7,12 +7,13 @@ import {
   createMemoryRecordStorage,
   createMemoryTokenStorage,
 } from "@dev/fakes/memory-storage";
-import { API_URL, buildTokens, USER_ID } from "@dev/testing/factories";
+import { API_URL, buildMe, buildTokens, USER_ID } from "@dev/testing/factories";
 import { createFakeApi } from "@dev/testing/fake-api";
 import { act } from "@testing-library/react-native";
 import { client } from "@/lib/api/generated/client.gen";
 import { cancelGuestPrompt } from "@/lib/auth/guest-prompt";
 import { startSession } from "@/lib/auth/session";
+import { getUserId } from "@/lib/auth/session-store";
 import { queryClient } from "@/lib/cache/query-client";
 import { useStorageProblemStore } from "@/lib/cache/storage-problems";
 import { startDataLayer, stopDataLayer } from "@/lib/data-layer/start-data-layer";
@@ -39,6 +40,7 @@ export const fakeApi = createFakeApi(() => getDataFakes().connectivity.getConnec
 export const resetDataLayer = async (): Promise<void> => {
   fakeApi.reset();
   fakeApi.on("GET /.*\\.jpg", new ArrayBuffer(1));
+  fakeApi.on("GET /me", () => buildMe({ id: getUserId() ?? USER_ID }));
   client.setConfig({ adapter: fakeApi.adapter });
   const defaults = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, retry: false } });

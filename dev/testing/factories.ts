@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { MuralSummary, Photo, UserSummary } from "@/lib/api/generated/types.gen";
+import type {
+  Me,
+  MuralDetail,
+  MuralSummary,
+  Photo,
+  RouteSummary,
+  UserSummary,
+} from "@/lib/api/generated/types.gen";
 
 export const API_URL = "https://api.test";
 
@@ -62,5 +69,75 @@ export const buildMuralSummary = (overrides: Partial<MuralSummary> = {}): MuralS
   is_liked: false,
   is_saved: false,
   is_seen: false,
+  ...overrides,
+});
+
+export const buildMural = (overrides: Partial<MuralDetail> = {}): MuralDetail => {
+  const photos = overrides.photos ?? [buildPhoto()];
+  return {
+    ...buildMuralSummary({ cover_photo: photos[0], photo_count: photos.length }),
+    photos,
+    description: "",
+    created_date: null,
+    created_at: "2026-05-01T10:00:00Z",
+    updated_at: "2026-05-01T10:00:00Z",
+    gone_at: null,
+    confirmed_at: null,
+    sighting_state: null,
+    is_location_hidden: false,
+    artist_follow_status: "none",
+    tags: [],
+    latest_comments: [],
+    nearby: [],
+    more_by_artist: [],
+    can_edit: false,
+    can_delete: false,
+    can_remove_credit: false,
+    can_report: true,
+    ...overrides,
+  };
+};
+
+export const buildRouteSummary = (overrides: Partial<RouteSummary> = {}): RouteSummary => ({
+  id: randomUUID(),
+  title: "Poblenou walls",
+  owner: buildUserSummary(),
+  theme: "neighbourhood",
+  distance_m: 1200,
+  duration_s: 920,
+  stop_count: 2,
+  cover_photos: [buildPhoto()],
+  lat: 41.3993,
+  lng: 2.1953,
+  start_distance_m: null,
+  follower_count: 0,
+  is_following: false,
+  is_saved: false,
+  has_changed: false,
+  is_approximate: false,
+  is_incomplete: false,
+  visibility: "public",
+  status: "active",
+  published_at: "2026-05-01T10:00:00Z",
+  updated_at: "2026-05-01T10:00:00Z",
+  ...overrides,
+});
+
+export const buildMe = (overrides: Partial<Me> = {}): Me => ({
+  ...buildUserSummary({ id: USER_ID, handle: "walker", display_name: "Walker" }),
+  email: "walker@example.com",
+  bio: "",
+  locale: "en",
+  home_city: "",
+  home_lat: null,
+  home_lng: null,
+  profile_public: true,
+  show_location: true,
+  disabled_notification_types: [],
+  is_moderator: false,
+  has_generated_handle: false,
+  follower_count: 0,
+  following_count: 0,
+  created_at: "2026-05-01T10:00:00Z",
   ...overrides,
 });

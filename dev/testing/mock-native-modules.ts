@@ -28,3 +28,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 80 }),
   };
 });
+
+// jest-expo's stubs of these functions return nothing.
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  getRandomValues: require("node:crypto").randomFillSync,
+  randomUUID: require("node:crypto").randomUUID,
+}));

@@ -21,7 +21,7 @@ let records = new Map<string, PhotoRecord>();
 const fileUris = new Map<string, string>();
 const downloads = new Map<string, Promise<string>>();
 
-const getFileName = (url: string) => url.replace(/^\w+:\/\/[^/]+\//, "").replace(/[^\w.-]/g, "_");
+const getFilePath = (url: string) => `${DIRECTORY}/${url.replace(/[^\w.-]/g, "_")}`;
 
 const getTierIndex = (tier: PhotoTier) => PHOTO_TIERS.indexOf(tier);
 
@@ -71,21 +71,26 @@ const findFileUri = async (url: string): Promise<string | null> => {
   return uri;
 };
 
+const addRecord = async (url: string, byteCount: number, tier: PhotoTier): Promise<void> => {
+  const record = { path: getFilePath(url), byteCount, tier, usedAt: Date.now() };
+  await Promise.all([trimToFit(byteCount), saveRecord(url, record)]);
+};
+
+/** Stores a local file as the content of `url`. */
+export const addLocalPhoto = (url: string, sourceUri: string, tier: PhotoTier): Promise<void> =>
+  getServices()
+    .cacheFiles.copy(sourceUri, getFilePath(url))
+    .then((byteCount) => addRecord(url, byteCount, tier), reportStorageFull);
+
 const downloadPhoto = async (url: string, tier: PhotoTier): Promise<string> => {
   const { data } = await client.instance.get<ArrayBuffer>(url, {
     responseType: "arraybuffer",
     timeout: tier === "full" ? FULL_SIZE_TIMEOUT_MS : client.getConfig().timeout,
   });
-  const path = `${DIRECTORY}/${getFileName(url)}`;
-  try {
-    await getServices().cacheFiles.write(path, new Uint8Array(data));
-  } catch {
-    reportStorageFull();
-    return url;
-  }
-  const trimming = trimToFit(data.byteLength);
-  await saveRecord(url, { path, byteCount: data.byteLength, tier, usedAt: Date.now() });
-  await trimming;
+  await getServices()
+    .cacheFiles.write(getFilePath(url), new Uint8Array(data))
+    .then(() => addRecord(url, data.byteLength, tier), reportStorageFull);
+  // On a full disk, the image component loads a public photo from its URL.
   return (await findFileUri(url)) ?? url;
 };
 

@@ -5,7 +5,7 @@ import { queryClient } from "@/lib/cache/query-client";
 /** The name of a generated client function, such as `getMural`. */
 export type OperationName = keyof typeof sdk;
 
-type JsonObject = Record<string, unknown>;
+export type JsonObject = Record<string, unknown>;
 
 const isObject = (value: unknown): value is JsonObject =>
   typeof value === "object" && value !== null;
@@ -40,7 +40,11 @@ const mapObjects = (value: unknown, transform: (object: JsonObject) => JsonObjec
   return transform(Object.fromEntries(entries));
 };
 
-const transformQueriesWithEntity = (id: string, transform: (object: JsonObject) => JsonObject) => {
+/** Applies `transform` to every object of each cached response that contains the entity `id`. */
+export const transformCachedObjects = (
+  id: string,
+  transform: (object: JsonObject) => JsonObject,
+) => {
   const queries = queryClient
     .getQueryCache()
     .findAll({ predicate: ({ state }) => hasEntity(state.data, id) });
@@ -58,7 +62,7 @@ const transformQueriesWithEntity = (id: string, transform: (object: JsonObject) 
 
 /** Sets fields on every cached copy of an entity. A copy that lacks a field does not gain it. */
 export const patchCachedEntity = <Entity>(id: string, patch: Partial<Entity>): void =>
-  transformQueriesWithEntity(id, (object) => {
+  transformCachedObjects(id, (object) => {
     if (object.id !== id) return object;
     const changes = Object.entries(patch).filter(([field]) => field in object);
     return { ...object, ...Object.fromEntries(changes) };
@@ -66,7 +70,7 @@ export const patchCachedEntity = <Entity>(id: string, patch: Partial<Entity>): v
 
 /** Removes an entity from every cached page. */
 export const removeFromCachedLists = (id: string): void =>
-  transformQueriesWithEntity(id, (object) =>
+  transformCachedObjects(id, (object) =>
     Array.isArray(object.results)
       ? { ...object, results: object.results.filter((row) => row.id !== id) }
       : object,

@@ -1,4 +1,15 @@
+import { createMuralAction } from "@/lib/outbox/actions/create-mural-action";
+import { followAction } from "@/lib/outbox/actions/follow-action";
+import { likeAction } from "@/lib/outbox/actions/like-action";
+import { saveAction } from "@/lib/outbox/actions/save-action";
 import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
 /** Every action, so that a stored item finds its own after a restart. */
-export const OUTBOX_ACTIONS: OutboxAction[] = [];
+export const OUTBOX_ACTIONS: OutboxAction[] = [
+  // Murals
+  createMuralAction,
+  // Reactions
+  followAction,
+  likeAction,
+  saveAction,
+];

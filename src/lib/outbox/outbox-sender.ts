@@ -71,6 +71,7 @@ const createSendContext = (write: PendingWrite, getIsCurrent: () => boolean): Se
     await updateWrite(write.id, { completedSteps: [...completedSteps, name], attempts: 0 });
   },
   getFile: (fileName) => getServices().documentFiles.getFormPart(getItemFilePath(write, fileName)),
+  getFileUri: (fileName) => getServices().documentFiles.getUri(getItemFilePath(write, fileName)),
   setProgress: (progress) => {
     if (getIsCurrent()) patchWrite(write.id, { progress });
   },

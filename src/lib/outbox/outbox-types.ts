@@ -25,6 +25,7 @@ export type SendContext = {
   runStep: (name: string, step: () => Promise<unknown>) => Promise<void>;
   /** Returns a file given to `enqueueWrite`, for a request with `getUploadOptions`. */
   getFile: (fileName: string) => Promise<Blob>;
+  getFileUri: (fileName: string) => Promise<string | null>;
   setProgress: (fraction: number) => void;
 };
 

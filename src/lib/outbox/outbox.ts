@@ -1,4 +1,4 @@
-import { randomUUID } from "expo-crypto";
+import { createId } from "@/lib/api/create-id";
 import { StorageFullError, toFailure } from "@/lib/api/errors";
 import { getUserId } from "@/lib/auth/session-store";
 import {
@@ -19,7 +19,7 @@ const createItem = <Payload>(action: string, payload: Payload): OutboxItem<Paylo
   // The order must survive a clock that is set back, also between launches.
   lastCreatedAt = Math.max(Date.now(), lastCreatedAt + 1, (getWrites().at(-1)?.createdAt ?? 0) + 1);
   return {
-    id: randomUUID(),
+    id: createId(),
     userId,
     action,
     payload,

@@ -16,7 +16,10 @@ export const createPhoneFileStorage = (root: "cache" | "document"): FileStorage 
       return file.exists ? file.uri : null;
     },
     write: async (path, content) => prepareFile(path).write(content),
-    copy: (sourceUri, path) => new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
+    copy: async (sourceUri, path) => {
+      await new File(sourceUri).copy(prepareFile(path), { overwrite: true });
+      return getFile(path).size;
+    },
     getFormPart: async (path) => {
       const { uri, name, type } = getFile(path);
       // React Native's FormData streams a file from this descriptor, which the DOM types lack.

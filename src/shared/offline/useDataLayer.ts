@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 import { startDataLayer } from "@/lib/data-layer/start-data-layer";
+import { startRealtime } from "@/lib/realtime/realtime-client";
 import { startDataNotices } from "@/shared/offline/data-notices";
+import { startPush } from "@/shared/offline/push-registration";
 
 /** Restores the stored data, then runs the background tasks for as long as the app is mounted. */
 export const useDataLayer = (): { isReady: boolean } => {
@@ -12,7 +14,7 @@ export const useDataLayer = (): { isReady: boolean } => {
 
   useEffect(() => {
     if (!isReady) return;
-    const stops = [startDataNotices()];
+    const stops = [startDataNotices(), startRealtime(), startPush()];
     return () => {
       for (const stop of stops) stop();
     };

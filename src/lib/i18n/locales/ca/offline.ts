@@ -1,6 +1,7 @@
 import type { offline as english } from "@/lib/i18n/locales/en/offline";
 
 export const offline: typeof english = {
+  open: "Obre",
   review: "Revisa",
   signIn: "Inicia la sessió",
   rejected: "{{label}}: no s’ha enviat. {{reason}}",

@@ -1,4 +1,5 @@
 export const offline = {
+  open: "Open",
   review: "Review",
   signIn: "Sign in",
   rejected: "{{label}}: not sent. {{reason}}",

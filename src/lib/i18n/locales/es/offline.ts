@@ -1,6 +1,7 @@
 import type { offline as english } from "@/lib/i18n/locales/en/offline";
 
 export const offline: typeof english = {
+  open: "Abrir",
   review: "Revisar",
   signIn: "Iniciar sesión",
   rejected: "{{label}}: no se ha enviado. {{reason}}",

@@ -1,0 +1,46 @@
+import { getMuralQueryKey } from "@/lib/api/generated/@tanstack/react-query.gen";
+import { createMural, getMural } from "@/lib/api/generated/sdk.gen";
+import type { CreateMuralRequest, MuralDetail } from "@/lib/api/generated/types.gen";
+import { queryClient } from "@/lib/cache/query-client";
+import { invalidateOperations } from "@/lib/cache/update-cache";
+import {
+  cacheUploadedPhotos,
+  getThumbnailFileName,
+  type QueuedPhoto,
+  uploadMuralPhotos,
+} from "@/lib/outbox/actions/mural-photos";
+import type { OutboxAction } from "@/lib/outbox/outbox-types";
+
+export type NewMural = Omit<CreateMuralRequest, "photo_ids">;
+
+export type CreateMuralPayload = {
+  mural: NewMural;
+  photos: QueuedPhoto[];
+  /** Shown while the mural is pending, because `mural` holds only the artist's id. */
+  artist: MuralDetail["artist"];
+};
+
+export const createMuralAction: OutboxAction<CreateMuralPayload, MuralDetail> = {
+  name: "create_mural",
+  kind: "create",
+  isUpload: true,
+  getEntityKey: ({ mural }) => `mural:${mural.id}`,
+  send: async ({ mural, photos }, context) => {
+    const body = { ...mural, photo_ids: photos.map(({ id }) => id) };
+    await context.runStep("mural", () => createMural({ body }));
+    await uploadMuralPhotos(mural.id, photos, context);
+    const { data } = await getMural({ path: { mural_id: mural.id } });
+    await cacheUploadedPhotos(data.photos, context);
+    return data;
+  },
+  onSuccess: (mural) => {
+    queryClient.setQueryData(getMuralQueryKey({ path: { mural_id: mural.id } }), mural);
+    invalidateOperations("listOwnMurals", "listUserMurals", "getProfile");
+  },
+  describe: ({ mural, photos }, t) => ({
+    label: t("offline.actions.createMural"),
+    subject: mural.title,
+    text: mural.description,
+    fileNames: photos.map(({ id }) => getThumbnailFileName(id)),
+  }),
+};

@@ -1,0 +1,85 @@
+import type { MuralDetail, UserSummary } from "@/lib/api/generated/types.gen";
+import { useMe } from "@/lib/auth/useMe";
+import {
+  type CreateMuralPayload,
+  createMuralAction,
+  type NewMural,
+} from "@/lib/outbox/actions/create-mural-action";
+import { type LocalPhoto, preparePhotos, toPendingPhoto } from "@/lib/outbox/actions/mural-photos";
+import { enqueueWrite } from "@/lib/outbox/outbox";
+import type { PendingWrite } from "@/lib/outbox/outbox-store";
+import { usePendingWrites } from "@/lib/outbox/usePendingWrites";
+
+export type PendingMural = { mural: MuralDetail; write: PendingWrite<CreateMuralPayload> };
+
+/** Resolves once the mural and copies of its photos are on disk. */
+export const enqueueMural = (
+  mural: NewMural,
+  localPhotos: LocalPhoto[],
+  artist: UserSummary | null = null,
+): Promise<string> => {
+  const { photos, files } = preparePhotos(localPhotos);
+  return enqueueWrite(createMuralAction, { mural, photos, artist }, files);
+};
+
+/** What the server knows and a pending mural does not. */
+const UNSENT_VALUES = {
+  address: "",
+  neighbourhood: "",
+  distance_m: null,
+  status: "active",
+  published_at: null,
+  like_count: 0,
+  comment_count: 0,
+  save_count: 0,
+  is_gone: false,
+  is_liked: false,
+  is_saved: false,
+  is_seen: false,
+  is_location_hidden: false,
+  gone_at: null,
+  confirmed_at: null,
+  sighting_state: null,
+  artist_follow_status: "none",
+  latest_comments: [],
+  nearby: [],
+  more_by_artist: [],
+  can_edit: false,
+  can_delete: false,
+  can_remove_credit: false,
+  can_report: false,
+} satisfies Partial<MuralDetail>;
+
+const toMuralDetail = (write: PendingMural["write"], owner: UserSummary | null): MuralDetail => {
+  const { mural, artist } = write.payload;
+  const photos = write.payload.photos.map((photo) => toPendingPhoto(write, photo));
+  const createdAt = new Date(write.createdAt).toISOString();
+  return {
+    ...UNSENT_VALUES,
+    description: "",
+    artist_name: "",
+    style: "other",
+    theme: "other",
+    visibility: "public",
+    created_date: null,
+    ...mural,
+    tags: (mural.tags ?? []).map((tag) => ({ kind: "theme", is_neighbourhood: false, ...tag })),
+    owner,
+    artist,
+    photos,
+    cover_photo: photos[0] ?? null,
+    photo_count: photos.length,
+    created_at: createdAt,
+    updated_at: createdAt,
+  };
+};
+
+/** The murals that wait in the outbox, newest first, or only the one with `muralId`. */
+export const usePendingMurals = (muralId?: string): PendingMural[] => {
+  const owner = useMe().data ?? null;
+  const writes = usePendingWrites(
+    createMuralAction,
+    ({ mural }) => muralId === undefined || mural.id === muralId,
+  );
+  return writes.map((write) => ({ write, mural: toMuralDetail(write, owner) })).reverse();
+};
