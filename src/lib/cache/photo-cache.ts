@@ -83,7 +83,10 @@ export const addLocalPhoto = (url: string, sourceUri: string, tier: PhotoTier): 
     .then((byteCount) => addRecord(url, byteCount, tier), reportStorageFull);
 
 const downloadPhoto = async (url: string, tier: PhotoTier): Promise<string> => {
-  const { data } = await client.instance.get<ArrayBuffer>(url, {
+  const { origin, pathname, search } = new URL(url);
+  const { data } = await client.get<{ 200: ArrayBuffer }, unknown, true>({
+    baseURL: origin,
+    url: pathname + search,
     responseType: "arraybuffer",
     timeout: tier === "full" ? FULL_SIZE_TIMEOUT_MS : client.getConfig().timeout,
   });

@@ -35,7 +35,7 @@ export const createMuralAction: OutboxAction<CreateMuralPayload, MuralDetail> = 
   },
   onSuccess: (mural) => {
     queryClient.setQueryData(getMuralQueryKey({ path: { mural_id: mural.id } }), mural);
-    invalidateOperations("listOwnMurals", "listUserMurals", "getProfile");
+    invalidateOperations("listOwnMurals", "listProfileMurals", "getProfile");
   },
   describe: ({ mural, photos }, t) => ({
     label: t("offline.actions.createMural"),

@@ -54,8 +54,8 @@ export const followAction: OutboxAction<FollowPayload, FollowState> = {
       "getMe",
       "getProfile",
       "listFeed",
-      "listUserMurals",
-      "listUserRoutes",
+      "listProfileMurals",
+      "listProfileRoutes",
       "listFollowers",
       "listFollowing",
     );
