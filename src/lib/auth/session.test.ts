@@ -195,7 +195,7 @@ describe("error messages", () => {
     [dropConnection(), "Check your connection"],
     [replyWithError(429, "throttled"), "Too many attempts"],
     [replyWithError(400, "code_from_a_newer_server"), "Something went wrong"],
-  ])("describe a failure with status $status", async (failure, expectedText) => {
+  ])("explain a failure to the user (%#)", async (failure, expectedText) => {
     fakeApi.on("GET /me", failure);
 
     expect(getErrorMessage(await catchError(getMe()))).toContain(expectedText);

@@ -1,7 +1,6 @@
 import { createFollow, deleteFollow } from "@/lib/api/generated/sdk.gen";
 import type { FollowState, FollowTargetType } from "@/lib/api/generated/types.gen";
 import {
-  invalidateEntity,
   invalidateOperations,
   type JsonObject,
   transformCachedObjects,
@@ -48,7 +47,7 @@ export const followAction: OutboxAction<FollowPayload, FollowState> = {
   },
   onSuccess: (status, { targetType, targetId }) => {
     transformCachedObjects(targetId, (object) => applyStatus(object, targetId, status));
-    if (targetType === "route") return invalidateEntity(targetId, "getRoute");
+    if (targetType === "route") return;
     // A follow changes what the viewer may see of that user.
     invalidateOperations(
       "getMe",
