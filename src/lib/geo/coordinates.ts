@@ -46,3 +46,9 @@ export const isInBounds = ({ lat, lng }: Coordinates, bounds: Bounds): boolean =
 
 /** Converts to a GeoJSON position. */
 export const toLngLat = ({ lat, lng }: Coordinates): [lng: number, lat: number] => [lng, lat];
+
+/** Converts from a GeoJSON position. A map panned around the world reports longitudes past ±180. */
+export const fromLngLat = ([lng = 0, lat = 0]: number[]): Coordinates => ({
+  lat,
+  lng: Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360),
+});

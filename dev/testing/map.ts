@@ -1,0 +1,26 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
+import { toLngLat } from "@/lib/geo/coordinates";
+import type { MapRegion } from "@/shared/map/camera";
+
+/** Lays out every map on screen and loads its style. MapLibre renders no child before that. */
+export const loadMaps = async (): Promise<void> => {
+  for (const view of await screen.findAllByTestId("map-view")) fireEvent(view, "layout");
+  for (const map of screen.getAllByTestId("map")) fireEvent(map, "didFinishLoadingStyle");
+};
+
+/** Reports the end of a pan or zoom, as the native map does. */
+export const moveMap = ({ center, ...region }: MapRegion): Promise<void> =>
+  act(async () => {
+    fireEvent(screen.getByTestId("map"), "regionDidChange", {
+      nativeEvent: { ...region, center: toLngLat(center) },
+    });
+  });
+
+/** The last camera move that reached the native module. */
+export const getLastCameraMove = (): unknown =>
+  jest.mocked(NativeModules.MLRNCameraModule.setStop).mock.lastCall?.[1];
+
+/** The GeoJSON that the native source with `id` has received. */
+export const getSourceData = <Data = GeoJSON.FeatureCollection>(id: string): Data =>
+  JSON.parse(screen.getByTestId(`source-${id}`).props.data);

@@ -1,0 +1,54 @@
+import { Marker, ViewAnnotation, type ViewAnnotationRef } from "@maplibre/maplibre-react-native";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+import type { RendererMarkerProps } from "@/services/map-renderer/types";
+
+export const PhoneMarker = ({
+  label,
+  zIndex,
+  onPress,
+  onDragEnd,
+  children,
+  ...placement
+}: RendererMarkerProps) => {
+  const annotationRef = useRef<ViewAnnotationRef>(null);
+
+  useEffect(() => annotationRef.current?.refresh());
+
+  const content = (
+    <View
+      accessible
+      role={onPress ? "button" : "img"}
+      aria-label={label}
+      onAccessibilityTap={onPress}
+      collapsable={false}
+    >
+      {children}
+    </View>
+  );
+
+  // Only ViewAnnotation can be dragged; only Marker keeps live views on Android.
+  return onDragEnd ? (
+    <ViewAnnotation
+      {...placement}
+      ref={annotationRef}
+      draggable
+      style={{ zIndex }}
+      onDragEnd={({ nativeEvent }) => onDragEnd(nativeEvent.lngLat)}
+    >
+      {content}
+    </ViewAnnotation>
+  ) : (
+    <Marker
+      {...placement}
+      style={{ zIndex }}
+      onPress={(event) => {
+        // The event would otherwise bubble to the map's onPress.
+        event?.stopPropagation();
+        onPress?.();
+      }}
+    >
+      {content}
+    </Marker>
+  );
+};
