@@ -7,6 +7,7 @@ import {
   createBrowserFileStorage,
 } from "@dev/browser/browser-storage";
 import { browserSystemSettings } from "@dev/browser/browser-system-settings";
+import { browserMapRenderer } from "@dev/browser/map/browser-map-renderer";
 import { createMemoryOfflineMaps } from "@dev/fakes/memory-offline-maps";
 import type { Services } from "@/services/types";
 
@@ -19,6 +20,7 @@ export const browserServices = {
   cacheFiles: createBrowserFileStorage("cache"),
   offlineMaps: createMemoryOfflineMaps(),
   DatePicker: BrowserDatePicker,
+  mapRenderer: browserMapRenderer,
   shareSheet: browserShareSheet,
   systemSettings: browserSystemSettings,
 } satisfies Partial<Services>;

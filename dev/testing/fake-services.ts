@@ -1,11 +1,13 @@
 import { createDataFakes } from "@dev/testing/data-layer";
 import { PhoneDatePicker } from "@/services/date-picker/PhoneDatePicker";
+import { phoneMapRenderer } from "@/services/map-renderer/phone-map-renderer";
 import type { Services } from "@/services/types";
 
 /** Every test starts with a new set; read it with `getServices()`. */
 export const createFakeServices = (): Services => ({
   ...createDataFakes(),
   DatePicker: PhoneDatePicker,
+  mapRenderer: phoneMapRenderer,
   shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   systemSettings: { openAppSettings: jest.fn(), openLocationSettings: jest.fn() },
 });

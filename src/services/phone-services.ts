@@ -1,6 +1,7 @@
 import { phoneConnectivity } from "@/services/connectivity/phone-connectivity";
 import { PhoneDatePicker } from "@/services/date-picker/PhoneDatePicker";
 import { createPhoneFileStorage } from "@/services/file-storage/phone-file-storage";
+import { phoneMapRenderer } from "@/services/map-renderer/phone-map-renderer";
 import { mapLibreOfflineMaps } from "@/services/offline-maps/maplibre-offline-maps";
 import { disabledPushService } from "@/services/push/disabled-push-service";
 import { webSocket } from "@/services/realtime-socket/web-socket";
@@ -21,6 +22,7 @@ export const phoneServices: Services = {
   cacheFiles: createPhoneFileStorage("cache"),
   offlineMaps: mapLibreOfflineMaps,
   DatePicker: PhoneDatePicker,
+  mapRenderer: phoneMapRenderer,
   shareSheet: phoneShareSheet,
   systemSettings: phoneSystemSettings,
 };

@@ -1,6 +1,7 @@
 import type { Connectivity } from "@/services/connectivity/types";
 import type { DatePicker } from "@/services/date-picker/types";
 import type { FileStorage } from "@/services/file-storage/types";
+import type { MapRenderer } from "@/services/map-renderer/types";
 import type { OfflineMaps } from "@/services/offline-maps/types";
 import type { PushService } from "@/services/push/types";
 import type { RealtimeSocket } from "@/services/realtime-socket/types";
@@ -23,6 +24,7 @@ export type Services = {
   cacheFiles: FileStorage;
   offlineMaps: OfflineMaps;
   DatePicker: DatePicker;
+  mapRenderer: MapRenderer;
   shareSheet: ShareSheet;
   systemSettings: SystemSettings;
 };

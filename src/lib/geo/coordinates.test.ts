@@ -1,5 +1,11 @@
 import fc from "fast-check";
-import { calculateBearing, calculateBounds, calculateDistance, fromLngLat, isInBounds } from "@/lib/geo/coordinates";
+import {
+  calculateBearing,
+  calculateBounds,
+  calculateDistance,
+  fromLngLat,
+  isInBounds,
+} from "@/lib/geo/coordinates";
 
 const coordinates = fc.record({
   lat: fc.double({ min: -90, max: 90, noNaN: true }),

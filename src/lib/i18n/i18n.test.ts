@@ -6,10 +6,10 @@ import { ca } from "@/lib/i18n/locales/ca";
 import { en } from "@/lib/i18n/locales/en";
 import { es } from "@/lib/i18n/locales/es";
 
-jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => []) }));
-
 const setDeviceLanguages = (...codes: string[]) =>
-  jest.mocked(getLocales).mockReturnValue(codes.map((languageCode) => ({ languageCode })) as [Locale]);
+  jest
+    .mocked(getLocales)
+    .mockReturnValue(codes.map((languageCode) => ({ languageCode })) as [Locale]);
 
 const listPlaceholders = (strings: object, prefix = ""): string[] =>
   Object.entries(strings).flatMap(([key, value]) =>

@@ -1,7 +1,7 @@
 import SprayCan from "lucide-react-native/icons/spray-can";
 import { useState } from "react";
 import { Image, StyleSheet } from "react-native";
-import { usePhotoUri } from "@/lib/cache/use-photo-uri";
+import { usePhotoUri } from "@/lib/cache/usePhotoUri";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { MapMarker } from "@/shared/map/map-marker/MapMarker";
 import { PIN_SIZE, PinFrame } from "@/shared/map/pin-frame/PinFrame";

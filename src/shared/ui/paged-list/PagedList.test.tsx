@@ -5,7 +5,13 @@ import { PagedList, type PagedQuery } from "@/shared/ui/paged-list/PagedList";
 import { Text } from "@/shared/ui/text/Text";
 
 const createHttpError = (status?: number) =>
-  new AxiosError("Request failed", undefined, undefined, undefined, status ? ({ status } as AxiosResponse) : undefined);
+  new AxiosError(
+    "Request failed",
+    undefined,
+    undefined,
+    undefined,
+    status ? ({ status } as AxiosResponse) : undefined,
+  );
 
 const renderList = async (overrides: Partial<PagedQuery<string>>) => {
   const query: PagedQuery<string> = {
@@ -19,7 +25,13 @@ const renderList = async (overrides: Partial<PagedQuery<string>>) => {
     fetchNextPage: jest.fn(),
     ...overrides,
   };
-  await renderWithProviders(<PagedList query={query} empty={<Text>No rows</Text>} renderItem={({ item }) => <Text>{item}</Text>} />);
+  await renderWithProviders(
+    <PagedList
+      query={query}
+      empty={<Text>No rows</Text>}
+      renderItem={({ item }) => <Text>{item}</Text>}
+    />,
+  );
   return query;
 };
 
@@ -46,7 +58,11 @@ it.each([
 });
 
 it("keeps the loaded rows and retries a failed next page", async () => {
-  const query = await renderList({ data: { pages: [{ results: ["Koi"] }] }, error: createHttpError(500), isFetchNextPageError: true });
+  const query = await renderList({
+    data: { pages: [{ results: ["Koi"] }] },
+    error: createHttpError(500),
+    isFetchNextPageError: true,
+  });
 
   fireEvent.press(screen.getByRole("button", { name: "Retry" }));
 

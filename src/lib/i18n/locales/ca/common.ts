@@ -31,6 +31,7 @@ export const common: typeof english = {
   undo: "Desfés",
   artist: "Artista",
   unknownArtist: "Artista desconegut",
+  muralStatus: { gone: "Esborrat", sending: "Enviant", underReview: "En revisió" },
   tabs: {
     index: "Mapa",
     search: "Cerca",

@@ -29,6 +29,7 @@ export const common = {
   undo: "Undo",
   artist: "Artist",
   unknownArtist: "Unknown artist",
+  muralStatus: { gone: "Gone", sending: "Sending", underReview: "Under review" },
   tabs: {
     index: "Map",
     search: "Search",

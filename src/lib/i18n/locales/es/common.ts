@@ -31,6 +31,7 @@ export const common: typeof english = {
   undo: "Deshacer",
   artist: "Artista",
   unknownArtist: "Artista desconocido",
+  muralStatus: { gone: "Borrado", sending: "Enviando", underReview: "En revisión" },
   tabs: {
     index: "Mapa",
     search: "Buscar",
