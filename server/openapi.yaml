@@ -1234,6 +1234,234 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /routes:
+    post:
+      operationId: create_route
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateRouteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /routes/{route_id}:
+    get:
+      operationId: get_route
+      parameters:
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: update_route
+      parameters:
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateRouteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_route
+      parameters:
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /routes/{route_id}/gpx:
+    get:
+      operationId: export_route_gpx
+      description: The stops as waypoints, and the line as a track.
+      parameters:
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/gpx+xml:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /routes/{route_id}/stops/{mural_id}:
+    put:
+      operationId: add_route_stop
+      description: Appends the mural to the route, unless it is a stop already.
+      parameters:
+      - in: path
+        name: mural_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /routes/generate:
+    post:
+      operationId: generate_walk
+      description: Picks and orders the best murals that fit the time, from the given
+        position.
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GenerateWalkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeneratedWalk'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /routes/preview:
+    post:
+      operationId: preview_route
+      description: The line through the points. The best order keeps the first point
+        first.
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewRouteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoutePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /saves:
     put:
       operationId: set_save
@@ -1600,6 +1828,40 @@ components:
       - lng
       - photo_ids
       - title
+    CreateRouteRequest:
+      type: object
+      description: Without `tags`, the route is tagged with the neighbourhoods of
+        its stops.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 1000
+        theme:
+          $ref: '#/components/schemas/Theme'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteTagRequest'
+          maxItems: 10
+        mural_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: 2 to 30 stops.
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - mural_ids
+      - title
     DeviceRequest:
       type: object
       properties:
@@ -1742,6 +2004,91 @@ components:
       - user
       - route
       type: string
+    GenerateWalkRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        duration_s:
+          type: integer
+          maximum: 14400
+          minimum: 600
+        styles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Style'
+        themes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Theme'
+        only_unseen:
+          type: boolean
+          default: false
+        is_loop:
+          type: boolean
+          default: false
+          description: End at the start.
+      required:
+      - duration_s
+      - lat
+      - lng
+    GeneratedWalk:
+      type: object
+      description: '`legs[i]` arrives at `stops[i]`; a loop has one more leg, back
+        to the start.'
+      properties:
+        geometry:
+          type: string
+          readOnly: true
+          description: An encoded polyline of precision 5; empty without legs.
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Leg'
+          readOnly: true
+        distance_m:
+          type: integer
+          readOnly: true
+        duration_s:
+          type: integer
+          readOnly: true
+          description: The walking time.
+        is_approximate:
+          type: boolean
+          readOnly: true
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+          description: Empty when fewer than two murals fit.
+        total_duration_s:
+          type: integer
+          readOnly: true
+          description: With two minutes at each stop.
+        nearest_area:
+          allOf:
+          - $ref: '#/components/schemas/MuralArea'
+          readOnly: true
+          nullable: true
+          description: Only when `stops` is empty.
+      required:
+      - distance_m
+      - duration_s
+      - geometry
+      - is_approximate
+      - legs
+      - nearest_area
+      - stops
+      - total_duration_s
     GeocodedAddress:
       type: object
       description: An unknown part is an empty string; outside imported cities, every
@@ -1768,6 +2115,24 @@ components:
       - house_number
       - neighbourhood
       - street
+    Leg:
+      type: object
+      description: The part of a line between two consecutive points.
+      properties:
+        geometry:
+          type: string
+          readOnly: true
+          description: An encoded polyline of precision 5.
+        distance_m:
+          type: integer
+          readOnly: true
+        duration_s:
+          type: integer
+          readOnly: true
+      required:
+      - distance_m
+      - duration_s
+      - geometry
     LikeRequest:
       type: object
       properties:
@@ -1899,6 +2264,33 @@ components:
       - locale
       - profile_public
       - show_location
+    MuralArea:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          description: The neighbourhood; empty when unknown.
+        distance_m:
+          type: integer
+          readOnly: true
+        mural_count:
+          type: integer
+          readOnly: true
+      required:
+      - distance_m
+      - lat
+      - lng
+      - mural_count
+      - name
     MuralDetail:
       type: object
       description: Everything that the first view of a mural shows.
@@ -2534,6 +2926,31 @@ components:
           items:
             $ref: '#/components/schemas/TagRequest'
           maxItems: 10
+    PatchedUpdateRouteRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 1000
+        theme:
+          $ref: '#/components/schemas/Theme'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteTagRequest'
+          maxItems: 10
+        mural_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: 2 to 30 stops.
     Photo:
       type: object
       properties:
@@ -2640,6 +3057,35 @@ components:
       required:
       - next_cursor
       - results
+    PositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    PreviewRouteRequest:
+      type: object
+      properties:
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/PositionRequest'
+          description: 2 to 30 points.
+        should_optimize:
+          type: boolean
+          default: false
+      required:
+      - points
     Profile:
       type: object
       description: The mural counts and the cover photo include only what the viewer
@@ -2779,6 +3225,193 @@ components:
       - id
       - is_artist
       - profile_public
+    RouteDetail:
+      type: object
+      description: '`legs[i]` joins `stops[i]` to `stops[i + 1]`.'
+      properties:
+        geometry:
+          type: string
+          readOnly: true
+          description: An encoded polyline of precision 5; empty without legs.
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Leg'
+          readOnly: true
+        distance_m:
+          type: integer
+          readOnly: true
+        duration_s:
+          type: integer
+          readOnly: true
+          description: The walking time.
+        is_approximate:
+          type: boolean
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        theme:
+          allOf:
+          - $ref: '#/components/schemas/Theme'
+          readOnly: true
+        stop_count:
+          type: integer
+          readOnly: true
+        cover_photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+          description: Of the first three stops.
+        lat:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+          description: Of the first stop.
+        lng:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+          description: Of the first stop.
+        start_distance_m:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+          description: From the request's position to the first stop.
+        follower_count:
+          type: integer
+          readOnly: true
+        is_following:
+          type: boolean
+          readOnly: true
+        is_saved:
+          type: boolean
+          readOnly: true
+        has_changed:
+          type: boolean
+          readOnly: true
+          description: Since the viewer followed the route.
+        is_incomplete:
+          type: boolean
+          readOnly: true
+        visibility:
+          allOf:
+          - $ref: '#/components/schemas/Visibility'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ContentStatus'
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteTag'
+          readOnly: true
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+        can_edit:
+          type: boolean
+          readOnly: true
+          description: Edit, add a stop and delete.
+        can_follow:
+          type: boolean
+          readOnly: true
+        can_report:
+          type: boolean
+          readOnly: true
+      required:
+      - can_edit
+      - can_follow
+      - can_report
+      - cover_photos
+      - description
+      - distance_m
+      - duration_s
+      - follower_count
+      - geometry
+      - has_changed
+      - id
+      - is_approximate
+      - is_following
+      - is_incomplete
+      - is_saved
+      - lat
+      - legs
+      - lng
+      - owner
+      - published_at
+      - start_distance_m
+      - status
+      - stop_count
+      - stops
+      - tags
+      - theme
+      - title
+      - updated_at
+      - visibility
+    RoutePreview:
+      type: object
+      properties:
+        geometry:
+          type: string
+          readOnly: true
+          description: An encoded polyline of precision 5; empty without legs.
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Leg'
+          readOnly: true
+        distance_m:
+          type: integer
+          readOnly: true
+        duration_s:
+          type: integer
+          readOnly: true
+          description: The walking time.
+        is_approximate:
+          type: boolean
+          readOnly: true
+        order:
+          type: array
+          items:
+            type: integer
+          readOnly: true
+          description: Indexes of `points`, in walking order.
+      required:
+      - distance_m
+      - duration_s
+      - geometry
+      - is_approximate
+      - legs
+      - order
     RouteSummary:
       type: object
       description: A route in a list.
@@ -2892,6 +3525,31 @@ components:
       - title
       - updated_at
       - visibility
+    RouteTag:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/TagKind'
+          description: Defaults to place.
+      required:
+      - name
+    RouteTagRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/TagKind'
+          description: Defaults to place.
+      required:
+      - name
     SaveRequest:
       type: object
       properties:

@@ -170,6 +170,7 @@ PERIODIC_TASK_INTERVALS = {
     "murada.accounts.tasks.delete_expired_credentials": timedelta(hours=1),
     "murada.accounts.tasks.enqueue_unsent_sign_in_mail": timedelta(seconds=30),
     "murada.notifications.tasks.resume_stalled_fan_outs": timedelta(minutes=1),
+    "murada.routes.tasks.retry_approximate_lines": timedelta(minutes=1),
     "murada.social.tasks.approve_pending_follows": timedelta(minutes=5),
     "murada.social.tasks.purge_toggle_receipts": timedelta(hours=1),
 }

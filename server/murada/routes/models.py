@@ -1,4 +1,6 @@
+from collections.abc import Sequence
 from typing import Self
+from uuid import UUID
 
 from django.contrib.gis.db.models import PointField
 from django.db import models
@@ -7,6 +9,7 @@ from django.utils import timezone
 
 from murada.accounts.models import User
 from murada.accounts.models.content import Content, ContentQuerySet
+from murada.common.geometry import Position
 from murada.geo.walking.walk import Leg, Walk
 from murada.murals.models import Mural, Tag
 from murada.murals.models.categories import Theme
@@ -52,6 +55,12 @@ class Route(Content):
     @property
     def walk(self) -> Walk:
         return Walk([Leg(*leg) for leg in self.legs], is_approximate=self.is_approximate)
+
+    def has_line_through(self, positions: Sequence[Position]) -> bool:
+        return [Position(*row) for row in self.stop_positions] == list(positions)
+
+    def list_active_mural_ids(self) -> list[UUID]:
+        return list(self.stops.filter(is_active=True).values_list("mural_id", flat=True))
 
 
 class RouteStopQuerySet(models.QuerySet["RouteStop"]):

@@ -62,4 +62,4 @@ def build_straight_walk(positions: Sequence[Position], *, should_retry: bool = F
         Leg(polyline.encode([start, end]), round(compute_haversine_m(start, end)))
         for start, end in pairwise(positions)
     ]
-    return Walk(legs, is_approximate=bool(legs), should_retry=should_retry)
+    return Walk(legs, is_approximate=len(set(positions)) > 1, should_retry=should_retry)

@@ -1,0 +1,1 @@
+SELECT set_config('statement_timeout', %(timeout_ms)s::text, true);

@@ -1,0 +1,10 @@
+from importlib import import_module
+
+from django.apps import AppConfig
+
+
+class RoutesConfig(AppConfig):
+    name = "murada.routes"
+
+    def ready(self) -> None:
+        import_module("murada.routes.receivers")

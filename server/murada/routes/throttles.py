@@ -1,0 +1,5 @@
+from murada.common.throttles import WriteThrottle
+
+
+class RoutingThrottle(WriteThrottle):
+    scope = "routing"
