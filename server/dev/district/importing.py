@@ -45,7 +45,7 @@ def build_district() -> OsmDocument:
 def _add_streets(document: OsmDocument) -> None:
     for row, names in layout.ROW_NAMES.items():
         for start, end in pairwise(range(layout.FIRST_COLUMN, layout.LAST_COLUMN + 1)):
-            points = [(start, row), (start + 0.5, row), (end, row)]
+            points: list[GridPoint] = [(start, row), (start + 0.5, row), (end, row)]
             _add_block_side(document, points, layout.find_street(names, start)[0])
     for column, names in layout.COLUMN_NAMES.items():
         for start, end in pairwise(range(layout.FIRST_ROW, layout.LAST_ROW + 1)):

@@ -113,7 +113,9 @@ class Place(models.Model):
     class Meta:
         indexes = [
             GinIndex(
-                fields=["search_aliases"], opclasses=["gin_trgm_ops"], name="geo_place_aliases"
+                fields=["search_aliases", "search_name"],
+                opclasses=["gin_trgm_ops", "gin_trgm_ops"],
+                name="geo_place_aliases",
             )
         ]
 

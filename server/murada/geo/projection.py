@@ -5,7 +5,7 @@ import math
 from django.contrib.gis.geos import Point
 
 MERCATOR_SRID = 3857
-EARTH_RADIUS_M = 6_378_137
+MERCATOR_RADIUS_M = 6_378_137
 MAX_MERCATOR_LAT = 85.051129
 
 
@@ -13,8 +13,8 @@ def project_point(*, lat: float, lng: float) -> Point:
     """Project a WGS 84 position, clamping lat to the range that Mercator covers."""
     clamped_lat = max(-MAX_MERCATOR_LAT, min(MAX_MERCATOR_LAT, lat))
     return Point(
-        EARTH_RADIUS_M * math.radians(lng),
-        EARTH_RADIUS_M * math.asinh(math.tan(math.radians(clamped_lat))),
+        MERCATOR_RADIUS_M * math.radians(lng),
+        MERCATOR_RADIUS_M * math.asinh(math.tan(math.radians(clamped_lat))),
         srid=MERCATOR_SRID,
     )
 
@@ -22,11 +22,11 @@ def project_point(*, lat: float, lng: float) -> Point:
 def unproject_point(point: Point) -> tuple[float, float]:
     """Return the (lat, lng) of a Mercator point."""
     return (
-        math.degrees(math.atan(math.sinh(point.y / EARTH_RADIUS_M))),
-        math.degrees(point.x / EARTH_RADIUS_M),
+        math.degrees(math.atan(math.sinh(point.y / MERCATOR_RADIUS_M))),
+        math.degrees(point.x / MERCATOR_RADIUS_M),
     )
 
 
 def scale_distance(distance_m: float, *, at: Point) -> float:
     """Convert a ground distance to Mercator units, which shrink with the latitude of at."""
-    return distance_m * math.cosh(at.y / EARTH_RADIUS_M)
+    return distance_m * math.cosh(at.y / MERCATOR_RADIUS_M)

@@ -7,7 +7,7 @@ from itertools import product
 
 from django.contrib.gis.geos import Polygon
 
-from murada.geo.projection import EARTH_RADIUS_M
+from murada.geo.projection import MERCATOR_RADIUS_M
 from murada.geo.sql import fetch_rows
 
 # MapLibre magnifies the tiles of a source's maximum zoom for every zoom beyond it.
@@ -18,7 +18,7 @@ CITY_MAX_ZOOM = 15
 # Increment when the importer's world data or render_tile.sql changes: clients cache by URL.
 WORLD_TILES_VERSION = "1"
 
-WORLD_WIDTH = 2 * math.pi * EARTH_RADIUS_M
+WORLD_WIDTH = 2 * math.pi * MERCATOR_RADIUS_M
 # The buffer of render_tile.sql, as a fraction of a tile's width.
 TILE_BUFFER = 64 / 4096
 

@@ -216,9 +216,9 @@ class Migration(migrations.Migration):
             options={
                 "indexes": [
                     django.contrib.postgres.indexes.GinIndex(
-                        fields=["search_aliases"],
+                        fields=["search_aliases", "search_name"],
                         name="geo_place_aliases",
-                        opclasses=["gin_trgm_ops"],
+                        opclasses=["gin_trgm_ops", "gin_trgm_ops"],
                     )
                 ],
             },

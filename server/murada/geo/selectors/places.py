@@ -5,7 +5,7 @@ from babel import Locale
 from django.contrib.gis.db.models.functions import GeometryDistance
 from django.contrib.gis.geos import Point
 from django.contrib.postgres.search import TrigramWordSimilarity
-from django.db.models import Case, Expression, Q, QuerySet, When
+from django.db.models import Case, Expression, F, Q, QuerySet, When
 
 from murada.common.text import normalize_search_text
 from murada.geo.models import Place, PlaceKind
@@ -57,8 +57,8 @@ def _match_prefixes(places: QuerySet[Place], words: list[str], near: Point | Non
         condition &= Q(search_aliases__contains=f" {word}") | Q(search_context__contains=f" {word}")
     ordering: list[Expression] = [_rank_relevance(" ".join(words))]
     if near:
-        # Every town has a Carrer Major; cities stay in order of population.
-        ordering.append(Case(When(city__isnull=False, then=GeometryDistance("location", near))))
+        # Of two namesakes, the nearer one wins unless the other is proportionally larger.
+        ordering.append(GeometryDistance("location", near) / (F("importance") + 1))
     return list(places.filter(condition).order_by(*ordering, "-importance")[:CANDIDATE_COUNT])
 
 
@@ -69,14 +69,16 @@ def _rank_relevance(text: str) -> Case:
     is_major_city = Q(importance__gte=MIN_MAJOR_CITY_POPULATION)
     has_whole_name = Q(search_aliases__contains=f"| {text} |")
     has_whole_words = Q(search_aliases__contains=f" {text} ")
+    has_prefix = Q(search_name__startswith=text)
     conditions = [
         has_whole_name & is_imported,
         has_whole_name & is_major_city,
+        has_prefix & is_imported & Q(kind=PlaceKind.CITY),
         has_whole_words & is_imported_area,
         has_whole_words & is_imported,
         Q(search_name=text),
         is_imported_area,
-        Q(search_name__startswith=text) & is_major_city,
+        has_prefix & is_major_city,
         is_imported,
         Q(search_name__contains=text),
     ]
@@ -87,7 +89,7 @@ def _rank_relevance(text: str) -> Case:
 def _match_similar(places: QuerySet[Place], text: str) -> list[Place]:
     if len(text) < MIN_TYPO_QUERY_LENGTH:
         return []
-    similar_places = places.filter(search_aliases__trigram_word_similar=text).order_by(
+    similar_places = places.filter(search_name__trigram_word_similar=text).order_by(
         TrigramWordSimilarity(text, "search_name").desc(), "-importance"
     )
     return list(similar_places[:CANDIDATE_COUNT])

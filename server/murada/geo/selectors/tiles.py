@@ -1,6 +1,8 @@
 import hashlib
+from typing import cast
 
 from django.contrib.gis.db.models.functions import Transform
+from django.contrib.gis.geos import Polygon
 
 from murada.common.geometry import WGS84_SRID
 from murada.geo.models import City, Tile
@@ -16,7 +18,7 @@ def get_city_tiles_version() -> str:
 def list_city_bounds() -> list[list[tuple[float, float]]]:
     """Return the ring of (lng, lat) pairs around each imported city."""
     cities = City.objects.order_by("pk").annotate(outline=Transform("bounds", WGS84_SRID))
-    return [list(city.outline.coords[0]) for city in cities]
+    return [list(cast("Polygon", city.outline).coords[0]) for city in cities]
 
 
 def get_city_tile(z: int, x: int, y: int) -> bytes | None:

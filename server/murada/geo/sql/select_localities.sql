@@ -10,7 +10,8 @@ SELECT
         ),
         (
             SELECT name FROM geo_place
-            WHERE kind = 'neighbourhood' AND boundary IS NULL AND ST_DWithin(location, point, %(max_distance)s)
+            WHERE kind = 'neighbourhood' AND boundary IS NULL
+                AND ST_DWithin(location, point, %(max_distance)s)
             ORDER BY ST_Distance(location, point)
             LIMIT 1
         ),

@@ -16,6 +16,7 @@ from murada.geo.styles.palettes import Palette
 
 REGULAR_FONT = ["Hanken Grotesk Regular"]
 SEMIBOLD_FONT = ["Hanken Grotesk SemiBold"]
+MARKER_FONT = ["Archivo ExtraBold"]
 # From this zoom, an imported city's own labels replace those of the world layer.
 CITY_LABELS_MIN_ZOOM = 12
 
@@ -37,6 +38,12 @@ def build_labels(palette: Palette, language: str, city_bounds: list[Ring]) -> li
         _build_localities("world-cities", WORLD_SOURCE, palette, language)
         | {"filter": _filter_world_cities(city_bounds)},
     ]
+
+
+def build_marker_font_layer() -> Layer:
+    """Draws nothing: an offline pack holds only the fonts that the style's own layers name."""
+    layout = {"text-field": "0", "text-font": MARKER_FONT}
+    return build_layer("marker-font", "symbol", "places", filter=["literal", False], layout=layout)
 
 
 def _filter_world_cities(city_bounds: list[Ring]) -> Expression:

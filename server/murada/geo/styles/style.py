@@ -37,5 +37,6 @@ def build_style(
             *shapes.build_area_layers(palette),
             *shapes.build_road_layers(palette),
             *labels.build_labels(palette, language, city_bounds),
+            labels.build_marker_font_layer(),
         ],
     }

@@ -95,6 +95,19 @@ def test_imported_city_is_listed_once_and_before_its_namesake(search):
     assert [result["context"] for result in search("barcelona")] == ["Spain", "Venezuela"]
 
 
+def test_prefix_ranks_an_imported_city_before_its_streets(search):
+    import_street("Carrer del Bar")
+
+    assert list_names(search("bar")) == ["Barcelona", "Carrer del Bar"]
+
+
+def test_position_ranks_a_near_city_before_a_larger_namesake(search):
+    create_world_city("Valencia", lat=39.5, lng=-0.4, population=800_000)
+    create_world_city("Valencia", lat=10.2, lng=-68, country_code="VE", population=1_600_000)
+
+    assert search("valencia", lat=MADRID[0], lng=MADRID[1])[0]["context"] == "Spain"
+
+
 def test_kind_limits_results_to_cities(search):
     create_world_city("Valencia", lat=39.5, lng=-0.4)
     import_street("Carrer de València")

@@ -37,13 +37,14 @@ def test_unknown_theme_returns_404(client):
     assert client.get("/map/styles/sepia.json").status_code == 404
 
 
-def test_every_font_of_the_style_and_the_cluster_font_have_glyphs(client):
+def test_every_font_of_the_style_has_glyphs(client):
     style = client.get("/map/styles/dark.json").json()
     fonts = {
         font for layer in style["layers"] for font in layer.get("layout", {}).get("text-font", [])
     }
 
-    for font in [*fonts, "Archivo ExtraBold"]:
+    assert "Archivo ExtraBold" in fonts
+    for font in fonts:
         response = client.get(style["glyphs"].format(fontstack=font, range="0-255"))
         assert (response.status_code, bool(response.content)) == (200, True)
 
