@@ -72,3 +72,7 @@ class MeUpdateSerializer(serializers.Serializer):
 
 class DeviceSerializer(serializers.Serializer):
     push_token = serializers.CharField(max_length=512)
+
+
+class AvatarSerializer(serializers.Serializer):
+    file = serializers.FileField()

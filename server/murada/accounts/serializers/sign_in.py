@@ -49,3 +49,13 @@ class RefreshTokenSerializer(serializers.Serializer):
 class TokenPairSerializer(OutputSerializer):
     access = serializers.CharField()
     refresh = serializers.CharField()
+
+
+class IdTokenSerializer(serializers.Serializer):
+    id_token = serializers.CharField(max_length=MAX_TOKEN_LENGTH)
+    nonce = serializers.CharField(min_length=16, max_length=256)
+    locale = serializers.ChoiceField(Locale.choices, default=Locale.EN.value)
+
+
+class AppleIdTokenSerializer(IdTokenSerializer):
+    authorization_code = serializers.CharField(required=False, max_length=MAX_TOKEN_LENGTH)

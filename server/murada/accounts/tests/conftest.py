@@ -4,6 +4,15 @@ from types import SimpleNamespace
 import pytest
 from rest_framework.test import APIClient
 
+from murada.accounts.tests.identity_provider import identity_provider
+
+__all__ = ["identity_provider"]
+
+
+@pytest.fixture(autouse=True)
+def use_fast_password_hasher(settings):
+    settings.PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+
 
 @pytest.fixture
 def request_mail(db, guest_client, run_jobs, mailoutbox):
