@@ -3,6 +3,62 @@ info:
   title: Murada API
   version: 1.0.0
 paths:
+  /auth/apple:
+    post:
+      operationId: sign_in_with_apple
+      description: Exchanges an Apple ID token, requested with the SHA-256 of `nonce`,
+        for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleIdTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/google:
+    post:
+      operationId: sign_in_with_google
+      description: Exchanges a Google ID token, requested with the SHA-256 of `nonce`,
+        for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/magic:
     post:
       operationId: request_sign_in_link
@@ -486,6 +542,52 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/avatar:
+    put:
+      operationId: upload_avatar
+      description: Replaces the avatar with the central square of `file`.
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AvatarRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: remove_avatar
+      tags:
+      - me
       security:
       - jwtAuth: []
       responses:
@@ -1698,6 +1800,36 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AppleIdTokenRequest:
+      type: object
+      properties:
+        id_token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        nonce:
+          type: string
+          minLength: 16
+          maxLength: 256
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: en
+        authorization_code:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - id_token
+      - nonce
+    AvatarRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Comment:
       type: object
       description: A comment. A deleted one keeps its row, without author or body.
@@ -2115,6 +2247,24 @@ components:
       - house_number
       - neighbourhood
       - street
+    IdTokenRequest:
+      type: object
+      properties:
+        id_token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        nonce:
+          type: string
+          minLength: 16
+          maxLength: 256
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: en
+      required:
+      - id_token
+      - nonce
     Leg:
       type: object
       description: The part of a line between two consecutive points.

@@ -22,7 +22,7 @@ CLIENT_SECRET_KEY = ec.generate_private_key(ec.SECP256R1())
 
 
 @cache
-def get_signing_key(name="published"):
+def get_signing_key(name):
     return rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
@@ -44,7 +44,7 @@ def sign_id_token(provider, *, key_name="published", **overrides):
 
 class ProviderHandler(BaseHTTPRequestHandler):
     def do_GET(self):
-        key = get_signing_key().public_key()
+        key = get_signing_key("published").public_key()
         jwk = jwt.algorithms.RSAAlgorithm.to_jwk(key, as_dict=True)
         pem = key.public_bytes(serialization.Encoding.PEM, serialization.PublicFormat.PKCS1)
         apple_keys = {"keys": [{**jwk, "kid": "key-1", "alg": "RS256", "use": "sig"}]}
