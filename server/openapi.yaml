@@ -3,6 +3,35 @@ info:
   title: Murada API
   version: 1.0.0
 paths:
+  /artist-names:
+    get:
+      operationId: list_artist_names
+      description: Returns up to ten free-text artist credits that match q.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - artist-names
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArtistNameList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/apple:
     post:
       operationId: sign_in_with_apple
@@ -885,6 +914,160 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
   /murals:
+    get:
+      operationId: list_murals
+      description: Searches murals. `distance_m` is measured from lat and lng, or
+        from bbox's centre.
+      parameters:
+      - in: query
+        name: artist_name
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        description: west,south,east,north
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: distance
+        schema:
+          type: number
+          format: double
+          maximum: 20000
+          minimum: 0.001
+        description: A radius in km.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: include_gone
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: only_unseen
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - popular
+          - nearest
+          type: string
+          default: newest
+          minLength: 1
+      - in: query
+        name: style
+        schema:
+          type: array
+          items:
+            enum:
+            - graffiti
+            - lettering
+            - stencil
+            - paste_up
+            - mosaic
+            - realism
+            - illustration
+            - abstract
+            - sticker
+            - other
+            type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - murals
+          - artists
+          - routes
+          - tags
+          type: string
+          default: murals
+          minLength: 1
+        description: Selects what q matches.
+      - in: query
+        name: tag
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: theme
+        schema:
+          type: array
+          items:
+            enum:
+            - portrait
+            - animals
+            - nature
+            - social
+            - history
+            - fantasy
+            - pop_culture
+            - geometric
+            - neighbourhood
+            - other
+            type: string
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMuralSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: create_mural
       description: Declares a mural, which is published once every photo in `photo_ids`
@@ -1235,6 +1418,160 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /murals/pins:
+    get:
+      operationId: list_mural_pins
+      description: Returns up to 200 murals as pins, most popular first, or else one
+        feature a cell.
+      parameters:
+      - in: query
+        name: artist_name
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        description: west,south,east,north
+        required: true
+      - in: query
+        name: distance
+        schema:
+          type: number
+          format: double
+          maximum: 20000
+          minimum: 0.001
+        description: A radius in km.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: include_gone
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: only_unseen
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - popular
+          - nearest
+          type: string
+          default: newest
+          minLength: 1
+      - in: query
+        name: style
+        schema:
+          type: array
+          items:
+            enum:
+            - graffiti
+            - lettering
+            - stencil
+            - paste_up
+            - mosaic
+            - realism
+            - illustration
+            - abstract
+            - sticker
+            - other
+            type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - murals
+          - artists
+          - routes
+          - tags
+          type: string
+          default: murals
+          minLength: 1
+        description: Selects what q matches.
+      - in: query
+        name: tag
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: theme
+        schema:
+          type: array
+          items:
+            enum:
+            - portrait
+            - animals
+            - nature
+            - social
+            - history
+            - fantasy
+            - pop_culture
+            - geometric
+            - neighbourhood
+            - other
+            type: string
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: zoom
+        schema:
+          type: number
+          format: double
+          maximum: 24
+          minimum: 0
+        required: true
+      tags:
+      - murals
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PinCollection'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications:
     get:
       operationId: list_notifications
@@ -1337,6 +1674,115 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
   /routes:
+    get:
+      operationId: list_routes
+      description: Searches complete routes. A route's position is that of its first
+        stop.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        description: west,south,east,north
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: distance
+        schema:
+          type: number
+          format: double
+          maximum: 20000
+          minimum: 0.001
+        description: A radius in km.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - popular
+          - nearest
+          type: string
+          default: newest
+          minLength: 1
+      - in: query
+        name: tag
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: theme
+        schema:
+          type: array
+          items:
+            enum:
+            - portrait
+            - animals
+            - nature
+            - social
+            - history
+            - fantasy
+            - pop_culture
+            - geometric
+            - neighbourhood
+            - other
+            type: string
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - routes
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRouteSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: create_route
       tags:
@@ -1590,6 +2036,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /styles:
+    get:
+      operationId: list_styles
+      description: Returns each style that has a mural, with the thumbnail of its
+        most popular one.
+      tags:
+      - styles
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StyleCoverList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tags:
+    get:
+      operationId: list_tags
+      description: Searches the tags of the murals that the viewer sees, in alphabetical
+        order.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - tags
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTagResultList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /thumbnails/{photo_id}.jpg:
     get:
       operationId: get_thumbnail
@@ -1612,6 +2121,52 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users:
+    get:
+      operationId: list_users
+      description: Searches handles and display names. Artists come first, and then
+        the most followed.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: is_artist
+        schema:
+          type: boolean
+          default: false
+        description: True keeps only artists.
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserResultList'
           description: ''
         4XX:
           description: The request was refused.
@@ -1822,6 +2377,29 @@ components:
       required:
       - id_token
       - nonce
+    ArtistName:
+      type: object
+      description: An artist who is credited by name and has no account.
+      properties:
+        name:
+          type: string
+          readOnly: true
+        mural_count:
+          type: integer
+          readOnly: true
+      required:
+      - mural_count
+      - name
+    ArtistNameList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArtistName'
+          readOnly: true
+      required:
+      - results
     AvatarRequest:
       type: object
       properties:
@@ -2033,6 +2611,14 @@ components:
       - code
       - fields
       - message
+    FeatureCollectionType:
+      enum:
+      - FeatureCollection
+      type: string
+    FeatureType:
+      enum:
+      - Feature
+      type: string
     FeedItem:
       type: object
       description: 'A mural or a route: the other field is null.'
@@ -2976,6 +3562,32 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedTagResultList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagResult'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedUserResultList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserResult'
+        next_cursor:
+          type: string
+          nullable: true
     PatchedCommentEditRequest:
       type: object
       properties:
@@ -3153,6 +3765,73 @@ components:
       - id
       - storage_key
       - upload_state
+    PinCollection:
+      type: object
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/FeatureCollectionType'
+          readOnly: true
+        features:
+          type: array
+          items:
+            $ref: '#/components/schemas/PinFeature'
+          readOnly: true
+      required:
+      - features
+      - type
+    PinFeature:
+      type: object
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/FeatureType'
+          readOnly: true
+        geometry:
+          allOf:
+          - $ref: '#/components/schemas/PointGeometry'
+          readOnly: true
+        properties:
+          allOf:
+          - $ref: '#/components/schemas/PinProperties'
+          readOnly: true
+      required:
+      - geometry
+      - properties
+      - type
+    PinProperties:
+      type: object
+      description: A cluster has only `mural_count`. A pin has every property.
+      properties:
+        mural_count:
+          type: integer
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        artist_handle:
+          type: string
+          nullable: true
+        artist_name:
+          type: string
+        address:
+          type: string
+        thumbnail_url:
+          type: string
+          format: uri
+        like_count:
+          type: integer
+        photo_count:
+          type: integer
+        is_gone:
+          type: boolean
+        is_saved:
+          type: boolean
+        is_seen:
+          type: boolean
+      required:
+      - mural_count
     Place:
       type: object
       properties:
@@ -3207,6 +3886,28 @@ components:
       required:
       - next_cursor
       - results
+    PointGeometry:
+      type: object
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/PointType'
+          readOnly: true
+        coordinates:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+          maxItems: 2
+          minItems: 2
+      required:
+      - coordinates
+      - type
+    PointType:
+      enum:
+      - Point
+      type: string
     PositionRequest:
       type: object
       properties:
@@ -3771,6 +4472,31 @@ components:
       - sticker
       - other
       type: string
+    StyleCover:
+      type: object
+      properties:
+        style:
+          allOf:
+          - $ref: '#/components/schemas/Style'
+          readOnly: true
+        thumbnail_url:
+          type: string
+          format: uri
+          readOnly: true
+          nullable: true
+      required:
+      - style
+      - thumbnail_url
+    StyleCoverList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StyleCover'
+          readOnly: true
+      required:
+      - results
     TagKind:
       enum:
       - style
@@ -3790,6 +4516,30 @@ components:
           default: theme
       required:
       - name
+    TagResult:
+      type: object
+      properties:
+        name:
+          type: string
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/TagKind'
+          readOnly: true
+        mural_count:
+          type: integer
+          readOnly: true
+          description: 100 means 100 or more.
+        thumbnail_url:
+          type: string
+          format: uri
+          readOnly: true
+          nullable: true
+      required:
+      - kind
+      - mural_count
+      - name
+      - thumbnail_url
     Theme:
       enum:
       - portrait
@@ -3841,6 +4591,56 @@ components:
       - uploaded
       - failed
       type: string
+    UserResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        is_artist:
+          type: boolean
+          readOnly: true
+        bio:
+          type: string
+          readOnly: true
+        profile_public:
+          type: boolean
+          readOnly: true
+        follower_count:
+          type: integer
+          readOnly: true
+        follow_status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+        thumbnail_url:
+          type: string
+          format: uri
+          readOnly: true
+          nullable: true
+          description: Of the latest credited work.
+      required:
+      - avatar_url
+      - bio
+      - display_name
+      - follow_status
+      - follower_count
+      - handle
+      - id
+      - is_artist
+      - profile_public
+      - thumbnail_url
     UserSummary:
       type: object
       properties:

@@ -146,6 +146,9 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "FollowTargetType": "murada.social.models.FollowTargetType",
         "NotificationTargetType": "murada.notifications.models.NotificationTargetType",
         "NotificationType": "murada.accounts.models.user.NotificationType",
+        "PointType": ["Point"],
+        "FeatureType": ["Feature"],
+        "FeatureCollectionType": ["FeatureCollection"],
         "SightingState": "murada.murals.models.reactions.SightingState",
         "TagKind": "murada.murals.models.tag.TagKind",
         "CommentStatus": "murada.murals.models.comment.CommentStatus",
@@ -165,6 +168,8 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 
 PERIODIC_TASK_INTERVALS = {
+    "murada.search.tasks.merge_pin_cells": timedelta(minutes=1),
+    "murada.search.tasks.purge_unused_terms": timedelta(days=1),
     "murada.murals.tasks.enqueue_stalled_photos": timedelta(minutes=1),
     "murada.murals.tasks.purge_expired_murals": timedelta(hours=1),
     "murada.accounts.tasks.delete_expired_credentials": timedelta(hours=1),

@@ -34,6 +34,10 @@ def get_ordering_names(queryset: QuerySet) -> list[str]:
     return [str(term).removeprefix("-") for term in queryset.query.order_by]
 
 
+def is_descending(queryset: QuerySet) -> bool:
+    return str(queryset.query.order_by[0]).startswith("-")
+
+
 def encode_cursor(values: list[Any]) -> str:
     return base64.urlsafe_b64encode(orjson.dumps(values)).decode()
 
@@ -55,7 +59,7 @@ def filter_after_cursor(queryset: QuerySet, cursor: str) -> QuerySet:
     scratch_query = queryset.query.clone()
     fields = [scratch_query.resolve_ref(name).output_field for name in names]
     values = decode_cursor(cursor, fields)
-    comparison = LessThan if str(queryset.query.order_by[0]).startswith("-") else GreaterThan
+    comparison = LessThan if is_descending(queryset) else GreaterThan
     return queryset.filter(comparison(Row(*map(F, names)), Row(*map(Value, values))))
 
 
@@ -74,12 +78,15 @@ class KeysetPagination(BasePagination):
         query = validate_input(PageQuerySerializer, request.query_params)
         if "cursor" in query:
             queryset = filter_after_cursor(queryset, query["cursor"])
-        rows = list(queryset[: query["limit"] + 1])
+        rows = self.fetch_rows(queryset, query["limit"] + 1)
         page = rows[: query["limit"]]
         if len(rows) > len(page):
             names = get_ordering_names(queryset)
             self.next_cursor = encode_cursor([getattr(page[-1], name) for name in names])
         return page
+
+    def fetch_rows(self, queryset: QuerySet, row_count: int) -> list[Any]:
+        return list(queryset[:row_count])
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next_cursor": self.next_cursor})

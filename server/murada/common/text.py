@@ -4,6 +4,10 @@ import unicodedata
 # Catalan's geminated l is typed as l·l, ŀl, l.l, l•l or ll.
 GEMINATED_L_PATTERN = re.compile(r"(?<=l)[·.•∙](?=l)")
 WORD_PATTERN = re.compile(r"[^\W_]+")
+# Articles and prepositions in the three interface languages, with Catalan's elided l' and d'.
+STOP_WORDS = frozenset(
+    WORD_PATTERN.findall("a an d de del el els i l la las les los of the un una y")
+)
 
 
 def split_search_words(text: str) -> list[str]:

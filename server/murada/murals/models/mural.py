@@ -1,15 +1,25 @@
 from typing import Self
 
 from django.contrib.gis.db.models import PointField
-from django.contrib.postgres.indexes import GistIndex
+from django.contrib.postgres.indexes import GinIndex, GistIndex
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import Case, F, Func, Q, Value, When
 from django.db.models.functions import Cast, Lower, Round
 
 from murada.accounts.models import User
-from murada.accounts.models.content import Content, ContentQuerySet, ContentStatus, Visibility
+from murada.accounts.models.content import (
+    IS_LIVE,
+    IS_PUBLIC,
+    Content,
+    ContentQuerySet,
+    ContentStatus,
+    Visibility,
+)
 from murada.common.geometry import WGS84_SRID, Position
+from murada.common.spatial import build_geography
 from murada.murals.models.categories import Style, Theme
+from murada.murals.models.ranking import build_grid_x, build_grid_y, build_popularity_rank
 
 HIDDEN_LOCATION_DECIMALS = 3
 # Combining accents, white space and the punctuation that varies between spellings of one name.
@@ -81,6 +91,16 @@ class Mural(Content):
         output_field=PointField(spatial_index=False),
         db_persist=True,
     )
+    grid_x = models.GeneratedField(
+        expression=build_grid_x(build_public_coordinate("lng")),
+        output_field=models.BigIntegerField(),
+        db_persist=True,
+    )
+    grid_y = models.GeneratedField(
+        expression=build_grid_y(build_public_coordinate("lat")),
+        output_field=models.BigIntegerField(),
+        db_persist=True,
+    )
 
     # Set while the work is painted over or removed.
     gone_at = models.DateTimeField(null=True, blank=True)
@@ -90,6 +110,13 @@ class Mural(Content):
     like_count = models.PositiveIntegerField(default=0)
     comment_count = models.PositiveIntegerField(default=0)
     save_count = models.PositiveIntegerField(default=0)
+    popularity_rank = models.GeneratedField(
+        expression=build_popularity_rank(),
+        output_field=models.FloatField(null=True),
+        db_persist=True,
+    )
+    # The search app writes it.
+    search_vector = SearchVectorField(default="", editable=False)
 
     objects = MuralQuerySet.as_manager()
 
@@ -104,7 +131,20 @@ class Mural(Content):
             ),
         ]
         indexes = [
-            GistIndex(fields=["public_location"], name="mural_public_location"),
+            # Serves a box, in the order of distance, popularity or date.
+            GistIndex(
+                fields=["public_location", "popularity_rank", "published_at"],
+                name="mural_ranked_location",
+            ),
+            GistIndex(
+                build_geography("public_location"), condition=IS_LIVE, name="mural_geography"
+            ),
+            GinIndex(fields=["search_vector"], condition=IS_LIVE, name="mural_search_vector"),
+            models.Index(fields=["grid_x", "grid_y"], name="mural_grid_position"),
+            models.Index(
+                fields=["style", "-popularity_rank"], condition=IS_LIVE, name="mural_style_popular"
+            ),
+            models.Index(fields=["owner"], condition=~IS_PUBLIC, name="mural_owner_non_public"),
             models.Index(fields=["owner", "-published_at", "-id"], name="mural_owner_newest"),
             models.Index(
                 fields=["artist", "-published_at", "-id"],

@@ -7,7 +7,7 @@ from django.db.models import Case, Value, When
 
 from murada.accounts.models import User
 from murada.common.geometry import EARTH_RADIUS_M, Position, compute_haversine_m
-from murada.common.text import split_search_words
+from murada.common.text import STOP_WORDS, split_search_words
 from murada.murals.models import Mural
 from murada.murals.models.mural import MuralQuerySet
 from murada.murals.selectors.summaries import select_mural_summaries
@@ -20,29 +20,6 @@ MAX_ROUNDING_ERROR_M = 79
 MAX_DUPLICATE_CANDIDATE_COUNT = 200
 MAX_DUPLICATE_COUNT = 3
 MIN_TITLE_SIMILARITY = 0.75
-# Articles and prepositions in the three interface languages.
-STOP_WORDS = frozenset(
-    [
-        "a",
-        "an",
-        "d",
-        "de",
-        "del",
-        "el",
-        "els",
-        "i",
-        "l",
-        "la",
-        "las",
-        "les",
-        "los",
-        "of",
-        "the",
-        "un",
-        "una",
-        "y",
-    ]
-)
 
 
 def list_nearby_murals(*, mural: Mural, viewer: User | None) -> list[Mural]:

@@ -1,0 +1,79 @@
+"""Counts the murals in each map cell."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+
+from django.db.models import Count, F, Q, Sum
+
+from murada.accounts.models import Block, User, UserFollow
+from murada.accounts.models.content import IS_PUBLIC
+from murada.common.spatial import BoundingBox
+from murada.murals.models import Mural
+from murada.murals.models.mural import MuralQuerySet
+from murada.search.grid import CellTotal, get_cell_size, list_cell_ranges
+from murada.search.models import PinCell
+
+# x, y, mural_count, grid_x_sum, grid_y_sum
+CellRow = tuple[int, int, int, int, int]
+
+
+def count_murals_by_cell(*, murals: MuralQuerySet, level: int) -> list[CellTotal]:
+    return _sum_rows(added_rows=_group_by_cell(murals, level))
+
+
+def read_stored_cells(*, viewer: User | None, box: BoundingBox, level: int) -> list[CellTotal]:
+    """Returns the cells that touch `box`, from the stored counts of public murals.
+
+    It adds the non-public murals that `viewer` sees, and subtracts those of blocked users.
+    """
+    is_in_box = Q()
+    is_mural_in_box = Q()
+    cell_size = get_cell_size(level)
+    for (west, east), (north, south) in list_cell_ranges(box, level):
+        is_in_box |= Q(x__range=(west, east), y__range=(north, south))
+        is_mural_in_box |= Q(
+            grid_x__range=(west * cell_size, (east + 1) * cell_size - 1),
+            grid_y__range=(north * cell_size, (south + 1) * cell_size - 1),
+        )
+    stored_rows = PinCell.objects.filter(is_in_box, level=level).values_list(
+        "x", "y", "mural_count", "grid_x_sum", "grid_y_sum"
+    )
+    if viewer is None:
+        return _sum_rows(added_rows=stored_rows)
+    murals = Mural.objects.filter(is_mural_in_box, gone_at=None)
+    return _sum_rows(
+        added_rows=[*stored_rows, *_group_by_cell(_filter_non_public(murals, viewer), level)],
+        subtracted_rows=_group_by_cell(_filter_blocked(murals, viewer), level),
+    )
+
+
+def _filter_non_public(murals: MuralQuerySet, viewer: User) -> MuralQuerySet:
+    # filter_listed decides; the owner list only lets PostgreSQL use the owner index.
+    followee_ids = UserFollow.objects.filter(follower=viewer).values("followee_id")
+    owner_ids = followee_ids.union(User.objects.filter(id=viewer.id).values("id"), all=True)
+    return murals.filter_listed(viewer).filter(~IS_PUBLIC, owner_id__in=owner_ids)
+
+
+def _filter_blocked(murals: MuralQuerySet, viewer: User) -> MuralQuerySet:
+    blocked_ids = Block.objects.filter(blocker=viewer).values("blocked_id")
+    blocker_ids = Block.objects.filter(blocked=viewer).values("blocker_id")
+    return murals.filter_listed(None).filter(owner_id__in=blocked_ids.union(blocker_ids, all=True))
+
+
+def _group_by_cell(murals: MuralQuerySet, level: int) -> list[CellRow]:
+    cell_size = get_cell_size(level)
+    cells = murals.values_list(F("grid_x") / cell_size, F("grid_y") / cell_size)
+    return list(cells.annotate(Count("id"), Sum("grid_x"), Sum("grid_y")))
+
+
+def _sum_rows(
+    *, added_rows: Iterable[CellRow], subtracted_rows: Iterable[CellRow] = ()
+) -> list[CellTotal]:
+    totals: defaultdict[tuple[int, int], CellTotal] = defaultdict(CellTotal)
+    for sign, rows in ((1, added_rows), (-1, subtracted_rows)):
+        for x, y, mural_count, grid_x_sum, grid_y_sum in rows:
+            total = totals[x, y]
+            total.mural_count += sign * mural_count
+            total.grid_x_sum += sign * grid_x_sum
+            total.grid_y_sum += sign * grid_y_sum
+    return [total for total in totals.values() if total.mural_count > 0]
