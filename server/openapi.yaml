@@ -586,6 +586,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_account
+      description: Deletes the account and ends its sessions. This cannot be undone.
+      parameters:
+      - in: query
+        name: murals
+        schema:
+          enum:
+          - delete
+          - anonymize
+          type: string
+          default: delete
+          minLength: 1
+        description: '`anonymize` keeps the public murals without an owner.'
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/avatar:
     put:
       operationId: upload_avatar
@@ -650,6 +677,29 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/export:
+    get:
+      operationId: export_own_data
+      description: The signed-in user's data as JSON files, with their photos, in
+        one ZIP archive.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: The request was refused.
           content:

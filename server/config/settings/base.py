@@ -176,6 +176,7 @@ PERIODIC_TASK_INTERVALS = {
     "murada.accounts.tasks.enqueue_unsent_sign_in_mail": timedelta(seconds=30),
     "murada.notifications.tasks.resume_stalled_fan_outs": timedelta(minutes=1),
     "murada.routes.tasks.retry_approximate_lines": timedelta(minutes=1),
+    "murada.privacy.tasks.resume_stalled_deletions": timedelta(minutes=2),
     "murada.social.tasks.approve_pending_follows": timedelta(minutes=5),
     "murada.social.tasks.purge_toggle_receipts": timedelta(hours=1),
 }

@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from murada.privacy import views
+
+urlpatterns = [
+    path("me", views.DeletableMeView.as_view()),
+    path("me/export", views.DataExportView.as_view()),
+    path("terms", views.render_legal_page, {"page_name": "terms"}),
+    path("privacy", views.render_legal_page, {"page_name": "privacy"}),
+    path("delete-account", views.render_legal_page, {"page_name": "delete_account"}),
+    path("contact", views.render_legal_page, {"page_name": "contact"}),
+]

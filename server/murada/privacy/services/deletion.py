@@ -1,0 +1,44 @@
+from django.db import transaction
+
+from murada.accounts.models import SignInLink, User
+from murada.accounts.models.user import UserStatus
+from murada.accounts.services.sessions import end_user_sessions
+from murada.accounts.services.users import update_user
+from murada.common.jobs import enqueue_on_commit
+from murada.privacy import tasks
+from murada.privacy.models import AccountDeletion
+from murada.privacy.services.erasure import withdraw_content
+
+
+@transaction.atomic
+def delete_account(*, user: User, mural_disposal: str) -> None:
+    """Removes the account from every response now, and leaves files and counters to a job."""
+    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    if user.status == UserStatus.DELETED:
+        return
+    revocable_identities = user.identities.exclude(revocation_token="")
+    deletion = AccountDeletion.objects.create(
+        user=user,
+        mural_disposal=mural_disposal,
+        avatar_id=user.avatar_id,
+        apple_tokens=list(revocable_identities.values_list("revocation_token", flat=True)),
+    )
+    _release_identifiers(user)
+    end_user_sessions(user=user)
+    withdraw_content(user=user, mural_disposal=mural_disposal)
+    enqueue_on_commit(tasks.erase_account, deletion.id)
+
+
+def _release_identifiers(user: User) -> None:
+    """Frees the address, handle and identities, so that signing in again starts a new account."""
+    user.identities.all().delete()
+    SignInLink.objects.filter(email=user.email).delete()
+    update_user(
+        user=user,
+        status=UserStatus.DELETED,
+        email=f"{user.id}@deleted.invalid",
+        handle=user.id.hex[:30],
+        display_name="",
+        bio="",
+        avatar_id=None,
+    )
