@@ -3,7 +3,7 @@ from celery import shared_task
 from murada.notifications.services.fan_out import list_stalled_fan_out_ids, process_fan_out_batch
 
 
-@shared_task(queue="fan_out")
+@shared_task
 def run_fan_out(fan_out_id: int) -> None:
     # One batch a task, so that small fan-outs interleave with a large one.
     if process_fan_out_batch(fan_out_id=fan_out_id):

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from murada.sharing import views
+
+urlpatterns = [
+    path("m/<uuid:mural_id>", views.show_mural),
+    path("r/<uuid:route_id>", views.show_route),
+    path("u/<str:handle>", views.show_profile),
+    path(".well-known/apple-app-site-association", views.serve_apple_association),
+    path(".well-known/assetlinks.json", views.serve_android_asset_links),
+]
