@@ -12,16 +12,16 @@ MAX_UNREAD_COUNT = 100
 
 def list_notifications(*, recipient: User) -> NotificationQuerySet:
     newest_body = Subquery(filter_actor_comments().order_by("-created_at").values("body")[:1])
+    actors = User.objects.annotate(follow_status=build_follow_status(recipient))
     stops = RouteStop.objects.filter_visible(recipient).select_related("mural__cover_photo")
     return (
         Notification.objects.filter_visible(recipient)
-        .select_related("actor", "mural__cover_photo", "route")
+        .select_related("mural__cover_photo", "route")
         .defer("mural__public_location", "route__geometry", "route__legs", "route__start_location")
-        .prefetch_related(Prefetch("route__stops", stops[:1], "first_stops"))
-        .annotate(
-            comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)),
-            actor_follow_status=build_follow_status(recipient, "actor_id"),
+        .prefetch_related(
+            Prefetch("actor", actors), Prefetch("route__stops", stops[:1], "first_stops")
         )
+        .annotate(comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)))
         .order_by("-created_at", "-id")
     )
 

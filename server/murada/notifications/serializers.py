@@ -3,9 +3,8 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from murada.accounts.follow_status import FollowState
 from murada.accounts.models.user import NotificationType
-from murada.accounts.serializers.summary import UserSummarySerializer
+from murada.accounts.serializers.related import RelatedUserSerializer
 from murada.common.serializers import OutputSerializer
 from murada.murals.serializers.summary import PhotoSerializer
 from murada.notifications.models import Notification, NotificationTargetType
@@ -15,9 +14,7 @@ from murada.routes.serializers.summary import list_first_murals
 class NotificationSerializer(OutputSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(NotificationType.choices)
-    actor = UserSummarySerializer()
-    actor_follow_status = serializers.ChoiceField(FollowState.choices)
-    is_actor_public = serializers.BooleanField(source="actor.profile_public")
+    actor = RelatedUserSerializer()
     target_type = serializers.ChoiceField(NotificationTargetType.choices)
     target_id = serializers.UUIDField()
     target_title = serializers.SerializerMethodField()

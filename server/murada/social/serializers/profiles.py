@@ -1,14 +1,12 @@
 from rest_framework import serializers
 
-from murada.accounts.follow_status import FollowState
-from murada.accounts.serializers.summary import UserSummarySerializer
+from murada.accounts.serializers.related import RelatedUserSerializer
 from murada.common.serializers import OutputSerializer
 from murada.murals.serializers.summary import PhotoSerializer
 
 
-class ProfileUserSerializer(UserSummarySerializer):
+class ProfileUserSerializer(RelatedUserSerializer):
     bio = serializers.CharField()
-    profile_public = serializers.BooleanField()
     follower_count = serializers.IntegerField()
     following_count = serializers.IntegerField()
 
@@ -17,7 +15,6 @@ class ProfileSerializer(OutputSerializer):
     """The mural counts and the cover photo include only what the viewer may see."""
 
     user = ProfileUserSerializer(source="profile.user")
-    follow_status = serializers.ChoiceField(FollowState.choices, source="profile.follow_status")
     is_own = serializers.BooleanField(source="profile.is_own")
     can_view_content = serializers.BooleanField(source="profile.can_view_content")
     follows_viewer = serializers.BooleanField()

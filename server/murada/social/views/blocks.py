@@ -8,9 +8,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from murada.accounts.models.user import UserQuerySet
+from murada.accounts.serializers.related import RelatedUserSerializer
 from murada.accounts.viewer import get_signed_in_user
 from murada.social.selectors.users import list_blocked_users
-from murada.social.serializers.users import RelatedUserSerializer
 from murada.social.services.blocks import block_user, unblock_user
 
 

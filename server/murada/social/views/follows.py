@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 from murada.accounts.follow_status import FollowState
 from murada.accounts.models.relationships import FollowStatus
 from murada.accounts.models.user import UserQuerySet
+from murada.accounts.serializers.related import RelatedUserSerializer
 from murada.accounts.viewer import get_signed_in_user
 from murada.common.serializers import validate_input
 from murada.social.models import FollowTargetType
@@ -19,7 +20,6 @@ from murada.social.serializers.toggles import (
     FollowSerializer,
     FollowTargetSerializer,
 )
-from murada.social.serializers.users import RelatedUserSerializer
 from murada.social.services import follows
 from murada.social.services.reactions import follow_route, unfollow_route
 

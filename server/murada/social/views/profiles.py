@@ -5,6 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from murada.accounts.models.user import UserQuerySet
+from murada.accounts.serializers.related import RelatedUserSerializer
 from murada.accounts.viewer import get_viewer
 from murada.murals.models.mural import MuralQuerySet
 from murada.murals.serializers.summary import MuralSummarySerializer
@@ -13,7 +14,6 @@ from murada.routes.serializers.summary import RouteSummarySerializer
 from murada.social.selectors import profiles
 from murada.social.selectors.users import list_followees, list_followers
 from murada.social.serializers.profiles import ProfileSerializer
-from murada.social.serializers.users import RelatedUserSerializer
 
 
 class ProfileView(APIView):

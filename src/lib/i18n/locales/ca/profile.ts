@@ -1,5 +1,124 @@
 import type { profile as english } from "@/lib/i18n/locales/en/profile";
 
 export const profile: typeof english = {
-  errors: {},
+  title: "Perfil",
+  errorTitle: "El perfil no s’ha carregat",
+  edit: "Edita el perfil",
+  share: "Comparteix el perfil",
+  settings: "Configuració",
+  followsYou: "Et segueix",
+  private: "Privat",
+  seenWorks: "N’has vist {{seen}} de {{total}}",
+  exploreMap: "Explora el mapa",
+  addMural: "Afegeix un mural",
+  addRoute: "Crea una ruta",
+  findArtists: "Cerca artistes",
+  guest: {
+    title: "El teu mur comença aquí",
+    message: "Inicia la sessió per afegir murals, crear rutes i desar el que t’agrada.",
+  },
+  invitation: {
+    title: "Fes-lo teu",
+    message: "T’hem assignat un nom i un usuari. Tria els teus.",
+  },
+  stats: {
+    murals_one: "Mural",
+    murals_other: "Murals",
+    followers_one: "Seguidor",
+    followers_other: "Seguidors",
+    following: "Seguint",
+  },
+  tabs: {
+    murals: "Murals",
+    routes: "Rutes",
+    map: "Mapa",
+    seen: "Vistos",
+  },
+  empty: {
+    murals: {
+      title: "Encara no hi ha murals",
+      own: "Fotografia una paret que t’agradi i posa-la al mapa.",
+      other: "El que afegeixi {{name}} apareixerà aquí.",
+    },
+    routes: {
+      title: "Encara no hi ha rutes",
+      own: "Uneix uns quants murals en una passejada que altres puguin seguir.",
+      other: "Les rutes que creï {{name}} apareixeran aquí.",
+    },
+    seen: {
+      title: "Encara no n’has vist cap",
+      own: "Marca els murals que visitis. Només tu pots veure aquest registre.",
+    },
+  },
+  locked: {
+    title: "Aquest perfil és privat",
+    message: "Demana seguir {{name}} per veure’n els murals i les rutes.",
+    requestedTitle: "Sol·licitud enviada",
+    requestedMessage: "Veuràs els murals i les rutes quan {{name}} l’accepti.",
+  },
+  follow: {
+    labels: {
+      none: "Segueix",
+      pending: "Sol·licitat",
+      accepted: "Seguint",
+    },
+    descriptions: {
+      none: "Segueix {{name}}",
+      pending: "Sol·licitat seguir {{name}}",
+      accepted: "Seguint {{name}}",
+    },
+    unfollowTitle: "Vols deixar de seguir {{name}}?",
+    unfollowMessage: "Aquest perfil és privat, així que ho hauries de tornar a demanar.",
+  },
+  followers: {
+    title: "Seguidors",
+    emptyTitle: "No hi ha seguidors",
+    emptyMessage: "Aquí apareix la gent que segueix @{{handle}}.",
+  },
+  following: {
+    title: "Seguint",
+    emptyTitle: "Ningú per aquí",
+    emptyMessage: "Aquí apareix la gent a qui segueix @{{handle}}.",
+  },
+  removeFollower: {
+    label: "Treu el seguidor",
+    description: "Treu {{name}} dels teus seguidors",
+    title: "Vols treure {{name}}?",
+    message: "Deixarà de seguir-te i no l’avisarem.",
+  },
+  block: {
+    label: "Bloqueja",
+    title: "Vols bloquejar {{name}}?",
+    message:
+      "Deixareu de seguir-vos i no veureu els murals, les rutes ni els comentaris de l’altra persona. No l’avisarem.",
+    done: "Has bloquejat {{name}}",
+    undoLabel: "Desbloqueja",
+    undoDescription: "Desbloqueja {{name}}",
+    listTitle: "Comptes bloquejats",
+    emptyTitle: "No has bloquejat ningú",
+    emptyMessage: "Pots bloquejar algú des del menú del seu perfil.",
+  },
+  favourites: {
+    title: "Preferits",
+    emptyTitle: "Encara no has desat res",
+    emptyMurals: "Desa un mural i el tindràs a mà, fins i tot sense connexió.",
+    emptyRoutes: "Desa una ruta i la podràs fer sense connexió.",
+  },
+  content: {
+    title: "El meu contingut",
+    edit: "Edita {{title}}",
+    unsent_one: "{{count}} canvi pendent d’enviar",
+    unsent_other: "{{count}} canvis pendents d’enviar",
+    states: {
+      published: "Publicat",
+      unpublished: "Esperant les fotos",
+      hidden: "En revisió",
+      gone: "Ja no hi és",
+      incomplete: "Li falta una parada",
+    },
+  },
+  errors: {
+    cannot_follow_self: "No pots seguir el teu propi perfil.",
+    cannot_block_self: "No pots bloquejar el teu propi perfil.",
+  },
 };

@@ -1,3 +1,26 @@
 export const feed = {
+  title: "Feed",
+  errorTitle: "Your feed didn’t load",
+  newItems: "New posts",
+  activity: {
+    mural: "<b>{{name}}</b> added a mural",
+    credit: "New work by <b>{{name}}</b>",
+    route: "<b>{{name}}</b> made a route",
+  },
+  like_one: "Like {{title}}, {{count}} like",
+  like_other: "Like {{title}}, {{count}} likes",
+  comments_one: "{{count}} comment on {{title}}",
+  comments_other: "{{count}} comments on {{title}}",
+  save: "Save {{title}}",
+  prompt: {
+    title: "Follow artists to see their work",
+    message: "Their new murals and routes will land here.",
+    action: "Search",
+  },
+  quiet: {
+    title: "Nothing new yet",
+    message: "The people you follow haven’t posted anything so far.",
+  },
+  guestMessage: "Sign in, and their new murals and routes will land here.",
   errors: {},
 };

@@ -5,7 +5,7 @@ from murada.accounts.serializers.summary import UserSummarySerializer
 
 
 class RelatedUserSerializer(UserSummarySerializer):
-    """A user in a list of followers, followed users, requests or blocks."""
+    """A user with the viewer's follow status, which is all that a follow button needs."""
 
     profile_public = serializers.BooleanField()
     follow_status = serializers.ChoiceField(FollowState.choices)
