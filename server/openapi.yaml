@@ -3481,14 +3481,7 @@ components:
           readOnly: true
         actor:
           allOf:
-          - $ref: '#/components/schemas/UserSummary'
-          readOnly: true
-        actor_follow_status:
-          allOf:
-          - $ref: '#/components/schemas/FollowState'
-          readOnly: true
-        is_actor_public:
-          type: boolean
+          - $ref: '#/components/schemas/RelatedUser'
           readOnly: true
         target_type:
           allOf:
@@ -3520,11 +3513,9 @@ components:
           readOnly: true
       required:
       - actor
-      - actor_follow_status
       - comment_body
       - created_at
       - id
-      - is_actor_public
       - photo
       - read
       - target_id
@@ -3996,10 +3987,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/ProfileUser'
           readOnly: true
-        follow_status:
-          allOf:
-          - $ref: '#/components/schemas/FollowState'
-          readOnly: true
         is_own:
           type: boolean
           readOnly: true
@@ -4033,7 +4020,6 @@ components:
       - cover_photo
       - credited_count
       - follow_request_count
-      - follow_status
       - follows_viewer
       - is_own
       - mural_count
@@ -4041,6 +4027,8 @@ components:
       - user
     ProfileUser:
       type: object
+      description: A user with the viewer's follow status, which is all that a follow
+        button needs.
       properties:
         id:
           type: string
@@ -4059,11 +4047,15 @@ components:
         is_artist:
           type: boolean
           readOnly: true
-        bio:
-          type: string
-          readOnly: true
         profile_public:
           type: boolean
+          readOnly: true
+        follow_status:
+          allOf:
+          - $ref: '#/components/schemas/FollowState'
+          readOnly: true
+        bio:
+          type: string
           readOnly: true
         follower_count:
           type: integer
@@ -4075,6 +4067,7 @@ components:
       - avatar_url
       - bio
       - display_name
+      - follow_status
       - follower_count
       - following_count
       - handle
@@ -4092,7 +4085,8 @@ components:
       - refresh
     RelatedUser:
       type: object
-      description: A user in a list of followers, followed users, requests or blocks.
+      description: A user with the viewer's follow status, which is all that a follow
+        button needs.
       properties:
         id:
           type: string

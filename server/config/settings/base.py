@@ -100,6 +100,10 @@ APPLE_SIGN_IN = {
     "api_url": "https://appleid.apple.com",
 }
 
+# The .well-known files that let share links open the app. The iOS one also needs APPLE_TEAM_ID.
+APPLICATION_ID = "app.murada"
+ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -159,6 +163,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES: dict[str, Any] = {"default": {}, "mail": {}, "photos": {}, "fan_out": {}}
 CELERY_TASK_ROUTES = {
+    "murada.notifications.tasks.run_fan_out": {"queue": "fan_out"},
     "murada.murals.tasks.process_photo": {"queue": "photos"},
     "murada.accounts.tasks.*_sign_in_mail": {"queue": "mail"},
 }

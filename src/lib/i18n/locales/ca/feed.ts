@@ -5,9 +5,9 @@ export const feed: typeof english = {
   errorTitle: "Les novetats no s’han carregat",
   newItems: "Hi ha novetats",
   activity: {
-    mural: "<b>{{name}}</b> ha afegit un mural",
-    credit: "Obra nova: <b>{{name}}</b>",
-    route: "<b>{{name}}</b> ha creat una ruta",
+    mural: "{{name}} ha afegit un mural",
+    credit: "Obra nova: {{name}}",
+    route: "{{name}} ha creat una ruta",
   },
   like_one: "M’agrada {{title}}, {{count}} m’agrada",
   like_other: "M’agrada {{title}}, {{count}} m’agrada",

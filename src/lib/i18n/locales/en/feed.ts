@@ -3,9 +3,9 @@ export const feed = {
   errorTitle: "Your feed didn’t load",
   newItems: "New posts",
   activity: {
-    mural: "<b>{{name}}</b> added a mural",
-    credit: "New work by <b>{{name}}</b>",
-    route: "<b>{{name}}</b> made a route",
+    mural: "{{name}} added a mural",
+    credit: "New work by {{name}}",
+    route: "{{name}} made a route",
   },
   like_one: "Like {{title}}, {{count}} like",
   like_other: "Like {{title}}, {{count}} likes",

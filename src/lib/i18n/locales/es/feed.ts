@@ -5,9 +5,9 @@ export const feed: typeof english = {
   errorTitle: "Las novedades no se han cargado",
   newItems: "Hay novedades",
   activity: {
-    mural: "<b>{{name}}</b> ha añadido un mural",
-    credit: "Nueva obra de <b>{{name}}</b>",
-    route: "<b>{{name}}</b> ha creado una ruta",
+    mural: "{{name}} ha añadido un mural",
+    credit: "Nueva obra de {{name}}",
+    route: "{{name}} ha creado una ruta",
   },
   like_one: "Me gusta {{title}}, {{count}} me gusta",
   like_other: "Me gusta {{title}}, {{count}} me gusta",
