@@ -4,6 +4,7 @@ import type {
   MuralDetail,
   MuralSummary,
   Photo,
+  RouteDetail,
   RouteSummary,
   UserSummary,
 } from "@/lib/api/generated/types.gen";
@@ -141,3 +142,23 @@ export const buildMe = (overrides: Partial<Me> = {}): Me => ({
   created_at: "2026-05-01T10:00:00Z",
   ...overrides,
 });
+
+export const buildRoute = (overrides: Partial<RouteDetail> = {}): RouteDetail => {
+  const stops = overrides.stops ?? [
+    buildMuralSummary({ title: "La veïna" }),
+    buildMuralSummary({ title: "Koi", lat: 41.401, lng: 2.198 }),
+  ];
+  const leg = { geometry: "sxt{FswkLsI{O", distance_m: 300, duration_s: 230 };
+  return {
+    ...buildRouteSummary({ stop_count: stops.length }),
+    stops,
+    geometry: leg.geometry,
+    legs: stops.slice(1).map(() => leg),
+    description: "",
+    tags: [],
+    can_edit: false,
+    can_follow: true,
+    can_report: true,
+    ...overrides,
+  };
+};

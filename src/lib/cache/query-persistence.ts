@@ -3,7 +3,7 @@ import { isNotFoundError } from "@/lib/api/errors";
 import { getUserId } from "@/lib/auth/session-store";
 import { queryClient } from "@/lib/cache/query-client";
 import { createRecordTable, getIsExpired } from "@/lib/cache/record-table";
-import { getOperationName } from "@/lib/cache/update-cache";
+import { getOperationName, removeFromCachedLists } from "@/lib/cache/update-cache";
 
 type QueryRecord = {
   queryKey: QueryKey;
@@ -17,25 +17,46 @@ type QueryRecord = {
 const queryTable = createRecordTable<QueryRecord>("query", 1);
 
 const DEFAULT_QUERY_LIMIT = 50;
-const QUERY_LIMITS: Record<string, number> = { getMural: 500, getRoute: 200, listComments: 100 };
+const QUERY_LIMITS: Record<string, number> = {
+  getMural: 500,
+  getRoute: 200,
+  listComments: 100,
+  seenPins: 300,
+  listMuralPins: 10,
+};
 
-/** Pins are stored by area in seen-pins.ts, because a viewport rarely repeats. */
-const UNSTORED_OPERATIONS = ["listMuralPins"];
+const viewedAtByHash = new Map<string, number>();
 
-const usedAtByHash = new Map<string, number>();
+const getUsedAt = ({ queryHash, state }: Query) =>
+  Math.max(viewedAtByHash.get(queryHash) ?? 0, state.dataUpdatedAt);
 
-const getUsedAt = (query: Query) => usedAtByHash.get(query.queryHash) ?? 0;
+const selectStoredData = ({ queryKey, state: { data } }: Query): unknown => {
+  const operation = getOperationName(queryKey);
+  // seen-pins.ts stores these by area.
+  if (operation === "listMuralPins") return undefined;
+  // The related murals are most of the response, and every record is parsed at launch.
+  if (operation === "getMural" && data) return { ...data, nearby: [], more_by_artist: [] };
+  return data;
+};
 
 const storeQuery = (query: Query): void => {
-  const { queryKey, queryHash, state } = query;
-  if (state.data === undefined || UNSTORED_OPERATIONS.includes(getOperationName(queryKey))) return;
-  void queryTable.write(queryHash, {
-    queryKey,
-    data: state.data,
-    updatedAt: state.dataUpdatedAt,
+  const data = selectStoredData(query);
+  if (data === undefined) return;
+  void queryTable.write(query.queryHash, {
+    queryKey: query.queryKey,
+    data,
+    updatedAt: query.state.dataUpdatedAt,
     usedAt: getUsedAt(query),
     userId: getUserId(),
   });
+};
+
+/** Forgets a mural or route that the server no longer shows, in the cached lists too. */
+const evictMissing = (query: Query): void => {
+  const entityId = (query.state.data as { id?: string } | undefined)?.id;
+  query.setState({ data: undefined });
+  void queryTable.remove(query.queryHash);
+  if (entityId) removeFromCachedLists(entityId);
 };
 
 /** Keeps the most recently used queries of an operation, and any that a screen shows. */
@@ -52,33 +73,32 @@ const evictBeyondLimit = (operation: string): void => {
 const handleCacheEvent = (event: QueryCacheNotifyEvent): void => {
   const { query } = event;
   if (event.type === "added" || event.type === "observerAdded") {
-    usedAtByHash.set(query.queryHash, Date.now());
+    viewedAtByHash.set(query.queryHash, Date.now());
     storeQuery(query);
   } else if (event.type === "removed") {
-    usedAtByHash.delete(query.queryHash);
+    viewedAtByHash.delete(query.queryHash);
     void queryTable.remove(query.queryHash);
   } else if (event.type === "updated" && event.action.type === "success") {
-    if (!event.action.manual) usedAtByHash.set(query.queryHash, Date.now());
     storeQuery(query);
     evictBeyondLimit(getOperationName(query.queryKey));
   } else if (event.type === "updated" && event.action.type === "error") {
-    if (!isNotFoundError(event.action.error)) return;
-    query.setState({ data: undefined });
-    void queryTable.remove(query.queryHash);
+    if (isNotFoundError(event.action.error)) evictMissing(query);
   }
 };
 
 export const restoreQueries = async (): Promise<void> => {
-  usedAtByHash.clear();
+  viewedAtByHash.clear();
   for (const [hash, record] of await queryTable.readAll()) {
     const isForeign = record.userId !== null && record.userId !== getUserId();
     if (isForeign || getIsExpired(record)) {
       void queryTable.remove(hash);
     } else {
-      usedAtByHash.set(hash, record.usedAt);
+      viewedAtByHash.set(hash, record.usedAt);
       queryClient.setQueryData(record.queryKey, record.data, { updatedAt: record.updatedAt });
     }
   }
+  // Stored data shows at once, and reloads when a screen uses it.
+  await queryClient.invalidateQueries({ refetchType: "none" });
 };
 
 /** Mirrors the query cache to disk. Returns a function that stops it. */

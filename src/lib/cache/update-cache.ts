@@ -29,9 +29,26 @@ export const invalidateEntity = (id: string, ...operations: OperationName[]): vo
       getIsOneOf(queryKey, operations) && queryHash.includes(id),
   });
 
-const hasEntity = (value: unknown, id: string): boolean =>
-  isObject(value) &&
-  (value.id === id || Object.values(value).some((child) => hasEntity(child, id)));
+const findObject = (
+  value: unknown,
+  matches: (object: JsonObject) => boolean,
+): JsonObject | undefined => {
+  if (!isObject(value)) return undefined;
+  if (matches(value)) return value;
+  for (const child of Object.values(value)) {
+    const match = findObject(child, matches);
+    if (match) return match;
+  }
+  return undefined;
+};
+
+/** Returns any cached copy of an entity that has `field`, which tells its shape. */
+export const findCachedEntity = <Entity>(id: string, field: keyof Entity): Entity | undefined => {
+  const responses = queryClient.getQueriesData({}).map(([, data]) => data);
+  return findObject(responses, (object) => object.id === id && field in object) as
+    | Entity
+    | undefined;
+};
 
 const mapObjects = (value: unknown, transform: (object: JsonObject) => JsonObject): unknown => {
   if (Array.isArray(value)) return value.map((child) => mapObjects(child, transform));
@@ -47,7 +64,7 @@ export const transformCachedObjects = (
 ) => {
   const queries = queryClient
     .getQueryCache()
-    .findAll({ predicate: ({ state }) => hasEntity(state.data, id) });
+    .findAll({ predicate: ({ state }) => !!findObject(state.data, (object) => object.id === id) });
   for (const query of queries) {
     const { data, dataUpdatedAt, isInvalidated, fetchStatus } = query.state;
     queryClient.setQueryData(query.queryKey, mapObjects(data, transform), {

@@ -102,3 +102,9 @@ export const flushOutbox = (): void => {
   for (const write of getWrites()) cancelRetryDelay(write.id);
   sendReadyWrites();
 };
+
+/** `flushOutbox`, also for the writes that have used up their retries. */
+export const resendWrites = (): void => {
+  for (const { id, failure } of getWrites()) if (failure && !failure.isRefusal) void retryWrite(id);
+  flushOutbox();
+};

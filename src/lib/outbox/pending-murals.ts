@@ -1,5 +1,6 @@
-import type { MuralDetail, UserSummary } from "@/lib/api/generated/types.gen";
+import type { MuralDetail, MuralSummary, UserSummary } from "@/lib/api/generated/types.gen";
 import { useMe } from "@/lib/auth/useMe";
+import { toMuralPreview } from "@/lib/cache/mural-preview";
 import {
   type CreateMuralPayload,
   createMuralAction,
@@ -36,39 +37,28 @@ const UNSENT_VALUES = {
   is_liked: false,
   is_saved: false,
   is_seen: false,
-  is_location_hidden: false,
-  gone_at: null,
-  confirmed_at: null,
-  sighting_state: null,
-  artist_follow_status: "none",
-  latest_comments: [],
-  nearby: [],
-  more_by_artist: [],
-  can_edit: false,
-  can_delete: false,
-  can_remove_credit: false,
-  can_report: false,
-} satisfies Partial<MuralDetail>;
+} satisfies Partial<MuralSummary>;
 
 const toMuralDetail = (write: PendingMural["write"], owner: UserSummary | null): MuralDetail => {
   const { mural, artist } = write.payload;
   const photos = write.payload.photos.map((photo) => toPendingPhoto(write, photo));
   const createdAt = new Date(write.createdAt).toISOString();
-  return {
+  const summary: MuralSummary = {
     ...UNSENT_VALUES,
-    description: "",
     artist_name: "",
     style: "other",
     theme: "other",
     visibility: "public",
-    created_date: null,
     ...mural,
-    tags: (mural.tags ?? []).map((tag) => ({ kind: "theme", is_neighbourhood: false, ...tag })),
     owner,
     artist,
-    photos,
     cover_photo: photos[0] ?? null,
     photo_count: photos.length,
+  };
+  return {
+    ...toMuralPreview(summary),
+    tags: (mural.tags ?? []).map((tag) => ({ kind: "theme", is_neighbourhood: false, ...tag })),
+    photos,
     created_at: createdAt,
     updated_at: createdAt,
   };

@@ -3,6 +3,7 @@ import { startDataLayer } from "@/lib/data-layer/start-data-layer";
 import { startRealtime } from "@/lib/realtime/realtime-client";
 import { startDataNotices } from "@/shared/offline/data-notices";
 import { startPush } from "@/shared/offline/push-registration";
+import { startSavedRoutesSync } from "@/shared/offline/saved-routes-sync";
 
 /** Restores the stored data, then runs the background tasks for as long as the app is mounted. */
 export const useDataLayer = (): { isReady: boolean } => {
@@ -14,7 +15,7 @@ export const useDataLayer = (): { isReady: boolean } => {
 
   useEffect(() => {
     if (!isReady) return;
-    const stops = [startDataNotices(), startRealtime(), startPush()];
+    const stops = [startDataNotices(), startRealtime(), startPush(), startSavedRoutesSync()];
     return () => {
       for (const stop of stops) stop();
     };

@@ -37,6 +37,12 @@ export const offline: typeof english = {
     emptyTitle: "Tot enviat",
     emptyMessage: "El que afegeixis sense connexió s’espera aquí i s’envia quan en tornis a tenir.",
   },
+  route: {
+    storing: "S’està desant per fer-la sense connexió…",
+    ready: "Disponible sense connexió",
+    without_map: "Disponible sense connexió · el mapa es desa amb wifi",
+    unavailable: "Fotos no disponibles sense connexió",
+  },
   actions: {
     like: "M’agrada",
     unlike: "Treu el m’agrada",

@@ -36,6 +36,12 @@ export const offline = {
     emptyMessage:
       "Whatever you add without a connection waits here, and is sent when you’re back online.",
   },
+  route: {
+    storing: "Saving for offline…",
+    ready: "Ready offline",
+    without_map: "Ready offline · map saves on Wi-Fi",
+    unavailable: "Photos not saved for offline",
+  },
   actions: {
     like: "Like",
     unlike: "Remove like",

@@ -37,6 +37,12 @@ export const offline: typeof english = {
     emptyTitle: "Todo enviado",
     emptyMessage: "Lo que añadas sin conexión espera aquí y se envía en cuanto vuelvas a tenerla.",
   },
+  route: {
+    storing: "Guardando para usarla sin conexión…",
+    ready: "Disponible sin conexión",
+    without_map: "Disponible sin conexión · el mapa se guarda con wifi",
+    unavailable: "Fotos no disponibles sin conexión",
+  },
   actions: {
     like: "Me gusta",
     unlike: "Quitar el me gusta",
