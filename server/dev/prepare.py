@@ -35,6 +35,7 @@ def prepare_database() -> None:
         prerequisites.create_missing_database(connection, database_name)
     django.setup()
     call_command("migrate", verbosity=0)
+    call_command("load_sample_data")
 
 
 if __name__ == "__main__":

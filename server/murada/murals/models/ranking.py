@@ -13,7 +13,7 @@ GRID_BITS = 30
 GRID_SIZE = 2**GRID_BITS
 
 
-def build_popularity_rank() -> Combinable:
+def build_popularity_rank() -> Expression:
     """Orders like likes + 2 x saves + comments - 0.1 x age in days, at any current time.
 
     The two differ by 0.1 x today's epoch day, which is the same for every mural.

@@ -1,0 +1,47 @@
+import { type BrowserContextOptions, test as base, type Page } from "@playwright/test";
+import { serializeRecord } from "@/lib/cache/record-format";
+import type { Account } from "./accounts";
+import { API_URL } from "./environment";
+
+type DeviceOptions = BrowserContextOptions & {
+  /** Signs this user in. Without it, the device is a fresh install. */
+  account?: Account;
+  /** Grants the location permission, with this GPS fix. */
+  position?: { lat: number; lng: number };
+};
+
+type Fixtures = {
+  /** Opens `path` on a new device: a browser context with its own storage. */
+  openApp: (path: string, options?: DeviceOptions) => Promise<Page>;
+};
+
+const buildStoredItems = (account?: Account) => {
+  if (!account) return [];
+  const session = { userId: account.me.id, access: account.access, refresh: account.refresh };
+  return [{ name: "session", value: serializeRecord(1, session) }];
+};
+
+export const test = base.extend<Fixtures>({
+  openApp: async ({ browser, baseURL = "" }, use) => {
+    const pages: Page[] = [];
+
+    await use(async (path, { account, position, ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        storageState: {
+          cookies: [],
+          origins: [{ origin: baseURL, localStorage: buildStoredItems(account) }],
+        },
+        permissions: position ? ["geolocation"] : [],
+        geolocation: position && { latitude: position.lat, longitude: position.lng },
+        ...contextOptions,
+      });
+      await context.addInitScript(`globalThis.MURADA_API_URL = ${JSON.stringify(API_URL)};`);
+      const page = await context.newPage();
+      pages.push(page);
+      await page.goto(path);
+      return page;
+    });
+
+    for (const page of pages) await page.context().close();
+  },
+});
