@@ -1,6 +1,8 @@
 import { spawnSync } from "node:child_process";
 import type { ConcurrentlyCommandInput } from "concurrently";
 
+type Environment = Record<string, string>;
+
 const POETRY_RUN = "poetry -C server run";
 
 const exitWithMessage = (message: string): never => {
@@ -12,7 +14,7 @@ const isSuccessful = (command: string) =>
   spawnSync(command, { shell: true, stdio: "ignore" }).status === 0;
 
 /** Checks the prerequisites, then creates, migrates and seeds the database. Exits on failure. */
-export const prepareServer = (env: NodeJS.ProcessEnv) => {
+export const prepareServer = (env: Environment) => {
   if (!isSuccessful("poetry --version")) exitWithMessage("Poetry is not installed.");
   if (!isSuccessful(`${POETRY_RUN} python -c "import django"`)) {
     exitWithMessage("The server's packages are not installed: run `poetry -C server install`.");
@@ -28,7 +30,7 @@ export const prepareServer = (env: NodeJS.ProcessEnv) => {
 export const buildServerCommand = (
   name: string,
   command: string,
-  env: NodeJS.ProcessEnv,
+  env: Environment,
 ): ConcurrentlyCommandInput => ({
   name,
   command: `${POETRY_RUN} ${command}`,
