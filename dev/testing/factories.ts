@@ -8,6 +8,7 @@ import type {
   RouteSummary,
   UserSummary,
 } from "@/lib/api/generated/types.gen";
+import type { LocalPhoto } from "@/lib/outbox/actions/mural-photos";
 
 export const API_URL = "https://api.test";
 
@@ -162,3 +163,12 @@ export const buildRoute = (overrides: Partial<RouteDetail> = {}): RouteDetail =>
     ...overrides,
   };
 };
+
+export const buildLocalPhotos = (count: number): LocalPhoto[] =>
+  Array.from({ length: count }, (_, index) => ({
+    id: randomUUID(),
+    uri: `file:///picked/${index}.jpg`,
+    thumbnailUri: `file:///picked/${index}-thumbnail.jpg`,
+    width: 2048,
+    height: 1536,
+  }));

@@ -2,7 +2,7 @@ import { CanceledError, type InternalAxiosRequestConfig, isAxiosError } from "ax
 import { getApiUrl } from "@/lib/api/api-url";
 import { client } from "@/lib/api/generated/client.gen";
 import { refreshAccessToken } from "@/lib/auth/refresh-access-token";
-import { getSession, getUserId, type Session } from "@/lib/auth/session-store";
+import { getSession, type Session } from "@/lib/auth/session-store";
 import { getLanguage } from "@/lib/i18n/language-store";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -24,8 +24,8 @@ const addHeaders = (config: RequestConfig): RequestConfig => {
 };
 
 /** Keeps one user's response out of the next user's cache, and stops their multi-step writes. */
-const assertSameUser = ({ session }: RequestConfig): void => {
-  if (session && session.userId !== getUserId()) {
+const assertSameSession = ({ session }: RequestConfig): void => {
+  if (session && session.instance !== getSession()?.instance) {
     throw new CanceledError("The session ended while the request was in flight.");
   }
 };
@@ -33,11 +33,11 @@ const assertSameUser = ({ session }: RequestConfig): void => {
 const replayAfterRefresh = async (error: unknown) => {
   if (!isAxiosError(error) || !error.config) throw error;
   const config: RequestConfig = error.config;
-  assertSameUser(config);
+  assertSameSession(config);
   if (error.response?.status !== 401 || !config.session || config.isReplay) throw error;
 
   await refreshAccessToken(config.session.access);
-  assertSameUser(config);
+  assertSameSession(config);
   config.isReplay = true;
   return client.instance.request(config);
 };
@@ -49,7 +49,7 @@ export const configureApiClient = (): void => {
   response.clear();
   request.use(addHeaders, null, { synchronous: true });
   response.use((result) => {
-    assertSameUser(result.config);
+    assertSameSession(result.config);
     return result;
   }, replayAfterRefresh);
 };

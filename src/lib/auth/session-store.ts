@@ -1,6 +1,12 @@
 import { create } from "zustand";
 
-export type Session = { userId: string; access: string; refresh: string };
+export type Session = {
+  userId: string;
+  access: string;
+  refresh: string;
+  /** New at each sign-in and launch, and unchanged by a token refresh. */
+  instance: symbol;
+};
 
 type SessionState = {
   /** Null for a guest. */

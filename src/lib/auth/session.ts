@@ -1,6 +1,6 @@
 import { signOut as requestSignOut } from "@/lib/api/generated/sdk.gen";
 import { cancelGuestPrompt, runDeferredAction } from "@/lib/auth/guest-prompt";
-import { getSession, getUserId, useSessionStore } from "@/lib/auth/session-store";
+import { getSession, useSessionStore } from "@/lib/auth/session-store";
 import { clearSession, saveSession } from "@/lib/auth/stored-session";
 import { removeUserData } from "@/lib/auth/user-data";
 import { loadOutbox } from "@/lib/outbox/load-outbox";
@@ -13,8 +13,10 @@ const readUserId = (accessToken: string): string => {
 /** Signs in, resumes the user's unsent writes and completes the action that a guest began. */
 export const startSession = async (tokens: { access: string; refresh: string }): Promise<void> => {
   const { access, refresh } = tokens;
-  const session = { userId: readUserId(access), access, refresh };
-  const isSameUser = session.userId === getUserId();
+  const userId = readUserId(access);
+  const previous = getSession();
+  const isSameUser = previous?.userId === userId;
+  const session = { userId, access, refresh, instance: isSameUser ? previous.instance : Symbol() };
   await saveSession(session);
   useSessionStore.setState({ session, hasExpired: false });
   if (!isSameUser) await loadOutbox();

@@ -10,13 +10,13 @@ export const restoreSession = async (): Promise<void> => {
   const text = await getServices()
     .tokenStorage.read()
     .catch(() => null);
-  const record = parseRecord<Session>(FORMAT_VERSION, text);
-  const session = record.status === "valid" ? record.value : null;
+  const record = parseRecord<Omit<Session, "instance">>(FORMAT_VERSION, text);
+  const session = record.status === "valid" ? { ...record.value, instance: Symbol() } : null;
   useSessionStore.setState({ session, hasExpired: false });
 };
 
 /** Stores the session before any request uses it: first use revokes the previous refresh token. */
-export const saveSession = async (session: Session): Promise<void> => {
+export const saveSession = async ({ instance, ...session }: Session): Promise<void> => {
   await getServices()
     .tokenStorage.write(serializeRecord(FORMAT_VERSION, session))
     .catch(reportStorageFull);

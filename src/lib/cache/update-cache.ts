@@ -17,10 +17,12 @@ const getIsOneOf = (queryKey: QueryKey, operations: string[]) =>
   operations.includes(getOperationName(queryKey));
 
 /** Refetches the mounted queries of these operations, and marks their others as stale. */
+export const refetchOperations = (...operations: OperationName[]): Promise<void> =>
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => getIsOneOf(queryKey, operations) });
+
+/** `refetchOperations` without waiting for the responses. */
 export const invalidateOperations = (...operations: OperationName[]): void =>
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => getIsOneOf(queryKey, operations),
-  });
+  void refetchOperations(...operations);
 
 /** Like `invalidateOperations`, for the queries that have `id` among their parameters. */
 export const invalidateEntity = (id: string, ...operations: OperationName[]): void =>

@@ -4,10 +4,22 @@ import { OUTBOX_ACTIONS } from "@/lib/outbox/action-registry";
 import { sendReadyWrites } from "@/lib/outbox/outbox-sender";
 import { readItems } from "@/lib/outbox/outbox-storage";
 import { type PendingWrite, useOutboxStore } from "@/lib/outbox/outbox-store";
-import type { OutboxItem } from "@/lib/outbox/outbox-types";
+import type { OutboxAction, OutboxItem } from "@/lib/outbox/outbox-types";
+
+/** Returns nothing for an unknown action, or for a payload that its action cannot read. */
+const findDefinition = ({ action, payload }: OutboxItem): OutboxAction | undefined => {
+  const definition = OUTBOX_ACTIONS.find(({ name }) => name === action);
+  try {
+    definition?.getEntityKey(payload);
+    definition?.getDependencyKeys?.(payload);
+    return definition;
+  } catch {
+    return undefined;
+  }
+};
 
 const toPendingWrite = (item: OutboxItem): PendingWrite[] => {
-  const definition = OUTBOX_ACTIONS.find(({ name }) => name === item.action);
+  const definition = findDefinition(item);
   if (!definition) {
     reportStorageProblem("unreadable_write");
     return [];

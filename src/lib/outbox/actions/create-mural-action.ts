@@ -1,10 +1,11 @@
 import { getMuralQueryKey } from "@/lib/api/generated/@tanstack/react-query.gen";
-import { createMural, getMural } from "@/lib/api/generated/sdk.gen";
+import { createMural } from "@/lib/api/generated/sdk.gen";
 import type { CreateMuralRequest, MuralDetail } from "@/lib/api/generated/types.gen";
 import { queryClient } from "@/lib/cache/query-client";
-import { invalidateOperations } from "@/lib/cache/update-cache";
+import { invalidateOperations, refetchOperations } from "@/lib/cache/update-cache";
 import {
   cacheUploadedPhotos,
+  fetchProcessedMural,
   getThumbnailFileName,
   type QueuedPhoto,
   uploadMuralPhotos,
@@ -29,13 +30,15 @@ export const createMuralAction: OutboxAction<CreateMuralPayload, MuralDetail> = 
     const body = { ...mural, photo_ids: photos.map(({ id }) => id) };
     await context.runStep("mural", () => createMural({ body }));
     await uploadMuralPhotos(mural.id, photos, context);
-    const { data } = await getMural({ path: { mural_id: mural.id } });
-    await cacheUploadedPhotos(data.photos, context);
-    return data;
+    const processedMural = await fetchProcessedMural(mural.id);
+    await cacheUploadedPhotos(processedMural.photos, context);
+    return processedMural;
   },
-  onSuccess: (mural) => {
+  onSuccess: async (mural) => {
     queryClient.setQueryData(getMuralQueryKey({ path: { mural_id: mural.id } }), mural);
-    invalidateOperations("listOwnMurals", "listProfileMurals", "getProfile");
+    invalidateOperations("listProfileMurals", "getProfile");
+    // These lists show the pending mural until they hold the real one.
+    await refetchOperations("listOwnMurals", "listMuralPins");
   },
   describe: ({ mural, photos }, t) => ({
     label: t("offline.actions.createMural"),

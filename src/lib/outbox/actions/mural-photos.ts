@@ -1,10 +1,13 @@
-import { uploadPhoto } from "@/lib/api/generated/sdk.gen";
-import type { Photo } from "@/lib/api/generated/types.gen";
+import { getMural, uploadPhoto } from "@/lib/api/generated/sdk.gen";
+import type { MuralDetail, Photo } from "@/lib/api/generated/types.gen";
 import { getUploadOptions } from "@/lib/api/upload-options";
 import { addLocalPhoto } from "@/lib/cache/photo-cache";
 import { getDocumentUrl } from "@/lib/cache/usePhotoUri";
 import { getItemFilePath } from "@/lib/outbox/outbox-storage";
 import type { OutboxItem, SendContext } from "@/lib/outbox/outbox-types";
+
+const PROCESSING_POLL_INTERVAL_MS = 700;
+const MAX_PROCESSING_POLLS = 15;
 
 export type QueuedPhoto = { id: string; width: number; height: number };
 
@@ -50,6 +53,16 @@ export const uploadMuralPhotos = async (
       }),
     );
     setProgress((index + 1) / photos.length);
+  }
+};
+
+/** Fetches a mural once its photos are processed, or after about 10 s if the server is behind. */
+export const fetchProcessedMural = async (muralId: string): Promise<MuralDetail> => {
+  for (let pollCount = 1; ; pollCount += 1) {
+    const { data } = await getMural({ path: { mural_id: muralId } });
+    const isProcessing = data.photos.some(({ upload_state }) => upload_state === "pending");
+    if (!isProcessing || pollCount === MAX_PROCESSING_POLLS) return data;
+    await new Promise((resolve) => setTimeout(resolve, PROCESSING_POLL_INTERVAL_MS));
   }
 };
 
