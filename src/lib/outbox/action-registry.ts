@@ -1,13 +1,21 @@
 import { createMuralAction } from "@/lib/outbox/actions/create-mural-action";
+import { deleteMuralAction } from "@/lib/outbox/actions/delete-mural-action";
 import { followAction } from "@/lib/outbox/actions/follow-action";
 import { likeAction } from "@/lib/outbox/actions/like-action";
 import { saveAction } from "@/lib/outbox/actions/save-action";
+import {
+  updateMuralAction,
+  updateMuralWithPhotosAction,
+} from "@/lib/outbox/actions/update-mural-action";
 import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
 /** Every action, so that a stored item finds its own after a restart. */
 export const OUTBOX_ACTIONS: OutboxAction[] = [
   // Murals
   createMuralAction,
+  deleteMuralAction,
+  updateMuralAction,
+  updateMuralWithPhotosAction,
   // Reactions
   followAction,
   likeAction,

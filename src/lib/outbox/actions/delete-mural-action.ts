@@ -19,10 +19,8 @@ export const deleteMuralAction: OutboxAction<DeleteMuralPayload> = {
       "getProfile",
       "getRoute",
       "listFeed",
-      "listMuralPins",
       "listOwnRoutes",
       "listProfileRoutes",
-      "listRoutes",
     );
   },
   describe: ({ title }, t) => ({ label: t("upload.actions.delete"), subject: title }),

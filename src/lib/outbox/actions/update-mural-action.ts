@@ -41,8 +41,9 @@ export const updateMuralAction: OutboxAction<UpdateMuralPayload, MuralDetail> = 
     queryClient.setQueryData(getMuralQueryKey({ path: { mural_id: mural.id } }), mural);
     // A list's distance_m is relative to that list's origin.
     const { distance_m: _distance, ...sharedFields } = mural;
-    patchCachedEntity(mural.id, sharedFields);
-    invalidateOperations("listMuralPins", "listMurals", "getRoute");
+    // The server changes the cover only once it has processed an added photo.
+    patchCachedEntity(mural.id, { ...sharedFields, cover_photo: mural.photos[0] ?? null });
+    invalidateOperations("getRoute");
   },
   describe: ({ title, changes, photos }, t) => ({
     label: t("upload.actions.update"),

@@ -49,8 +49,7 @@ export const upload = {
     },
     gallery: {
       deniedTitle: "Photo access is off",
-      deniedMessage:
-        "Murada needs access to add the photos you choose. Allow it in your settings.",
+      deniedMessage: "Murada needs access to add the photos you choose. Allow it in your settings.",
       alternative: "Use the camera",
       failed: "The gallery couldn’t give us that photo. Try again.",
     },

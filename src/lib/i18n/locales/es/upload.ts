@@ -46,7 +46,8 @@ export const upload: typeof english = {
   sources: {
     camera: {
       deniedTitle: "Sin acceso a la cámara",
-      deniedMessage: "Murada necesita la cámara para fotografiar el muro. Permítela en los ajustes.",
+      deniedMessage:
+        "Murada necesita la cámara para fotografiar el muro. Permítela en los ajustes.",
       alternative: "Elegir de la galería",
       failed: "La cámara no se ha abierto. Prueba con la galería.",
     },
