@@ -1,7 +1,7 @@
 import { type BrowserContextOptions, test as base, type Page } from "@playwright/test";
 import { serializeRecord } from "@/lib/cache/record-format";
 import type { Account } from "./accounts";
-import { API_URL } from "./environment";
+import { API_URL, APP_URL } from "./environment";
 
 type DeviceOptions = BrowserContextOptions & {
   /** Signs this user in. Without it, the device is a fresh install. */
@@ -22,14 +22,14 @@ const buildStoredItems = (account?: Account) => {
 };
 
 export const test = base.extend<Fixtures>({
-  openApp: async ({ browser, baseURL = "" }, use) => {
+  openApp: async ({ browser }, use) => {
     const pages: Page[] = [];
 
     await use(async (path, { account, position, ...contextOptions } = {}) => {
       const context = await browser.newContext({
         storageState: {
           cookies: [],
-          origins: [{ origin: baseURL, localStorage: buildStoredItems(account) }],
+          origins: [{ origin: APP_URL, localStorage: buildStoredItems(account) }],
         },
         permissions: position ? ["geolocation"] : [],
         geolocation: position && { latitude: position.lat, longitude: position.lng },
