@@ -10,10 +10,8 @@ type DeviceOptions = BrowserContextOptions & {
   position?: { lat: number; lng: number };
 };
 
-type Fixtures = {
-  /** Opens `path` on a new device: a browser context with its own storage. */
-  openApp: (path: string, options?: DeviceOptions) => Promise<Page>;
-};
+/** Opens `path` on a new device: a browser context with its own storage. */
+export type OpenApp = (path: string, options?: DeviceOptions) => Promise<Page>;
 
 const buildStoredItems = (account?: Account) => {
   if (!account) return [];
@@ -21,7 +19,7 @@ const buildStoredItems = (account?: Account) => {
   return [{ name: "session", value: serializeRecord(1, session) }];
 };
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, use) => {
     const pages: Page[] = [];
 

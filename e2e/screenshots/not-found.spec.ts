@@ -1,0 +1,5 @@
+import { defineScreenshots } from "../support/screenshots";
+
+defineScreenshots("unknown link", async ({ openApp, capture }) => {
+  await capture(await openApp("/no-such-screen"), "not-found");
+});
