@@ -1,4 +1,5 @@
 import { client } from "@/lib/api/generated/client.gen";
+import { queueDownload } from "@/lib/cache/download-queue";
 import { createRecordTable, getIsExpired } from "@/lib/cache/record-table";
 import { reportStorageFull } from "@/lib/cache/storage-problems";
 import { getServices } from "@/services/provider";
@@ -111,7 +112,8 @@ export const loadPhoto = async (url: string, tier: PhotoTier): Promise<string> =
   let uri = await findFileUri(url);
   if (!uri) {
     const download =
-      downloads.get(url) ?? downloadPhoto(url, tier).finally(() => downloads.delete(url));
+      downloads.get(url) ??
+      queueDownload(() => downloadPhoto(url, tier)).finally(() => downloads.delete(url));
     downloads.set(url, download);
     uri = await download;
   }

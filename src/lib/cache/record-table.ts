@@ -35,9 +35,12 @@ export const createRecordTable = <Value extends CacheRecord>(name: string, versi
     for (const [key, text] of entries ?? []) {
       const id = key.slice(prefix.length);
       const record = parseRecord<Value>(version, text);
-      if (record.status === "valid") values.set(id, record.value);
-      else void remove(id);
-      if (record.status === "corrupt") reportStorageProblem("unreadable_record");
+      if (record.status === "valid" && Number.isFinite(record.value.usedAt)) {
+        values.set(id, record.value);
+      } else {
+        void remove(id);
+        if (record.status !== "outdated") reportStorageProblem("unreadable_record");
+      }
     }
     return values;
   };

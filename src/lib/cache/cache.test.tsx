@@ -1,0 +1,250 @@
+import { flushTasks } from "@dev/testing/async-utils";
+import {
+  fakeApi,
+  getDataFakes,
+  restartDataLayer,
+  setConnection,
+  signIn,
+} from "@dev/testing/data-layer";
+import {
+  buildLocalPhotos,
+  buildMural,
+  buildMuralSummary,
+  buildPage,
+  USER_ID,
+} from "@dev/testing/factories";
+import { replyWithError, timeOut } from "@dev/testing/fake-api";
+import { QueryClientProvider, useQuery } from "@tanstack/react-query";
+import { act, renderHook } from "@testing-library/react-native";
+import type { ReactNode } from "react";
+import {
+  getMuralOptions,
+  listOwnMuralsOptions,
+} from "@/lib/api/generated/@tanstack/react-query.gen";
+import type { PinFeature } from "@/lib/api/generated/types.gen";
+import { getUserId } from "@/lib/auth/session-store";
+import { clearCache } from "@/lib/cache/clear-cache";
+import { findMuralPreview } from "@/lib/cache/mural-preview";
+import { queryClient } from "@/lib/cache/query-client";
+import { useStorageProblemStore } from "@/lib/cache/storage-problems";
+import { patchCachedEntity } from "@/lib/cache/update-cache";
+import { useMuralPins } from "@/lib/cache/useMuralPins";
+import { getWrites } from "@/lib/outbox/outbox-store";
+import { enqueueMural } from "@/lib/outbox/pending-murals";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MURAL = "GET /murals/:id";
+
+const wrapper = ({ children }: { children: ReactNode }) => (
+  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+);
+
+const getOptions = (id: string) => getMuralOptions({ path: { mural_id: id } });
+
+const getCachedMural = (id: string) => queryClient.getQueryData(getOptions(id).queryKey);
+
+const fetchMural = async (id: string) => {
+  jest.setSystemTime(Date.now() + 1);
+  await queryClient.prefetchQuery({ ...getOptions(id), staleTime: 0 });
+};
+
+const showMural = async (id: string) => {
+  const view = renderHook(() => useQuery({ ...getOptions(id), notifyOnChangeProps: "all" }), {
+    wrapper,
+  });
+  await flushTasks();
+  return view;
+};
+
+const readRecords = () => getDataFakes().recordStorage.readByPrefix("query:");
+
+const getProblems = () => useStorageProblemStore.getState().problems;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  fakeApi.on(MURAL, ({ params }) => buildMural({ id: params.id }));
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe("stored reads", () => {
+  it("show after a cold start without a network, still signed in", async () => {
+    await signIn();
+    await fetchMural("a");
+    await setConnection({ isOnline: false });
+
+    await restartDataLayer();
+    const { result } = await showMural("a");
+
+    expect(result.current.data?.id).toBe("a");
+    expect(getUserId()).toBe(USER_ID);
+  });
+
+  it("stay on screen when the reload times out", async () => {
+    await fetchMural("a");
+    await restartDataLayer();
+    fakeApi.on(MURAL, timeOut());
+
+    const { result } = await showMural("a");
+
+    expect(result.current).toMatchObject({ data: { id: "a" }, isError: true });
+  });
+
+  it("hold the last 500 viewed murals", async () => {
+    for (let index = 0; index < 500; index += 1) await fetchMural(String(index));
+    jest.setSystemTime(Date.now() + 1);
+    (await showMural("0")).unmount();
+
+    await fetchMural("500");
+    await restartDataLayer();
+
+    expect(await readRecords()).toHaveLength(500);
+    expect(["0", "1", "2", "500"].filter(getCachedMural)).toEqual(["0", "2", "500"]);
+  });
+
+  it.each([
+    { ageDays: 29.9, recordCount: 1 },
+    { ageDays: 30.1, recordCount: 0 },
+  ])("number $recordCount after $ageDays days", async ({ ageDays, recordCount }) => {
+    await fetchMural("a");
+    jest.setSystemTime(Date.now() + ageDays * DAY_MS);
+
+    await restartDataLayer();
+
+    expect(["a"].filter(getCachedMural)).toHaveLength(recordCount);
+    expect(await readRecords()).toHaveLength(recordCount);
+  });
+
+  it("take one record a key, so more than 2 MB stays readable on Android", async () => {
+    const description = "x".repeat(50_000);
+    fakeApi.on(MURAL, ({ params }) => buildMural({ id: params.id, description }));
+    const ids = Array.from({ length: 50 }, (_, index) => String(index));
+    for (const id of ids) await fetchMural(id);
+
+    await restartDataLayer();
+
+    const recordSizes = (await readRecords()).map(([, value]) => value?.length ?? 0);
+    expect(Math.max(...recordSizes)).toBeLessThan(60_000);
+    expect(ids.filter(getCachedMural)).toEqual(ids);
+  });
+
+  it("lose a mural that answers 404, in lists too", async () => {
+    fakeApi.on("GET /me/murals", buildPage([buildMuralSummary({ id: "a" })]));
+    await queryClient.prefetchQuery(listOwnMuralsOptions());
+    await fetchMural("a");
+    fakeApi.on(MURAL, replyWithError(404, "not_found"));
+
+    await fetchMural("a");
+    await restartDataLayer();
+
+    expect(findMuralPreview("a")).toBeUndefined();
+  });
+
+  it("include the result of a write", async () => {
+    await fetchMural("a");
+
+    patchCachedEntity("a", { is_liked: true });
+    await restartDataLayer();
+
+    expect(getCachedMural("a")?.is_liked).toBe(true);
+  });
+
+  it.each([
+    { text: "{truncated", problems: ["unreadable_record"] },
+    { text: '{"version":1,"value":{}}', problems: ["unreadable_record"] },
+    { text: '{"version":0,"value":{}}', problems: [] },
+  ])("lose only the record that reads $text", async ({ text, problems }) => {
+    await fetchMural("a");
+    await getDataFakes().recordStorage.write("query:other", text);
+
+    await restartDataLayer();
+
+    expect(getCachedMural("a")).toBeDefined();
+    expect(await readRecords()).toHaveLength(1);
+    expect(getProblems()).toEqual(problems);
+  });
+
+  it("stay usable on a full disk, which is reported once", async () => {
+    jest.spyOn(getDataFakes().recordStorage, "write").mockRejectedValue(new Error("SQLITE_FULL"));
+
+    await fetchMural("a");
+    await fetchMural("b");
+
+    expect(getCachedMural("b")).toBeDefined();
+    expect(getProblems()).toEqual(["storage_full"]);
+  });
+
+  it("are cleared without touching the outbox", async () => {
+    await signIn();
+    await fetchMural("a");
+    await setConnection({ isOnline: false });
+    await enqueueMural({ id: "new", title: "Koi", lat: 0, lng: 0 }, buildLocalPhotos(1));
+
+    await clearCache();
+    await restartDataLayer();
+
+    expect(getCachedMural("a")).toBeUndefined();
+    expect(getWrites()).toHaveLength(1);
+    expect(getDataFakes().documentFiles.paths.size).toBe(2);
+  });
+});
+
+describe("pins", () => {
+  const CITY = "2.1,41.3,2.3,41.5";
+
+  const buildPin = (id: string | undefined, lng: number): PinFeature => ({
+    type: "Feature",
+    geometry: { type: "Point", coordinates: [lng, 41.4] },
+    properties: { id, mural_count: id ? 1 : 9 },
+  });
+
+  const showPins = async (bbox: string, features?: PinFeature[], filters = {}) => {
+    fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
+    const view = renderHook(() => useMuralPins({ bbox, zoom: 14, ...filters }), { wrapper });
+    await flushTasks();
+    const ids = view.result.current.features.map(({ properties }) => properties.id);
+    view.unmount();
+    return ids.sort();
+  };
+
+  const restartOffline = async () => {
+    await setConnection({ isOnline: false });
+    await restartDataLayer();
+  };
+
+  it("that were seen show offline in a viewport that was never requested", async () => {
+    await showPins("2.1,41.3,2.2,41.5", [buildPin("outside", 2.11), buildPin("west", 2.19)]);
+    await showPins("2.2,41.3,2.3,41.5", [buildPin("east", 2.25)]);
+
+    await restartOffline();
+
+    expect(await showPins("2.15,41.35,2.28,41.45")).toEqual(["east", "west"]);
+  });
+
+  it.each([
+    { response: "complete", extra: [], filters: {}, expectedIds: ["b"] },
+    { response: "filtered", extra: [], filters: { tag: "koi" }, expectedIds: ["a", "b"] },
+    {
+      response: "clustered",
+      extra: [buildPin(undefined, 2.2)],
+      filters: {},
+      expectedIds: ["a", "b"],
+    },
+  ])("are $expectedIds after a $response response without a", async (row) => {
+    await showPins("2.1,41.3,2.3,41.45", [buildPin("a", 2.11), buildPin("b", 2.19)]);
+    await showPins(CITY, [buildPin("b", 2.19), ...row.extra], row.filters);
+
+    await restartOffline();
+
+    expect(await showPins(CITY)).toEqual(row.expectedIds);
+  });
+
+  it("include a mural drafted offline", async () => {
+    await signIn();
+    await setConnection({ isOnline: false });
+    const mural = { id: "new", title: "Koi", lat: 41.4, lng: 2.19 };
+    await act(() => enqueueMural(mural, buildLocalPhotos(1)));
+
+    expect(await showPins(CITY)).toEqual(["new"]);
+  });
+});
