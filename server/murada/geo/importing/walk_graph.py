@@ -19,9 +19,15 @@ def is_walkable(tags: Tags) -> bool:
     highway = tags.get("highway")
     if highway is None or highway in UNBUILT_HIGHWAY_VALUES:
         return False
+    # The outline of a square follows its facades; it is not a path across the square.
+    if tags.get("area") == "yes":
+        return False
     if tags.get("foot") in ALLOWED_ACCESS_VALUES:
         return True
     if tags.get("foot") in DENIED_ACCESS_VALUES or tags.get("access") in DENIED_ACCESS_VALUES:
+        return False
+    # A stop above a delivery tunnel or an underground car park would snap to it.
+    if highway == "service" and tags.get("tunnel") == "yes":
         return False
     return highway in WALKABLE_HIGHWAY_VALUES and tags.get("motorroad") != "yes"
 

@@ -18,6 +18,10 @@ GRID_EDGE_COUNT = 40
         ({"highway": "motorway"}, False),
         ({"highway": "trunk", "motorroad": "yes"}, False),
         ({"highway": "construction", "foot": "yes"}, False),
+        ({"highway": "pedestrian", "area": "yes"}, False),
+        ({"highway": "service", "tunnel": "yes"}, False),
+        ({"highway": "service", "tunnel": "building_passage"}, True),
+        ({"highway": "service", "tunnel": "yes", "foot": "yes"}, True),
         ({"railway": "rail"}, False),
     ],
 )
