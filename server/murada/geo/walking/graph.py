@@ -37,6 +37,16 @@ def find_distances_m(pairs: Collection[Pair]) -> dict[Pair, int]:
     return {pair: round(length_m) for pair, (length_m,) in rows.items()}
 
 
+def find_reachable_distances_m(start: Position, ends: list[Position]) -> dict[Position, int]:
+    """Omits the ends that no way joins to `start`. Raises DatabaseError on a timeout or failure."""
+    with _limit_statement_time():
+        snaps = snap_positions([start, *ends])
+        pairs = [(start, end) for end in snaps if start in snaps and end != start]
+        rows = _query_paths("select_walk_distances", pairs, SEARCH_MARGINS_M[0]) if pairs else {}
+    distances_m = {end: round(length_m) for (_, end), (length_m,) in rows.items()}
+    return {start: 0, **distances_m} if start in snaps else {}
+
+
 def _find_paths(sql_name: str, pairs: Collection[Pair]) -> dict[Pair, list[Any]]:
     rows: dict[Pair, list[Any]] = {}
     with _limit_statement_time():

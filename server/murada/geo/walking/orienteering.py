@@ -17,8 +17,7 @@ from murada.geo.walking.ordering import (
     measure_path,
     shorten_path,
 )
-from murada.geo.walking.planning import compute_walk
-from murada.geo.walking.snapping import snap_positions
+from murada.geo.walking.planning import compute_distances_m, compute_walk
 from murada.geo.walking.walk import WALKING_SPEED_M_PER_S, Walk, build_straight_walk
 
 STOP_DURATION_S = 120
@@ -26,8 +25,11 @@ STOP_DURATION_S = 120
 STOP_COST_M = STOP_DURATION_S * WALKING_SPEED_M_PER_S
 # The typical ratio of a street distance to the straight one.
 DETOUR_FACTOR = 1.25
-# A higher exponent prefers a few high scores to many near stops.
-SCORE_EXPONENTS = (0.7, 1, 1.5, 2, 3)
+# A higher exponent prefers a few high scores to many near stops, and 0 ignores the scores.
+SCORE_EXPONENTS = (0.5, 1, 1.5, 2, 3)
+# An attempt whose result is short is repeated with the real distances that it recorded.
+EXPONENTS_BY_ATTEMPT = (SCORE_EXPONENTS, SCORE_EXPONENTS, (0,))
+MIN_BUDGET_SHARE = 0.8
 REFILL_ROUND_COUNT = 6
 
 
@@ -35,23 +37,57 @@ REFILL_ROUND_COUNT = 6
 class Problem:
     """A path starts at index 0 and ends at 0 again or at the matrix's free end."""
 
+    positions: list[Position]
     distances: Matrix
-    # 0 for the start and the free end.
+    # 0 for the start, the free end and unreachable stops.
     scores: Matrix
     budget_m: float
-    max_stop_count: int
+    stop_counts: range
+    is_on_streets: bool = False
+
+    def estimate_street_distances(self) -> None:
+        """Keeps the straight distances when too few stops are reachable along the streets."""
+        start, *candidates = self.positions
+        from_start = np.array([0, *compute_distances_m(start, candidates)], dtype=float)
+        is_reachable = ~np.isnan(from_start)
+        self.is_on_streets = bool(is_reachable[1:].sum() >= self.stop_counts.start)
+        if self.is_on_streets:
+            self.scores[:-1] *= is_reachable
+            # The triangle inequality reveals a river or a railway between two near stops.
+            lower_bounds = np.abs(from_start[:, None] - from_start)
+            estimates = np.fmax(self.distances[:-1, :-1] * DETOUR_FACTOR, lower_bounds)
+            estimates[0] = estimates[:, 0] = np.nan_to_num(from_start)
+            self.distances = add_free_end(estimates)
+
+    def route_path(self, path: list[int]) -> Walk:
+        """Returns the walk along `path`, and records the real distances of its legs."""
+        indexes = [index for index in path if index < len(self.positions)]
+        stops = [self.positions[index] for index in indexes]
+        walk = compute_walk(stops) if self.is_on_streets else build_straight_walk(stops)
+        # After a timeout, another attempt would only add to the wait.
+        self.is_on_streets &= not walk.should_retry
+        for (start, end), leg in zip(pairwise(indexes), walk.legs, strict=True):
+            self.distances[start, end] = self.distances[end, start] = leg.distance_m
+        return walk
+
+    def rate_path(self, path: list[int]) -> tuple[bool, bool, float]:
+        """A sort key: enough stops come first, then enough of the budget, then the score."""
+        budget_share = 1 - self.compute_slack_m(path) / self.budget_m
+        has_enough_stops = len(path) - 2 in self.stop_counts
+        return has_enough_stops, budget_share >= MIN_BUDGET_SHARE, self.scores[path].sum()
 
     def compute_slack_m(self, path: list[int]) -> float:
         return self.budget_m - measure_path(self.distances, path) - STOP_COST_M * (len(path) - 2)
 
     def fill_path(self, path: list[int], exponent: float = 1) -> list[int]:
         """Inserts the stop with the best score for its cost until no other fits."""
-        while len(path) - 2 < self.max_stop_count:
+        while len(path) - 2 < max(self.stop_counts):
             starts, ends = path[:-1], path[1:]
             steps = self.distances[starts, ends][:, None]
             detours = (self.distances[starts] + self.distances[ends] - steps).clip(0)
             costs = detours.min(axis=0) + STOP_COST_M
-            ratios = self.scores**exponent / costs * (costs <= self.compute_slack_m(path))
+            can_insert = (self.scores > 0) & (costs <= self.compute_slack_m(path))
+            ratios = self.scores**exponent / costs * can_insert
             ratios[path] = 0
             if not ratios.any():
                 break
@@ -70,10 +106,6 @@ class Problem:
             path = path[:index] + path[index + 1 :]
         return path
 
-    def record_legs(self, indexes: list[int], walk: Walk) -> None:
-        for (start, end), leg in zip(pairwise(indexes), walk.legs, strict=True):
-            self.distances[start, end] = self.distances[end, start] = leg.distance_m
-
 
 def choose_stops(
     *,
@@ -82,42 +114,38 @@ def choose_stops(
     scores: list[float],
     duration_s: int,
     is_loop: bool,
-    max_stop_count: int,
+    stop_counts: range,
 ) -> tuple[list[int], Walk]:
     """Returns indexes of `candidates` in walking order, and the walk from `start` through them.
 
     The walk and STOP_DURATION_S for each stop never exceed `duration_s`. Scores are positive.
+    The result has fewer stops than `stop_counts` allows only when no more fit.
     """
     positions = [start, *candidates]
-    detour_factor = DETOUR_FACTOR if snap_positions([start]) else 1
     problem = Problem(
-        distances=add_free_end(build_straight_matrix(positions) * detour_factor),
+        positions=positions,
+        distances=add_free_end(build_straight_matrix(positions)),
         scores=np.array([0, *scores, 0], dtype=float),
         budget_m=duration_s * WALKING_SPEED_M_PER_S,
-        max_stop_count=max_stop_count,
+        stop_counts=stop_counts,
     )
+    problem.estimate_street_distances()
     empty_path = [0, 0 if is_loop else len(positions)]
-    paths = [problem.fill_path(empty_path, exponent) for exponent in SCORE_EXPONENTS]
-    best_path = max(paths, key=lambda path: problem.scores[path].sum())
-    path, walk = _fit_path(problem, positions, best_path)
+    results = []
+    for exponents in EXPONENTS_BY_ATTEMPT:
+        paths = [problem.fill_path(empty_path, exponent) for exponent in exponents]
+        path, walk = _fit_path(problem, max(paths, key=problem.rate_path))
+        results.append((path, walk))
+        if all(problem.rate_path(path)):
+            break
+    path, walk = max(results, key=lambda result: problem.rate_path(result[0]))
     return [index - 1 for index in path[1:-1]], walk
 
 
-def _fit_path(
-    problem: Problem, positions: list[Position], path: list[int]
-) -> tuple[list[int], Walk]:
+def _fit_path(problem: Problem, path: list[int]) -> tuple[list[int], Walk]:
     """Routes and repairs `path` until it stays the same. Late rounds only remove stops."""
-    walk = Walk([])
     for round_index in count():
-        indexes = [index for index in path if index < len(positions)]
-        stops = [positions[index] for index in indexes]
-        # After a timeout, another attempt would only add to the wait.
-        walk = (
-            build_straight_walk(stops, should_retry=True)
-            if walk.should_retry
-            else compute_walk(stops)
-        )
-        problem.record_legs(indexes, walk)
+        walk = problem.route_path(path)
         repaired_path = problem.trim_path(path)
         if round_index < REFILL_ROUND_COUNT:
             repaired_path = problem.fill_path(repaired_path)

@@ -9,7 +9,7 @@ import polyline
 from django.db import DatabaseError
 
 from murada.common.geometry import Position, compute_haversine_m
-from murada.geo.walking.graph import NoPathError, Pair, find_distances_m
+from murada.geo.walking.graph import NoPathError, Pair, find_distances_m, find_reachable_distances_m
 from murada.geo.walking.leg_cache import get_legs
 from murada.geo.walking.ordering import Matrix, build_straight_matrix, find_best_order
 from murada.geo.walking.walk import Leg, Walk, build_straight_walk
@@ -46,6 +46,16 @@ def compute_best_walk(positions: list[Position]) -> tuple[list[int], Walk]:
     walk = compute_walk([positions[index] for index in order])
     is_shorter = not walk.is_approximate and walk.distance_m < given_walk.distance_m
     return (order, walk) if is_shorter else (given_order, given_walk)
+
+
+def compute_distances_m(start: Position, ends: list[Position]) -> list[int | None]:
+    """Returns the street distance to each end: None when it is unreachable or routing fails."""
+    try:
+        distances_m = find_reachable_distances_m(start, ends)
+    except DatabaseError as error:
+        _log_failure(error)
+        distances_m = {}
+    return [distances_m.get(end) for end in ends]
 
 
 def _build_distance_matrix(positions: list[Position]) -> Matrix:

@@ -12,7 +12,6 @@ from django.db.models import Exists, F, OuterRef
 from murada.accounts.models import User
 from murada.common.geometry import EARTH_RADIUS_M, Position, compute_haversine_m
 from murada.geo.walking.orienteering import STOP_DURATION_S, choose_stops
-from murada.geo.walking.snapping import snap_positions
 from murada.geo.walking.walk import WALKING_SPEED_M_PER_S, Walk
 from murada.murals.models import Mural, Sighting
 from murada.murals.models.mural import MuralQuerySet
@@ -74,14 +73,18 @@ def generate_walk(
         NEAREST_CANDIDATE_COUNT,
     )
     reach_m = duration_s * WALKING_SPEED_M_PER_S / (2 if is_loop else 1)
-    candidates = _select_reachable(start, reach_m, nearest + _load_popular(murals, start, reach_m))
+    candidates = [
+        candidate
+        for candidate in dict.fromkeys(nearest + _load_popular(murals, start, reach_m))
+        if compute_haversine_m(start, candidate.position) <= reach_m
+    ]
     indexes, walk = choose_stops(
         start=start,
         candidates=[candidate.position for candidate in candidates],
         scores=[candidate.score for candidate in candidates],
         duration_s=duration_s,
         is_loop=is_loop,
-        max_stop_count=MAX_GENERATED_STOP_COUNT,
+        stop_counts=range(MIN_STOP_COUNT, MAX_GENERATED_STOP_COUNT + 1),
     )
     if len(indexes) < MIN_STOP_COUNT:
         return GeneratedWalk([], Walk([]), _find_nearest_area(start, nearest))
@@ -116,20 +119,6 @@ def _load_popular(murals: MuralQuerySet, start: Position, reach_m: float) -> lis
     radius = math.degrees(reach_m / EARTH_RADIUS_M) / math.cos(math.radians(start.lat))
     murals = murals.filter(public_location__dwithin=(start.to_point(), radius))
     return _load_candidates(murals.order_by(SCORE.desc()), POPULAR_CANDIDATE_COUNT)
-
-
-def _select_reachable(
-    start: Position, reach_m: float, candidates: list[Candidate]
-) -> list[Candidate]:
-    candidates = [
-        candidate
-        for candidate in dict.fromkeys(candidates)
-        if compute_haversine_m(start, candidate.position) <= reach_m
-    ]
-    snaps = snap_positions([start, *(candidate.position for candidate in candidates)])
-    on_streets = [candidate for candidate in candidates if candidate.position in snaps]
-    # One stop away from the streets would turn the whole line approximate.
-    return on_streets if start in snaps and len(on_streets) >= MIN_STOP_COUNT else candidates
 
 
 def _find_nearest_area(start: Position, candidates: list[Candidate]) -> Area | None:

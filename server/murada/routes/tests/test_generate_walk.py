@@ -5,7 +5,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from murada.accounts.tests.factories import BlockFactory
-from murada.geo.tests.grid import get_grid_position
+from murada.geo.tests.grid import build_grid, get_grid_position, import_document
 from murada.murals.models import Sighting
 from murada.routes.tests.factories import (
     create_grid_mural,
@@ -56,6 +56,13 @@ def test_popular_murals_win_over_nearer_ones(guest_client):
     assert list_stop_ids(request_walk(guest_client, duration_s=600)) == list_ids(popular_murals)
 
 
+def test_one_distant_popular_mural_does_not_crowd_out_a_walk(guest_client):
+    murals = [create_grid_mural(0, 1), create_grid_mural(0, 2)]
+    create_grid_mural(0, -6, like_count=500)
+
+    assert list_stop_ids(request_walk(guest_client, duration_s=600)) == list_ids(murals)
+
+
 def test_loop_ends_at_its_start(grid, guest_client):
     create_grid_murals(3)
 
@@ -92,6 +99,16 @@ def test_skips_murals_of_a_blocked_user(user, user_client):
 def test_skips_a_mural_far_from_the_streets(grid, guest_client):
     murals = create_grid_murals(2)
     create_grid_mural(0, -3)
+
+    assert list_stop_ids(request_walk(guest_client)) == list_ids(murals)
+
+
+def test_skips_a_mural_that_no_way_reaches(guest_client):
+    document = build_grid()
+    document.add_way([get_grid_position(6, row) for row in (0, 25)], {"highway": "residential"})
+    import_document(document)
+    murals = create_grid_murals(2)
+    create_grid_mural(6, 0)
 
     assert list_stop_ids(request_walk(guest_client)) == list_ids(murals)
 
