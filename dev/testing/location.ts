@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import type { Coordinates } from "@/lib/geo/coordinates";
+import { useLastAreaStore } from "@/lib/geo/last-area-store";
 import { useLocationStore } from "@/lib/geo/user-location";
 
 /** Grants the location permission at `position`, or denies it for `null`, as every test starts. */
@@ -23,5 +24,6 @@ export const setDevicePosition = (position: Coordinates | null): void => {
 
 export const resetLocation = (): void => {
   setDevicePosition(null);
+  useLastAreaStore.setState({ area: null });
   useLocationStore.setState(useLocationStore.getInitialState());
 };

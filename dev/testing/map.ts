@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
-import { toLngLat } from "@/lib/geo/coordinates";
+import { createId } from "@/lib/api/create-id";
+import type { PinFeature } from "@/lib/api/generated/types.gen";
+import { type Coordinates, toLngLat } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
 
 /** Lays out every map on screen and loads its style. MapLibre renders no child before that. */
@@ -24,3 +26,12 @@ export const getLastCameraMove = (): unknown =>
 /** The GeoJSON that the native source with `id` has received. */
 export const getSourceData = <Data = GeoJSON.FeatureCollection>(id: string): Data =>
   JSON.parse(screen.getByTestId(`source-${id}`).props.data);
+
+export const buildPinFeature = (
+  position: Coordinates,
+  properties: Partial<PinFeature["properties"]> = {},
+): PinFeature => ({
+  type: "Feature",
+  geometry: { type: "Point", coordinates: toLngLat(position) },
+  properties: { mural_count: 1, id: createId(), title: "Mural", ...properties },
+});

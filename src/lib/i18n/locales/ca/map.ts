@@ -11,5 +11,47 @@ export const map: typeof english = {
     unavailableMessage:
       "Comprova que la ubicació del mòbil estigui activada o torna-ho a provar a l’aire lliure.",
   },
+  routes: "Rutes",
+  seen: "Vist",
+  pin: "Marcador: {{name}}",
+  viewMural: "Mostra el mural",
+  walkFromHere: "Passeja des d’aquí",
+  muralsInView: "Murals a la vista",
+  routesInView: "Rutes a la vista",
+  muralsHere_one: "{{count}} mural aquí",
+  muralsHere_other: "{{count}} murals aquí",
+  likes_one: "{{count}} m’agrada",
+  likes_other: "{{count}} m’agrada",
+  photos_one: "{{count}} foto",
+  photos_other: "{{count}} fotos",
+  clustered: {
+    title_one: "{{total}} mural a la vista",
+    title_other: "{{total}} murals a la vista",
+    message: "Apropa’t o toca un cercle per veure’ls.",
+  },
+  empty: {
+    title: "Encara no hi ha murals",
+    message: "Mou el mapa o afegeix-hi el primer.",
+    action: "Afegeix-ne un",
+  },
+  noMatch: {
+    title: "Cap resultat aquí",
+    message: "Mou el mapa o treu els filtres.",
+    action: "Treu els filtres",
+  },
+  noRoutes: {
+    title: "Encara no hi ha rutes",
+    message: "Mou el mapa o crea la primera.",
+    action: "Crea’n una",
+  },
+  offline: {
+    title: "Res desat aquí",
+    message: "Aquesta zona necessita connexió.",
+  },
+  error: {
+    murals: "No es carreguen els murals",
+    routes: "No es carreguen les rutes",
+    message: "Prova-ho d’aquí a un moment.",
+  },
   errors: {},
 };

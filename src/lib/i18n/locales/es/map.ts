@@ -11,5 +11,47 @@ export const map: typeof english = {
     unavailableMessage:
       "Comprueba que la ubicación del móvil esté activada o prueba de nuevo al aire libre.",
   },
+  routes: "Rutas",
+  seen: "Visto",
+  pin: "Marcador: {{name}}",
+  viewMural: "Ver mural",
+  walkFromHere: "Pasear desde aquí",
+  muralsInView: "Murales a la vista",
+  routesInView: "Rutas a la vista",
+  muralsHere_one: "{{count}} mural aquí",
+  muralsHere_other: "{{count}} murales aquí",
+  likes_one: "{{count}} me gusta",
+  likes_other: "{{count}} me gusta",
+  photos_one: "{{count}} foto",
+  photos_other: "{{count}} fotos",
+  clustered: {
+    title_one: "{{total}} mural a la vista",
+    title_other: "{{total}} murales a la vista",
+    message: "Acércate o toca un círculo para verlos.",
+  },
+  empty: {
+    title: "Aún no hay murales",
+    message: "Mueve el mapa o añade el primero.",
+    action: "Añadir uno",
+  },
+  noMatch: {
+    title: "Sin resultados aquí",
+    message: "Mueve el mapa o quita los filtros.",
+    action: "Quitar filtros",
+  },
+  noRoutes: {
+    title: "Aún no hay rutas",
+    message: "Mueve el mapa o crea la primera.",
+    action: "Crear una",
+  },
+  offline: {
+    title: "Nada guardado aquí",
+    message: "Esta zona necesita conexión.",
+  },
+  error: {
+    murals: "No se cargan los murales",
+    routes: "No se cargan las rutas",
+    message: "Inténtalo en un momento.",
+  },
   errors: {},
 };
