@@ -1,8 +1,8 @@
 import hashlib
-from typing import cast
+import json
+from typing import Any
 
-from django.contrib.gis.db.models.functions import Transform
-from django.contrib.gis.geos import Polygon
+from django.contrib.gis.db.models.functions import AsGeoJSON, Transform
 
 from murada.common.geometry import WGS84_SRID
 from murada.geo.models import City, Tile
@@ -15,10 +15,12 @@ def get_city_tiles_version() -> str:
     return hashlib.sha256(repr(imports).encode()).hexdigest()[:12]
 
 
-def list_city_bounds() -> list[list[tuple[float, float]]]:
-    """Return the ring of (lng, lat) pairs around each imported city."""
-    cities = City.objects.order_by("pk").annotate(outline=Transform("bounds", WGS84_SRID))
-    return [list(cast("Polygon", city.outline).coords[0]) for city in cities]
+def list_city_bounds() -> list[dict[str, Any]]:
+    """Return the GeoJSON polygon of each imported city."""
+    cities = City.objects.order_by("pk").annotate(
+        geojson=AsGeoJSON(Transform("bounds", WGS84_SRID), precision=6)
+    )
+    return [json.loads(geojson) for geojson in cities.values_list("geojson", flat=True)]
 
 
 def get_city_tile(z: int, x: int, y: int) -> bytes | None:

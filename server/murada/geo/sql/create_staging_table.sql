@@ -1,3 +1,6 @@
+-- The default 4 MB makes the sorts over a large city spill to disk.
+SET LOCAL work_mem = '128MB';
+
 -- The table outlives an import that runs inside an outer transaction, hence the DROP.
 DROP TABLE IF EXISTS pg_temp.staged_row;
 

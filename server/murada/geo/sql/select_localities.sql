@@ -10,7 +10,8 @@ SELECT
         ),
         (
             SELECT name FROM geo_place
-            WHERE kind = 'neighbourhood' AND boundary IS NULL
+            -- With IS NULL, the planner scans the boundary index, which is nearly all NULL.
+            WHERE kind = 'neighbourhood' AND num_nulls(boundary) = 1
                 AND ST_DWithin(location, point, %(max_distance)s)
             ORDER BY ST_Distance(location, point)
             LIMIT 1

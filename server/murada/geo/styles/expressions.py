@@ -4,8 +4,7 @@ from typing import Any
 
 Expression = list[Any]
 Layer = dict[str, Any]
-# Closed GeoJSON coordinates: (lng, lat) pairs.
-Ring = list[tuple[float, float]]
+GeoJson = dict[str, Any]
 
 CITY_SOURCE = "cities"
 WORLD_SOURCE = "world"

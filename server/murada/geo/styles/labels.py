@@ -6,8 +6,8 @@ from murada.geo.styles.expressions import (
     CITY_SOURCE,
     WORLD_SOURCE,
     Expression,
+    GeoJson,
     Layer,
-    Ring,
     build_layer,
     interpolate_zoom,
     match_property,
@@ -21,7 +21,7 @@ MARKER_FONT = ["Archivo ExtraBold"]
 CITY_LABELS_MIN_ZOOM = 12
 
 
-def build_labels(palette: Palette, language: str, city_bounds: list[Ring]) -> list[Layer]:
+def build_labels(palette: Palette, language: str, city_bounds: list[GeoJson]) -> list[Layer]:
     is_major = match_property("kind", "major_road", "highway")
     is_minor = [
         "any",
@@ -46,10 +46,8 @@ def build_marker_font_layer() -> Layer:
     return build_layer("marker-font", "symbol", "places", filter=["literal", False], layout=layout)
 
 
-def _filter_world_cities(city_bounds: list[Ring]) -> Expression:
-    is_inside_city = [
-        ["within", {"type": "Polygon", "coordinates": [ring]}] for ring in city_bounds
-    ]
+def _filter_world_cities(city_bounds: list[GeoJson]) -> Expression:
+    is_inside_city = [["within", polygon] for polygon in city_bounds]
     return ["any", ["<", ["zoom"], CITY_LABELS_MIN_ZOOM], ["!", ["any", False, *is_inside_city]]]
 
 

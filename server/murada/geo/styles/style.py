@@ -1,7 +1,7 @@
 from typing import Any
 
 from murada.geo.styles import labels, shapes
-from murada.geo.styles.expressions import CITY_SOURCE, WORLD_SOURCE, Ring
+from murada.geo.styles.expressions import CITY_SOURCE, WORLD_SOURCE, GeoJson
 from murada.geo.styles.palettes import PALETTES
 from murada.geo.tiles import CITY_MAX_ZOOM, CITY_MIN_ZOOM, WORLD_MAX_ZOOM, WORLD_TILES_VERSION
 
@@ -9,7 +9,7 @@ TILE_TEMPLATE = "{z}/{x}/{y}.mvt"
 
 
 def build_style(
-    *, theme: str, language: str, base_url: str, city_tiles_version: str, city_bounds: list[Ring]
+    *, theme: str, language: str, base_url: str, city_tiles_version: str, city_bounds: list[GeoJson]
 ) -> dict[str, Any]:
     """Return a MapLibre style whose tile and glyph URLs start with base_url."""
     palette = PALETTES[theme]
