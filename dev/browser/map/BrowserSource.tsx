@@ -41,8 +41,8 @@ export const BrowserSource = ({ id, data, layers, clustering, onPress }: Rendere
   }, [map, styleVersion, id, serializedLayers]);
 
   useEffect(() => {
-    map?.getSource<GeoJSONSource>(id)?.setData(data);
-  }, [map, id, data]);
+    if (styleVersion) map?.getSource<GeoJSONSource>(id)?.setData(data);
+  }, [map, styleVersion, id, data]);
 
   return null;
 };
