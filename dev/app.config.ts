@@ -5,7 +5,7 @@ import { createAppConfig } from "../app.config";
 const config: ExpoConfig = {
   ...createAppConfig("../assets"),
   platforms: ["ios", "android", "web"],
-  web: { output: "single", favicon: "../assets/icon.png" },
+  web: { output: "single" },
 };
 
 export default config;

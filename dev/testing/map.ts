@@ -33,5 +33,5 @@ export const buildPinFeature = (
 ): PinFeature => ({
   type: "Feature",
   geometry: { type: "Point", coordinates: toLngLat(position) },
-  properties: { mural_count: 1, id: createId(), title: "Mural", ...properties },
+  properties: { mural_count: 1, id: createId(), title: "Mural", is_saved: false, ...properties },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export const useAndroidBack = (onBack: () => void, isEnabled = true): void => {
@@ -9,7 +9,7 @@ export const useAndroidBack = (onBack: () => void, isEnabled = true): void => {
   });
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack());
     return () => subscription.remove();
   }, [isEnabled]);

@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useImperativeHandle } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { type Coordinates, fromLngLat } from "@/lib/geo/coordinates";
 import { getServices } from "@/services/provider";
 import { type MapCamera, type MapRegion, ZOOM } from "@/shared/map/camera";
@@ -47,8 +47,11 @@ export const MapView = ({
 
   return (
     <View
-      pointerEvents={isInteractive ? "auto" : "none"}
-      style={[{ overflow: "hidden", backgroundColor: colors.mapLand }, style ?? { flex: 1 }]}
+      style={[
+        { overflow: "hidden", backgroundColor: colors.mapLand },
+        style ?? { flex: 1 },
+        !isInteractive && styles.picture,
+      ]}
     >
       <HasBasemapContext value={hasBasemap}>
         <mapRenderer.Map
@@ -72,3 +75,5 @@ export const MapView = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({ picture: { pointerEvents: "none" } });

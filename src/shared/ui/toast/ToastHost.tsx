@@ -44,8 +44,11 @@ export const ToastHost = () => {
       key={message}
       role="alert"
       entering={FadeInDown.duration(180)}
-      pointerEvents={action ? "auto" : "none"}
-      style={[styles.toast, { bottom: Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET }]}
+      style={[
+        styles.toast,
+        !action && styles.passive,
+        { bottom: Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET },
+      ]}
     >
       <Icon {...toneIcons[tone]} size="sm" />
       <Text style={styles.message}>{message}</Text>
@@ -77,5 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surfaceRaised,
   },
+  passive: { pointerEvents: "none" },
   message: { flex: 1, paddingVertical: spacing.md },
 }));

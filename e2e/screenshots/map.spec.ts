@@ -1,0 +1,59 @@
+import { expect } from "@playwright/test";
+import { createAccount, startSession } from "../support/accounts";
+import { createEmptyArea, POBLENOU, publishMural } from "../support/content";
+import { defineScreenshots } from "../support/screenshots";
+
+const buildMapUrl = ({ lat, lng }: typeof POBLENOU, zoom: number) =>
+  `/?lat=${lat}&lng=${lng}&zoom=${zoom}`;
+
+defineScreenshots("map", async ({ openApp, t, capture }) => {
+  const account = await startSession("marta@example.com");
+  const page = await openApp("/", { account, position: POBLENOU });
+  const pins = page.getByRole("button", { name: t("map.pin", { name: "" }) });
+  await expect(pins.first()).toBeVisible();
+  await capture(page, "map");
+
+  await page.getByRole("button", { name: t("map.routes"), exact: true }).click();
+  await expect(page.getByRole("group", { name: t("map.routesInView") })).toBeVisible();
+  await capture(page, "map-routes");
+
+  await page.getByRole("button", { name: t("map.routes"), exact: true }).click();
+  await pins.first().click();
+  await capture(page, "map-card");
+
+  await page.context().setOffline(true);
+  await capture(page, "map-card-offline");
+});
+
+defineScreenshots("map of the city", async ({ openApp, t, capture }) => {
+  const page = await openApp(buildMapUrl(POBLENOU, 12.5));
+  await expect(page.getByRole("group", { name: t("map.muralsInView") })).toBeVisible();
+  await capture(page, "map-clusters");
+
+  await page.getByRole("button", { name: t("map.locate") }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await capture(page, "map-location-denied");
+
+  await page.getByRole("button", { name: t("common.notNow") }).click();
+  await page.getByRole("button", { name: t("common.tabs.add"), exact: true }).click();
+  await capture(page, "add-menu");
+});
+
+defineScreenshots("map without murals", async ({ openApp, t, capture }) => {
+  const page = await openApp(buildMapUrl(createEmptyArea(), 15));
+  await expect(page.getByText(t("map.empty.title"))).toBeVisible();
+  await capture(page, "map-empty");
+
+  await page.route("**/murals/pins*", (route) => route.fulfill({ status: 500 }));
+  await page.getByRole("button", { name: "#" }).first().click();
+  await expect(page.getByText(t("map.error.murals"))).toBeVisible();
+  await capture(page, "map-error");
+});
+
+defineScreenshots("map with murals at one point", async ({ openApp, t, capture }) => {
+  const [account, position] = [await createAccount(), createEmptyArea()];
+  await Promise.all([publishMural(account, position), publishMural(account, position)]);
+  const page = await openApp(buildMapUrl(position, 16));
+  await page.getByRole("button", { name: t("map.muralsHere", { count: 2 }) }).click();
+  await capture(page, "map-same-point");
+});

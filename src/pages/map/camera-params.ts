@@ -1,0 +1,34 @@
+import { fitCamera, type MapCamera, ZOOM } from "@/shared/map/camera";
+
+export type CameraParams = { lat?: string; lng?: string; zoom?: string; bbox?: string };
+
+/** Keeps fitted pins clear of the search field, the chips and the strip. */
+const FIT_PADDING = { top: 200, bottom: 140 };
+
+/** Returns `undefined` unless `text` is a number whose magnitude is at most `limit`. */
+const parseNumber = (text: string | undefined, limit: number) => {
+  const value = Number.parseFloat(text ?? "");
+  return Math.abs(value) <= limit ? value : undefined;
+};
+
+const parsePosition = (latText?: string, lngText?: string) => {
+  const lat = parseNumber(latText, 90);
+  const lng = parseNumber(lngText, 180);
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+};
+
+/** The camera for `?lat=&lng=&zoom=` or `?bbox=`. Invalid values are ignored. */
+export const parseCameraParams = ({
+  lat,
+  lng,
+  zoom,
+  bbox,
+}: CameraParams): MapCamera | undefined => {
+  const center = parsePosition(lat, lng);
+  if (center) return { center, zoom: Math.max(0, parseNumber(zoom, ZOOM.maximum) ?? ZOOM.street) };
+
+  const [west, south, east, north] = String(bbox).split(",");
+  const southWest = parsePosition(south, west);
+  const northEast = parsePosition(north, east);
+  return southWest && northEast && fitCamera([southWest, northEast], FIT_PADDING);
+};

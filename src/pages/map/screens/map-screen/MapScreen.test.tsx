@@ -1,0 +1,298 @@
+import { advanceTime, flushTasks } from "@dev/testing/async-utils";
+import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
+import { buildMe, buildPage, buildRoute } from "@dev/testing/factories";
+import { replyWithError } from "@dev/testing/fake-api";
+import { setDevicePosition } from "@dev/testing/location";
+import {
+  buildPinFeature,
+  getLastCameraMove,
+  getSourceData,
+  loadMaps,
+  moveMap,
+} from "@dev/testing/map";
+import { renderApp } from "@dev/testing/render";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import type { PinFeature } from "@/lib/api/generated/types.gen";
+import { type Coordinates, toLngLat } from "@/lib/geo/coordinates";
+import { DEFAULT_AREA, useLastAreaStore } from "@/lib/geo/last-area-store";
+import { getServices } from "@/services/provider";
+import * as MuralText from "@/shared/cards/mural-text";
+import { resetFilters } from "@/shared/filters/filter-store";
+import type { MapRegion } from "@/shared/map/camera";
+
+const CENTER = { lat: 41.4, lng: 2.19 };
+const NEARBY = { lat: 41.402, lng: 2.19 };
+const MADRID = { lat: 40.42, lng: -3.7 };
+
+const buildRegion = ({ lat, lng }: Coordinates): MapRegion => ({
+  center: { lat, lng },
+  zoom: 16,
+  bounds: [lng - 0.002, lat - 0.004, lng + 0.002, lat + 0.004],
+});
+
+const koi = buildPinFeature(CENTER, { title: "Koi", address: "Carrer de Pallars, 122" });
+const fox = buildPinFeature(NEARBY, { title: "Fox" });
+
+const servePins = (features: PinFeature[]) =>
+  fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
+
+const showRegion = async (center: Coordinates) => {
+  await moveMap(buildRegion(center));
+  await flushTasks();
+};
+
+const openMap = async (url = "/") => {
+  const app = await renderApp(url);
+  await loadMaps();
+  await showRegion(CENTER);
+  return app;
+};
+
+const press = async (name: string | RegExp) => {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await flushTasks();
+};
+
+const getOpeningCenter = () =>
+  screen.UNSAFE_getByProps({ maxZoom: 19, isInteractive: true }).props.initialCamera.center;
+
+beforeEach(() => {
+  servePins([koi, fox]);
+  resetFilters();
+});
+
+describe("opening view", () => {
+  it("is the user's position when the permission is granted", async () => {
+    useLastAreaStore.setState({ area: { center: MADRID, zoom: 12 } });
+    setDevicePosition(NEARBY);
+
+    await openMap();
+
+    expect(getOpeningCenter()).toEqual(toLngLat(NEARBY));
+  });
+
+  it("is the last viewed area when the permission is denied", async () => {
+    useLastAreaStore.setState({ area: { center: MADRID, zoom: 12 } });
+
+    await openMap();
+
+    expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
+  });
+
+  it("is the home city without a last area", async () => {
+    await signIn();
+    fakeApi.on("GET /me", buildMe({ home_lat: MADRID.lat, home_lng: MADRID.lng }));
+
+    await openMap();
+
+    expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
+  });
+
+  it.each(["/", "/?lat=91&lng=NaN"])("is the default city for a new guest at %s", async (url) => {
+    await openMap(url);
+
+    expect(getOpeningCenter()).toEqual(toLngLat(DEFAULT_AREA.center));
+  });
+
+  it("is the position in the URL", async () => {
+    setDevicePosition(NEARBY);
+
+    await openMap("/?lat=40.42&lng=-3.7&zoom=13");
+
+    expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
+  });
+
+  it("makes one pin request", async () => {
+    await openMap();
+
+    expect(fakeApi.getRequests("GET /murals/pins")).toHaveLength(1);
+  });
+});
+
+describe("panning", () => {
+  it("remembers the area", async () => {
+    await openMap();
+
+    await showRegion(MADRID);
+
+    expect(useLastAreaStore.getState().area).toEqual({ center: MADRID, zoom: 16 });
+  });
+
+  it("renders no strip card again when another response has the same murals", async () => {
+    await openMap();
+    servePins([fox, koi].map((feature) => JSON.parse(JSON.stringify(feature))));
+    const renderSpy = jest.spyOn(MuralText, "useArtistName");
+
+    await showRegion({ ...CENTER, lng: CENTER.lng + 0.0019 });
+
+    expect(fakeApi.getRequests("GET /murals/pins")).toHaveLength(2);
+    expect(renderSpy).not.toHaveBeenCalled();
+  });
+});
+
+describe("pins", () => {
+  it("open a card with the mural's address", async () => {
+    await openMap();
+
+    await press("Pin: Koi");
+
+    expect(
+      within(screen.getByLabelText("Koi")).getByText("Carrer de Pallars, 122"),
+    ).toBeOnTheScreen();
+  });
+
+  it("list every mural at one point", async () => {
+    servePins([koi, buildPinFeature(CENTER, { title: "Fox" })]);
+    await openMap();
+
+    await press("Pin: 2 murals here");
+
+    expect(
+      within(screen.getByLabelText("2 murals here")).getAllByRole("button", {
+        name: /^(Koi|Fox),/,
+      }),
+    ).toHaveLength(2);
+  });
+
+  it("name a seen mural", async () => {
+    servePins([buildPinFeature(CENTER, { title: "Koi", is_seen: true })]);
+
+    await openMap();
+
+    expect(screen.getByRole("button", { name: "Pin: Koi, Seen" })).toBeOnTheScreen();
+  });
+
+  it("zoom in when a cluster is pressed", async () => {
+    servePins([{ ...koi, properties: { mural_count: 700 } }]);
+    await openMap();
+
+    fireEvent.press(screen.getByTestId("source-murals"), {
+      stopPropagation: jest.fn(),
+      nativeEvent: { features: getSourceData("murals").features, lngLat: toLngLat(CENTER) },
+    });
+
+    expect(getLastCameraMove()).toMatchObject({ center: toLngLat(CENTER), zoom: 18 });
+  });
+
+  it("stay on the map offline, under the banner", async () => {
+    await openMap();
+
+    await setConnection({ isOnline: false });
+    await showRegion({ ...CENTER, lng: CENTER.lng + 0.0019 });
+
+    expect(screen.getByText("Offline")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Pin: Koi" })).toBeOnTheScreen();
+  });
+});
+
+describe("card", () => {
+  it("leads to the mural", async () => {
+    const app = await openMap();
+    await press("Pin: Koi");
+
+    await press("View mural");
+
+    expect(app.getPathname()).toBe(`/m/${koi.properties.id}`);
+  });
+
+  it("saves the mural", async () => {
+    await signIn();
+    fakeApi.on("PUT /saves", { is_saved: true, save_count: 1 });
+    await openMap();
+    await press("Pin: Koi");
+
+    await press("Save");
+
+    expect(screen.getByRole("button", { name: "Save" })).toBeSelected();
+  });
+
+  it("closes on a press on the map, with the strip at its mural", async () => {
+    await openMap();
+    await press("Pin: Fox");
+
+    fireEvent.press(screen.getByTestId("map"), { nativeEvent: { lngLat: toLngLat(CENTER) } });
+
+    expect(screen.getByRole("button", { name: /^Fox,/ })).toBeSelected();
+  });
+});
+
+describe("strip", () => {
+  it("selects the card that a swipe rests on", async () => {
+    await openMap();
+
+    fireEvent.scroll(screen.getByTestId("strip"), {
+      nativeEvent: { contentOffset: { x: 268, y: 0 } },
+    });
+    await advanceTime(500);
+
+    expect(screen.getByRole("button", { name: /^Fox,/ })).toBeSelected();
+  });
+
+  it("invites the first mural in an empty area", async () => {
+    servePins([]);
+
+    await openMap();
+
+    expect(screen.getByText("No murals here yet")).toBeOnTheScreen();
+  });
+
+  it("loads the murals on Retry after a failure", async () => {
+    fakeApi.on("GET /murals/pins", replyWithError(400, "invalid"));
+    await openMap();
+    servePins([koi]);
+
+    await press("Retry");
+
+    expect(screen.getByRole("button", { name: "Pin: Koi" })).toBeOnTheScreen();
+  });
+});
+
+describe("controls", () => {
+  it("filter the pins by a style chip", async () => {
+    await openMap();
+
+    await press("#stencil");
+
+    expect(JSON.stringify(fakeApi.getRequests("GET /murals/pins").at(-1)?.query)).toContain(
+      "stencil",
+    );
+  });
+
+  it("list the routes in view with the Routes chip", async () => {
+    const route = buildRoute({ title: "Faces", ...CENTER });
+    fakeApi.on("GET /routes", buildPage([route]));
+    fakeApi.on("GET /routes/:id", route);
+    await openMap();
+
+    await press("Routes");
+
+    expect(screen.getByRole("button", { name: /^Faces,/ })).toBeSelected();
+  });
+
+  it("centre the map on the user", async () => {
+    await openMap();
+    setDevicePosition(MADRID);
+
+    await press("Show my position");
+
+    expect(getLastCameraMove()).toMatchObject({ center: toLngLat(MADRID) });
+  });
+
+  it("offer the settings when the location is denied", async () => {
+    await openMap();
+    await press("Show my position");
+
+    await press("Open settings");
+
+    expect(getServices().systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it("plan a walk from the map's centre when the user is elsewhere", async () => {
+    setDevicePosition(MADRID);
+    const app = await openMap();
+
+    await press("Walk from here");
+
+    expect(app.getSearchParams()).toMatchObject({ lat: "41.400000", lng: "2.190000" });
+  });
+});
