@@ -1,0 +1,5 @@
+import { EditScreen } from "@/pages/upload/screens/edit-screen/EditScreen";
+
+const EditRoute = () => <EditScreen />;
+
+export default EditRoute;

@@ -1,0 +1,5 @@
+import { LocationScreen } from "@/pages/upload/screens/location-screen/LocationScreen";
+
+const LocationRoute = () => <LocationScreen />;
+
+export default LocationRoute;

@@ -1,0 +1,57 @@
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
+import type { ImagePickerAsset } from "expo-image-picker";
+import { createId } from "@/lib/api/create-id";
+import { resolvePhotoUri } from "@/lib/cache/usePhotoUri";
+import type { LocalPhoto } from "@/lib/outbox/actions/mural-photos";
+import type { FormPhoto } from "@/pages/upload/form/mural-form";
+import { readExifPosition } from "@/pages/upload/photos/exif-position";
+
+const PHOTO_EDGE_PX = 2048;
+const THUMBNAIL_EDGE_PX = 400;
+const JPEG_QUALITY = 0.85;
+
+const renderImage = async (source: string | ImageRef, size?: { width: number; height: number }) => {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (size) context.resize(size);
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+};
+
+const saveResizedJpeg = async (source: ImageRef, maxEdgePx: number) => {
+  const scale = Math.min(1, maxEdgePx / Math.max(source.width, source.height));
+  const scaleEdge = (edgePx: number) => Math.max(1, Math.round(edgePx * scale));
+  const size = { width: scaleEdge(source.width), height: scaleEdge(source.height) };
+  const image = await renderImage(source, size);
+  try {
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  } finally {
+    image.release();
+  }
+};
+
+/** Converts a picked image, HEIC included, to a JPEG and a thumbnail. Neither keeps the EXIF. */
+export const preparePhoto = async (asset: ImagePickerAsset): Promise<FormPhoto> => {
+  // The picker's dimensions can be 0 or ignore the orientation, so the decoded image decides.
+  const original = await renderImage(asset.uri);
+  try {
+    const { uri, width, height } = await saveResizedJpeg(original, PHOTO_EDGE_PX);
+    const thumbnail = await saveResizedJpeg(original, THUMBNAIL_EDGE_PX);
+    const position = readExifPosition(asset.exif);
+    return { id: createId(), url: uri, thumbnail_url: thumbnail.uri, width, height, position };
+  } finally {
+    // A decoded 48 megapixel photo holds about 190 MB of native memory.
+    original.release();
+  }
+};
+
+/** Resolves a prepared photo to the files that the outbox copies. */
+export const toLocalPhoto = async (photo: FormPhoto): Promise<LocalPhoto> => {
+  const { id, width, height } = photo;
+  const uri = await resolvePhotoUri(photo.url);
+  const thumbnailUri = await resolvePhotoUri(photo.thumbnail_url);
+  if (!uri || !thumbnailUri) throw new Error(`The files of photo ${id} do not exist.`);
+  return { id, width, height, uri, thumbnailUri };
+};

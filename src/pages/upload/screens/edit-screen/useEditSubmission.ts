@@ -1,0 +1,64 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef, useState } from "react";
+import { type FieldErrors, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "@/lib/api/error-messages";
+import { enqueueMuralEdit } from "@/lib/outbox/mural-edits";
+import type { MuralFormValues } from "@/pages/upload/form/mural-form";
+import { toMuralChanges } from "@/pages/upload/form/mural-request";
+import { useMuralForm } from "@/pages/upload/hooks/useMuralForm";
+import { toLocalPhoto } from "@/pages/upload/photos/prepare-photo";
+import { confirmAction } from "@/shared/ui/dialog/confirm-action";
+import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { goBack } from "@/shared/ui/header/go-back";
+import { showToast } from "@/shared/ui/toast/toast-store";
+
+const getHasChanges = (initial: MuralFormValues, edited: MuralFormValues) =>
+  Object.keys(toMuralChanges(initial, edited)).length > 0;
+
+const enqueueEdit = async (initial: MuralFormValues, edited: MuralFormValues) => {
+  const addedPhotos = edited.photos.filter(({ id }) => !initial.photos.some((photo) => photo.id === id));
+  const { id: muralId, title, artist } = edited;
+  await enqueueMuralEdit(
+    { muralId, title, artist, changes: toMuralChanges(initial, edited) },
+    await Promise.all(addedPhotos.map(toLocalPhoto)),
+  );
+};
+
+/** Saves the edit, and asks before any other way of leaving would lose it. */
+export const useEditSubmission = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control, getValues, handleSubmit } = useMuralForm();
+  const [initialValues] = useState(() => ({ ...getValues() }));
+  const hasChanges = useWatch({ control, compute: (values) => getHasChanges(initialValues, values) });
+  const isSavedRef = useRef(false);
+
+  const confirmDiscard = () =>
+    confirmAction({
+      title: t("upload.edit.discardTitle"),
+      confirmLabel: t("common.discard"),
+      cancelLabel: t("upload.edit.keepEditing"),
+      isDestructive: true,
+    });
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  const saveEdit = async (values: MuralFormValues) => {
+    if (getHasChanges(initialValues, values)) await enqueueEdit(initialValues, values);
+    isSavedRef.current = true;
+    goBack();
+  };
+
+  const reportInvalidField = (errors: FieldErrors<MuralFormValues>) => {
+    playHaptic("error");
+    // The photos have no input that could take the focus and scroll into view.
+    if (errors.photos) showToast(t("upload.photos.required"), { tone: "error" });
+  };
+
+  return () =>
+    handleSubmit(saveEdit, reportInvalidField)().catch((error) => showToast(getErrorMessage(error), { tone: "error" }));
+};
