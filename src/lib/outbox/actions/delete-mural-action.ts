@@ -19,7 +19,9 @@ export const deleteMuralAction: OutboxAction<DeleteMuralPayload> = {
       "getProfile",
       "getRoute",
       "listFeed",
+      "listMuralPins",
       "listOwnRoutes",
+      "listRoutes",
       "listProfileRoutes",
     );
   },

@@ -9,6 +9,7 @@ import { queryClient } from "@/lib/cache/query-client";
 import { invalidateOperations, patchCachedEntity } from "@/lib/cache/update-cache";
 import {
   cacheUploadedPhotos,
+  fetchProcessedMural,
   getThumbnailFileName,
   type QueuedPhoto,
   uploadMuralPhotos,
@@ -33,17 +34,18 @@ export const updateMuralAction: OutboxAction<UpdateMuralPayload, MuralDetail> = 
   getEntityKey: ({ muralId }) => `mural:${muralId}`,
   send: async ({ muralId, changes, photos }, context) => {
     const { data } = await updateMural({ path: { mural_id: muralId }, body: changes });
+    if (photos.length === 0) return data;
     await uploadMuralPhotos(muralId, photos, context);
-    await cacheUploadedPhotos(data.photos, context);
-    return data;
+    const processedMural = await fetchProcessedMural(muralId);
+    await cacheUploadedPhotos(processedMural.photos, context);
+    return processedMural;
   },
   onSuccess: (mural) => {
     queryClient.setQueryData(getMuralQueryKey({ path: { mural_id: mural.id } }), mural);
     // A list's distance_m is relative to that list's origin.
     const { distance_m: _distance, ...sharedFields } = mural;
-    // The server changes the cover only once it has processed an added photo.
-    patchCachedEntity(mural.id, { ...sharedFields, cover_photo: mural.photos[0] ?? null });
-    invalidateOperations("getRoute");
+    patchCachedEntity(mural.id, sharedFields);
+    invalidateOperations("getRoute", "listMuralPins", "listMurals");
   },
   describe: ({ title, changes, photos }, t) => ({
     label: t("upload.actions.update"),

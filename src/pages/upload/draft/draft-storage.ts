@@ -5,7 +5,11 @@ import { createId } from "@/lib/api/create-id";
 import { StorageFullError } from "@/lib/api/errors";
 import { getUserFilePath, getUserStorageKey } from "@/lib/auth/user-data";
 import { getDocumentUrl, resolvePhotoUri } from "@/lib/cache/usePhotoUri";
-import { createEmptyValues, type FormPhoto, type MuralFormValues } from "@/pages/upload/form/mural-form";
+import {
+  createEmptyValues,
+  type FormPhoto,
+  type MuralFormValues,
+} from "@/pages/upload/form/mural-form";
 import { getServices } from "@/services/provider";
 
 const DRAFT_NAME = "mural-draft";
@@ -33,7 +37,11 @@ export const replaceDraft = async (
   draft: MuralFormValues,
   carriedValues: Partial<MuralFormValues> = {},
 ): Promise<MuralFormValues> => {
-  const values = { ...createEmptyValues(createId()), recentTags: draft.recentTags, ...carriedValues };
+  const values = {
+    ...createEmptyValues(createId()),
+    recentTags: draft.recentTags,
+    ...carriedValues,
+  };
   await saveDraft(userId, values);
   await getServices().documentFiles.removeDirectory(getPhotoDirectory(userId, draft.id));
   return values;

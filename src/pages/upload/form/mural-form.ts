@@ -1,4 +1,10 @@
-import type { MuralDetail, Style, Theme, UserSummary, Visibility } from "@/lib/api/generated/types.gen";
+import type {
+  MuralDetail,
+  Style,
+  Theme,
+  UserSummary,
+  Visibility,
+} from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
 
 /** The server's limits. */

@@ -48,7 +48,8 @@ export const usePhotoImport = (storePhoto: StorePhoto = async (photo) => photo) 
       else unreadableCount += 1;
       setPendingCount((count) => count - 1);
     }
-    if (unreadableCount > 0) reportProblem(t("upload.photos.unreadable", { count: unreadableCount }));
+    if (unreadableCount > 0)
+      reportProblem(t("upload.photos.unreadable", { count: unreadableCount }));
   };
 
   const addPhotos = async (source: PhotoSource): Promise<void> => {

@@ -5,7 +5,11 @@ export type PhotoSource = "camera" | "gallery";
 type PickResult = ImagePicker.ImagePickerAsset[] | "denied" | "failed";
 
 // Quality 1 skips the picker's own compression: preparePhoto encodes each photo once.
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: "images", exif: true, quality: 1 };
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: "images",
+  exif: true,
+  quality: 1,
+};
 
 const takePhoto = async (): Promise<PickResult> => {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();

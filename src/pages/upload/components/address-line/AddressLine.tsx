@@ -12,7 +12,9 @@ export const AddressLine = ({ position: { lat, lng }, trailing }: AddressLinePro
   const { t } = useTranslation();
   const { data, isError } = useQuery(reverseGeocodeOptions({ query: { lat, lng } }));
   const area = [data?.neighbourhood, data?.city].filter(Boolean).join(", ");
-  const waitingText = t(isError ? "upload.location.addressLater" : "upload.location.findingAddress");
+  const waitingText = t(
+    isError ? "upload.location.addressLater" : "upload.location.findingAddress",
+  );
 
   return (
     <LocationLine

@@ -39,7 +39,9 @@ export const ArtistField = () => {
       <Field label={t("upload.details.artist")}>
         <UserRow
           user={artist}
-          trailing={<IconButton variant="plain" icon={X} label={label} onPress={() => setCredit(null)} />}
+          trailing={
+            <IconButton variant="plain" icon={X} label={label} onPress={() => setCredit(null)} />
+          }
           style={styles.linkedArtist}
         />
       </Field>
@@ -61,11 +63,22 @@ export const ArtistField = () => {
         onChangeText={setSearchText}
       />
       {artists.map((user) => (
-        <UserRow key={user.id} user={user} onPress={() => setCredit(user)} style={styles.suggestion} />
+        <UserRow
+          key={user.id}
+          user={user}
+          onPress={() => setCredit(user)}
+          style={styles.suggestion}
+        />
       ))}
       {(canCreditSelf || names.length > 0) && (
         <Row shouldWrap>
-          {canCreditSelf && <Chip icon={SprayCan} label={t("upload.details.ownWork")} onPress={() => setCredit(me)} />}
+          {canCreditSelf && (
+            <Chip
+              icon={SprayCan}
+              label={t("upload.details.ownWork")}
+              onPress={() => setCredit(me)}
+            />
+          )}
           {names.map((name) => (
             <Chip key={name} label={name} onPress={() => setCredit(null, name)} />
           ))}

@@ -1,5 +1,8 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { listArtistNamesOptions, listUsersOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import {
+  listArtistNamesOptions,
+  listUsersOptions,
+} from "@/lib/api/generated/@tanstack/react-query.gen";
 import { useSuggestionQuery } from "@/pages/upload/hooks/useSuggestionQuery";
 
 const MAX_SUGGESTION_COUNT = 3;

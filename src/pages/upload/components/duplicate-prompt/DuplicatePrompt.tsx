@@ -1,5 +1,4 @@
 import Check from "lucide-react-native/icons/check";
-import { Icon } from "@/shared/ui/icon/Icon";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +6,7 @@ import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { MuralRow } from "@/shared/cards/mural-row/MuralRow";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
+import { Icon } from "@/shared/ui/icon/Icon";
 import { Photo } from "@/shared/ui/photo/Photo";
 import { Text } from "@/shared/ui/text/Text";
 import { radius, spacing } from "@/theme/scales";
@@ -30,13 +30,20 @@ export const DuplicatePrompt = ({ murals, onAnswer }: DuplicatePromptProps) => {
             mural={mural}
             isSelected={mural === selectedMural}
             onPress={() => setSelectedMural(mural)}
-            trailing={murals.length > 1 && mural === selectedMural && <Icon icon={Check} color="accentText" />}
+            trailing={
+              murals.length > 1 &&
+              mural === selectedMural && <Icon icon={Check} color="accentText" />
+            }
             style={styles.row}
           />
         ))}
       </View>
       <Column gap="sm">
-        <Button variant="primary" label={t("upload.duplicate.yes")} onPress={() => onAnswer({ sameMuralId: selectedMural?.id ?? null })} />
+        <Button
+          variant="primary"
+          label={t("upload.duplicate.yes")}
+          onPress={() => onAnswer({ sameMuralId: selectedMural?.id ?? null })}
+        />
         <Button label={t("upload.duplicate.no")} onPress={() => onAnswer({ sameMuralId: null })} />
       </Column>
     </>

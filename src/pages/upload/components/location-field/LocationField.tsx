@@ -38,7 +38,11 @@ export const LocationField = () => {
   };
 
   const renderSource = (source: LocationSource, onPress: () => void) => (
-    <Chip label={t(`upload.location.sources.${source}`)} isSelected={location?.source === source} onPress={onPress} />
+    <Chip
+      label={t(`upload.location.sources.${source}`)}
+      isSelected={location?.source === source}
+      onPress={onPress}
+    />
   );
 
   return (
@@ -52,7 +56,12 @@ export const LocationField = () => {
         >
           <UserMarker />
           {location && (
-            <DraggablePin position={location} label={t("upload.location.pin")} photoUrl={cover?.thumbnail_url} onDragEnd={placePin} />
+            <DraggablePin
+              position={location}
+              label={t("upload.location.pin")}
+              photoUrl={cover?.thumbnail_url}
+              onDragEnd={placePin}
+            />
           )}
         </MapView>
         <Column gap="sm" style={styles.controls}>
@@ -60,12 +69,18 @@ export const LocationField = () => {
           <IconButton icon={LocateFixed} label={t("map.locate")} onPress={() => moveToDevice()} />
         </Column>
       </View>
-      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent} alwaysBounceVertical={false}>
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={styles.panelContent}
+        alwaysBounceVertical={false}
+      >
         <Field error={field.error}>
           {location && !field.isLocating ? (
             <AddressLine position={location} />
           ) : (
-            <LocationLine title={t(field.isLocating ? "upload.location.locating" : "upload.location.unplaced")} />
+            <LocationLine
+              title={t(field.isLocating ? "upload.location.locating" : "upload.location.unplaced")}
+            />
           )}
         </Field>
         <Row shouldWrap role="group" aria-label={t("upload.location.label")}>

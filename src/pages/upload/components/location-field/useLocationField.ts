@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { getDistanceOrigin } from "@/lib/geo/last-area-store";
 import { requestUserPosition } from "@/lib/geo/user-location";
-import { findPhotoPosition, type LocationSource, type MuralFormValues } from "@/pages/upload/form/mural-form";
+import {
+  findPhotoPosition,
+  type LocationSource,
+  type MuralFormValues,
+} from "@/pages/upload/form/mural-form";
 import { useMuralForm, useMuralValue } from "@/pages/upload/hooks/useMuralForm";
 import { ZOOM } from "@/shared/map/camera";
 import { locateUser } from "@/shared/map/locate-button/locate-user";
@@ -25,7 +29,10 @@ export const useLocationField = () => {
   const [isLocating, setIsLocating] = useState(false);
   const [initialCamera] = useState(() => {
     const position = location ?? photoPosition;
-    return { center: position ?? getDistanceOrigin(), zoom: position ? ZOOM.building : ZOOM.neighbourhood };
+    return {
+      center: position ?? getDistanceOrigin(),
+      zoom: position ? ZOOM.building : ZOOM.neighbourhood,
+    };
   });
 
   const placePin = ({ lat, lng }: Coordinates, source: LocationSource = "manual") => {

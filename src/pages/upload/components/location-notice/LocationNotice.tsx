@@ -18,9 +18,14 @@ export const LocationNotice = ({ hasLocation }: { hasLocation: boolean }) => {
         <Text variant="caption" color="warning">
           {t("upload.location.denied")}
         </Text>
-        <TextButton label={t("common.openSettings")} onPress={() => getServices().systemSettings.openAppSettings()} />
+        <TextButton
+          label={t("common.openSettings")}
+          onPress={() => getServices().systemSettings.openAppSettings()}
+        />
       </View>
     );
   }
-  return me?.show_location === false ? <Text variant="caption">{t("upload.location.hidden")}</Text> : null;
+  return me?.show_location === false ? (
+    <Text variant="caption">{t("upload.location.hidden")}</Text>
+  ) : null;
 };

@@ -21,12 +21,28 @@ export const LocationSummary = ({ onChange }: { onChange: () => void }) => {
 
   return (
     <Column gap="sm">
-      <MapView isInteractive={false} camera={{ center: location, zoom: ZOOM.street, padding: MAP_PADDING }} style={styles.map}>
-        <PhotoPin position={location} label={t("upload.location.pin")} photo={cover} tone="accent" />
+      <MapView
+        isInteractive={false}
+        camera={{ center: location, zoom: ZOOM.street, padding: MAP_PADDING }}
+        style={styles.map}
+      >
+        <PhotoPin
+          position={location}
+          label={t("upload.location.pin")}
+          photo={cover}
+          tone="accent"
+        />
       </MapView>
       <AddressLine
         position={location}
-        trailing={<IconButton isCompact icon={Pencil} label={t("upload.location.change")} onPress={onChange} />}
+        trailing={
+          <IconButton
+            isCompact
+            icon={Pencil}
+            label={t("upload.location.change")}
+            onPress={onChange}
+          />
+        }
       />
     </Column>
   );

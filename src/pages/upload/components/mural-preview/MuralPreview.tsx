@@ -27,9 +27,16 @@ export const MuralPreview = () => {
   const theme = useMuralValue("theme");
   const createdDate = useMuralValue("createdDate");
   const tags = appendTags(useMuralValue("tags"), useMuralValue("tagText"));
-  const credit = useArtistName({ artist: useMuralValue("artist"), artist_name: useMuralValue("artistName").trim() });
+  const credit = useArtistName({
+    artist: useMuralValue("artist"),
+    artist_name: useMuralValue("artistName").trim(),
+  });
   const chipLabels = [
-    ...new Set([style && t(`common.styles.${style}`), theme && t(`common.themes.${theme}`), ...tags.map((name) => `#${name}`)]),
+    ...new Set([
+      style && t(`common.styles.${style}`),
+      theme && t(`common.themes.${theme}`),
+      ...tags.map((name) => `#${name}`),
+    ]),
   ].filter((label) => label !== null);
   const photoCountText = t("upload.review.photoCount", { count: photos.length });
 
@@ -48,9 +55,16 @@ export const MuralPreview = () => {
       <Row align="flex-start">
         <Column isFlexible gap="xs">
           <Text variant="subheading">{title}</Text>
-          <Text variant="mono">{joinDetails(credit, createdDate && formatCalendarDate(createdDate))}</Text>
+          <Text variant="mono">
+            {joinDetails(credit, createdDate && formatCalendarDate(createdDate))}
+          </Text>
         </Column>
-        <IconButton isCompact icon={Pencil} label={t("upload.review.editDetails")} onPress={() => router.dismissTo(STEP_PATHS.details)} />
+        <IconButton
+          isCompact
+          icon={Pencil}
+          label={t("upload.review.editDetails")}
+          onPress={() => router.dismissTo(STEP_PATHS.details)}
+        />
       </Row>
       {description ? (
         <Text color="textSecondary" numberOfLines={3}>

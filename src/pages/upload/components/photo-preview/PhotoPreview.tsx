@@ -41,7 +41,12 @@ export const PhotoPreview = ({ photo, isCover, onMakeCover, onRemove }: PhotoPre
           </Text>
         </View>
       ) : (
-        <Chip icon={Star} label={t("upload.photos.makeCover")} onPress={onMakeCover} style={styles.corner} />
+        <Chip
+          icon={Star}
+          label={t("upload.photos.makeCover")}
+          onPress={onMakeCover}
+          style={styles.corner}
+        />
       )}
     </>
   );

@@ -23,7 +23,13 @@ type PhotoStripProps = {
 const SLOT_INDEXES = Array.from({ length: MURAL_LIMITS.photoCount }, (_, index) => index);
 
 /** One row of slots, with the draggable photos laid over the first ones. */
-export const PhotoStrip = ({ photos, pendingCount, renderPhoto, onReorder, onAdd }: PhotoStripProps) => {
+export const PhotoStrip = ({
+  photos,
+  pendingCount,
+  renderPhoto,
+  onReorder,
+  onAdd,
+}: PhotoStripProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const firstFreeIndex = photos.length + pendingCount;

@@ -41,7 +41,10 @@ export const PhotoThumbnail = ({
       aria-label={t("upload.photos.photo", { number: index + 1, total: photoCount })}
       isSelected={isSelected}
       onPress={onSelect}
-      accessibilityActions={actions.map(({ name }) => ({ name, label: t(`upload.photos.${name}`) }))}
+      accessibilityActions={actions.map(({ name }) => ({
+        name,
+        label: t(`upload.photos.${name}`),
+      }))}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.run()
       }

@@ -73,8 +73,18 @@ export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
         />
       </Field>
       <Row align="stretch">
-        <Button isFlexible icon={Camera} label={t("upload.photos.camera")} onPress={() => addPhotos("camera")} />
-        <Button isFlexible icon={Images} label={t("upload.photos.gallery")} onPress={() => addPhotos("gallery")} />
+        <Button
+          isFlexible
+          icon={Camera}
+          label={t("upload.photos.camera")}
+          onPress={() => addPhotos("camera")}
+        />
+        <Button
+          isFlexible
+          icon={Images}
+          label={t("upload.photos.gallery")}
+          onPress={() => addPhotos("gallery")}
+        />
       </Row>
     </Column>
   );

@@ -30,7 +30,12 @@ export const PlaceSearch = ({ origin: { lat, lng }, onSelect }: PlaceSearchProps
 
   return (
     <>
-      <SearchField autoFocus label={t("upload.location.search")} value={text} onChangeText={setText} />
+      <SearchField
+        autoFocus
+        label={t("upload.location.search")}
+        value={text}
+        onChangeText={setText}
+      />
       <View style={styles.results}>
         {places?.map((place) => (
           <ListRow

@@ -38,7 +38,11 @@ export const RestoredDraftNotice = () => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  notice: { paddingHorizontal: spacing.md, borderRadius: radius.control, backgroundColor: colors.surface },
+  notice: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
   text: { flex: 1 },
   action: { maxWidth: "50%" },
 }));

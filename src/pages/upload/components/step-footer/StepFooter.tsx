@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
 import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { STEP_PATHS, STEPS, type Step } from "@/pages/upload/form/steps";
@@ -11,7 +11,9 @@ import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 
-type StepFooterProps = { step: Step; children?: ReactNode } & Partial<Pick<ButtonProps, "label" | "isLoading" | "onPress">>;
+type StepFooterProps = { step: Step; children?: ReactNode } & Partial<
+  Pick<ButtonProps, "label" | "isLoading" | "onPress">
+>;
 
 const FIELDS_BY_STEP = {
   photos: ["photos"],
@@ -37,9 +39,19 @@ export const StepFooter = ({ step, children, ...buttonProps }: StepFooterProps) 
     <Footer>
       <Row>
         {previousStep && (
-          <IconButton icon={ArrowLeft} label={t("common.back")} onPress={() => router.dismissTo(STEP_PATHS[previousStep])} />
+          <IconButton
+            icon={ArrowLeft}
+            label={t("common.back")}
+            onPress={() => router.dismissTo(STEP_PATHS[previousStep])}
+          />
         )}
-        <Button variant="primary" isFlexible label={t("common.next")} onPress={openNextStep} {...buttonProps} />
+        <Button
+          variant="primary"
+          isFlexible
+          label={t("common.next")}
+          onPress={openNextStep}
+          {...buttonProps}
+        />
       </Row>
       {children}
     </Footer>

@@ -10,7 +10,8 @@ import { TextField } from "@/shared/ui/text-field/TextField";
 
 export const TagsField = () => {
   const { t } = useTranslation();
-  const { tags, text, inputRef, error, suggestions, changeText, addTags, removeTag } = useTagsField();
+  const { tags, text, inputRef, error, suggestions, changeText, addTags, removeTag } =
+    useTagsField();
   const addTypedTags = () => addTags(text);
 
   return (
@@ -29,14 +30,36 @@ export const TagsField = () => {
         submitBehavior={text ? "submit" : "blurAndSubmit"}
         onChangeText={changeText}
         onSubmitEditing={addTypedTags}
-        trailing={text ? <IconButton variant="plain" icon={Plus} label={t("upload.details.addTag")} onPress={addTypedTags} /> : null}
+        trailing={
+          text ? (
+            <IconButton
+              variant="plain"
+              icon={Plus}
+              label={t("upload.details.addTag")}
+              onPress={addTypedTags}
+            />
+          ) : null
+        }
       />
       <Row shouldWrap>
         {tags.map((name) => (
-          <Chip key={name} isSelected isRemovable label={`#${name}`} aria-label={t("upload.details.removeTag", { name })} onPress={() => removeTag(name)} />
+          <Chip
+            key={name}
+            isSelected
+            isRemovable
+            label={`#${name}`}
+            aria-label={t("upload.details.removeTag", { name })}
+            onPress={() => removeTag(name)}
+          />
         ))}
         {suggestions.map((name) => (
-          <Chip key={name} icon={Plus} label={name} aria-label={t("upload.details.addNamedTag", { name })} onPress={() => addTags(name)} />
+          <Chip
+            key={name}
+            icon={Plus}
+            label={name}
+            aria-label={t("upload.details.addNamedTag", { name })}
+            onPress={() => addTags(name)}
+          />
         ))}
       </Row>
     </Column>

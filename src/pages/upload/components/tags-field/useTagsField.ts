@@ -48,7 +48,10 @@ export const useTagsField = () => {
   };
 
   const removeTag = (name: string) => {
-    setValue("tags", tags.filter((tag) => tag !== name));
+    setValue(
+      "tags",
+      tags.filter((tag) => tag !== name),
+    );
     void trigger("tagText");
   };
 

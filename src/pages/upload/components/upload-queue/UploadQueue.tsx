@@ -13,7 +13,8 @@ import { radius } from "@/theme/scales";
 export const UploadQueue = () => {
   const { t } = useTranslation();
   const pendingMurals = usePendingMurals();
-  const current = pendingMurals.find(({ write }) => write.state === "sending") ?? pendingMurals.at(-1);
+  const current =
+    pendingMurals.find(({ write }) => write.state === "sending") ?? pendingMurals.at(-1);
   if (!current) return null;
 
   return (
@@ -31,4 +32,6 @@ export const UploadQueue = () => {
   );
 };
 
-const styles = StyleSheet.create({ cover: { width: 52, height: 52, borderRadius: radius.control } });
+const styles = StyleSheet.create({
+  cover: { width: 52, height: 52, borderRadius: radius.control },
+});

@@ -20,8 +20,18 @@ export const useLeaveWizard = () => {
     void showActionMenu({
       title: t("upload.draft.leaveTitle"),
       actions: [
-        { icon: Save, label: t("upload.draft.keep"), description: t("upload.draft.keepDescription"), onPress: leave },
-        { icon: Trash, label: t("upload.draft.discard"), isDestructive: true, onPress: () => restart().finally(leave) },
+        {
+          icon: Save,
+          label: t("upload.draft.keep"),
+          description: t("upload.draft.keepDescription"),
+          onPress: leave,
+        },
+        {
+          icon: Trash,
+          label: t("upload.draft.discard"),
+          isDestructive: true,
+          onPress: () => restart().finally(leave),
+        },
       ],
     });
   };

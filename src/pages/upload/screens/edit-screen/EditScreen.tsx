@@ -38,7 +38,12 @@ export const EditScreen = () => {
         <VisibilityField />
       </ScrollBody>
       <Footer>
-        <Button variant="primary" label={t("upload.edit.save")} isLoading={isSubmitting || photoImport.pendingCount > 0} onPress={submitEdit} />
+        <Button
+          variant="primary"
+          label={t("upload.edit.save")}
+          isLoading={isSubmitting || photoImport.pendingCount > 0}
+          onPress={submitEdit}
+        />
       </Footer>
     </Screen>
   );

@@ -18,7 +18,9 @@ const getHasChanges = (initial: MuralFormValues, edited: MuralFormValues) =>
   Object.keys(toMuralChanges(initial, edited)).length > 0;
 
 const enqueueEdit = async (initial: MuralFormValues, edited: MuralFormValues) => {
-  const addedPhotos = edited.photos.filter(({ id }) => !initial.photos.some((photo) => photo.id === id));
+  const addedPhotos = edited.photos.filter(
+    ({ id }) => !initial.photos.some((photo) => photo.id === id),
+  );
   const { id: muralId, title, artist } = edited;
   await enqueueMuralEdit(
     { muralId, title, artist, changes: toMuralChanges(initial, edited) },
@@ -32,7 +34,10 @@ export const useEditSubmission = () => {
   const navigation = useNavigation();
   const { control, getValues, handleSubmit } = useMuralForm();
   const [initialValues] = useState(() => ({ ...getValues() }));
-  const hasChanges = useWatch({ control, compute: (values) => getHasChanges(initialValues, values) });
+  const hasChanges = useWatch({
+    control,
+    compute: (values) => getHasChanges(initialValues, values),
+  });
   const isSavedRef = useRef(false);
 
   const confirmDiscard = () =>
@@ -60,5 +65,7 @@ export const useEditSubmission = () => {
   };
 
   return () =>
-    handleSubmit(saveEdit, reportInvalidField)().catch((error) => showToast(getErrorMessage(error), { tone: "error" }));
+    handleSubmit(saveEdit, reportInvalidField)().catch((error) =>
+      showToast(getErrorMessage(error), { tone: "error" }),
+    );
 };

@@ -10,11 +10,17 @@ export const LocationScreen = () => {
   const { t } = useTranslation();
   return (
     <WizardStep step="location">
-      <StepHeading title={t("upload.location.title")} subtitle={t("upload.location.subtitle")} style={styles.heading} />
+      <StepHeading
+        title={t("upload.location.title")}
+        subtitle={t("upload.location.subtitle")}
+        style={styles.heading}
+      />
       <LocationField />
       <StepFooter step="location" />
     </WizardStep>
   );
 };
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: screenMargin, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+});

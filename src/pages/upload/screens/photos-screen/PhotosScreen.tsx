@@ -23,13 +23,18 @@ export const PhotosScreen = () => {
   const photoImport = usePhotoImport(useDraft().storePhoto);
   const hasPhotoPosition = findPhotoPosition(useMuralValue("photos")) !== null;
 
-  const importRecoveredPhotos = useEffectEvent(() => recoverPickedPhotos().then(photoImport.importAssets));
+  const importRecoveredPhotos = useEffectEvent(() =>
+    recoverPickedPhotos().then(photoImport.importAssets),
+  );
   useEffect(() => void importRecoveredPhotos(), []);
 
   return (
     <WizardStep step="photos">
       <ScrollBody>
-        <StepHeading title={t("upload.photos.title")} subtitle={t("upload.photos.subtitle", { count: MURAL_LIMITS.photoCount })} />
+        <StepHeading
+          title={t("upload.photos.title")}
+          subtitle={t("upload.photos.subtitle", { count: MURAL_LIMITS.photoCount })}
+        />
         <RestoredDraftNotice />
         <PhotosField photoImport={photoImport} />
         {hasPhotoPosition && (

@@ -26,8 +26,20 @@ export const ReviewScreen = () => {
         <VisibilityField />
         <LocationSummary onChange={() => router.dismissTo(STEP_PATHS.location)} />
       </ScrollBody>
-      <StepFooter step="review" label={t("upload.review.publish")} isLoading={activeDestination === "detail"} onPress={() => publish("detail")}>
-        <Button variant="ghost" isCompact icon={Plus} label={t("upload.review.publishAndAdd")} isLoading={activeDestination === "nextMural"} onPress={() => publish("nextMural")} />
+      <StepFooter
+        step="review"
+        label={t("upload.review.publish")}
+        isLoading={activeDestination === "detail"}
+        onPress={() => publish("detail")}
+      >
+        <Button
+          variant="ghost"
+          isCompact
+          icon={Plus}
+          label={t("upload.review.publishAndAdd")}
+          isLoading={activeDestination === "nextMural"}
+          onPress={() => publish("nextMural")}
+        />
       </StepFooter>
     </WizardStep>
   );

@@ -2,7 +2,10 @@ import { findDuplicates } from "@/lib/api/generated/sdk.gen";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { i18n } from "@/lib/i18n/i18n";
 import { getIsOnline } from "@/lib/network/connection-store";
-import { type DuplicateAnswer, DuplicatePrompt } from "@/pages/upload/components/duplicate-prompt/DuplicatePrompt";
+import {
+  type DuplicateAnswer,
+  DuplicatePrompt,
+} from "@/pages/upload/components/duplicate-prompt/DuplicatePrompt";
 import type { MuralFormValues } from "@/pages/upload/form/mural-form";
 import { showDialog } from "@/shared/ui/dialog/dialog-store";
 
@@ -17,7 +20,9 @@ const fetchDuplicates = async ({ title, location }: MuralFormValues): Promise<Mu
 };
 
 /** Resolves to `undefined` if the user dismisses the question. */
-export const askAboutDuplicates = async (values: MuralFormValues): Promise<DuplicateAnswer | undefined> => {
+export const askAboutDuplicates = async (
+  values: MuralFormValues,
+): Promise<DuplicateAnswer | undefined> => {
   const murals = await fetchDuplicates(values);
   if (murals.length === 0) return { sameMuralId: null };
   return showDialog<DuplicateAnswer>(i18n.t("upload.duplicate.title"), (close) => (

@@ -36,7 +36,9 @@ export const usePublish = () => {
 
   const openExistingMural = (muralId: string) => {
     router.replace(`/m/${muralId}`);
-    showToast(t("upload.duplicate.draftKept"), { action: { label: t("common.discard"), onPress: () => restart() } });
+    showToast(t("upload.duplicate.draftKept"), {
+      action: { label: t("common.discard"), onPress: () => restart() },
+    });
   };
 
   const publishDraft = async (destination: Destination) => {
@@ -52,8 +54,13 @@ export const usePublish = () => {
     else router.replace(`/m/${values.id}`);
 
     playHaptic("success");
-    const addAnother = { label: t("upload.review.addAnother"), onPress: () => router.push(STEP_PATHS.photos) };
-    const message = t(getIsOnline() ? "upload.review.uploading" : "upload.review.queued", { title: values.title.trim() });
+    const addAnother = {
+      label: t("upload.review.addAnother"),
+      onPress: () => router.push(STEP_PATHS.photos),
+    };
+    const message = t(getIsOnline() ? "upload.review.uploading" : "upload.review.queued", {
+      title: values.title.trim(),
+    });
     showToast(message, { tone: "success", action: isSeries ? undefined : addAnother });
   };
 
@@ -61,7 +68,9 @@ export const usePublish = () => {
     if (isPublishingRef.current) return;
     isPublishingRef.current = true;
     setActiveDestination(destination);
-    await publishDraft(destination).catch((error) => showToast(getErrorMessage(error), { tone: "error" }));
+    await publishDraft(destination).catch((error) =>
+      showToast(getErrorMessage(error), { tone: "error" }),
+    );
     isPublishingRef.current = false;
     setActiveDestination(null);
   };
