@@ -123,6 +123,17 @@ def test_detour_beyond_the_first_search_margin_is_found():
     assert compute_walk(locate((4, 0), (7, 0))).distance_m == pytest.approx(3300, abs=2)
 
 
+def test_shortcut_beyond_the_first_search_margin_beats_a_winding_way():
+    document = build_grid()
+    zigzag = [(4 + index / 4, -3 * (index % 2)) for index in range(13)]
+    document.add_way(locate(*zigzag), {"highway": "path"})
+    for corners in pairwise([(4, 4), (4, 6), (7, 6), (7, 0)]):
+        document.add_way(locate(*corners), {"highway": "residential"})
+    import_document(document)
+
+    assert compute_walk(locate((4, 0), (7, 0))).distance_m == pytest.approx(1500, abs=2)
+
+
 def test_timeout_gives_the_approximate_line_and_asks_for_a_retry(monkeypatch):
     monkeypatch.setattr(graph, "STATEMENT_TIMEOUT_MS", 10)
     monkeypatch.setattr(

@@ -7,7 +7,7 @@ from typing import Any
 
 from django.db import transaction
 
-from murada.common.geometry import Position
+from murada.common.geometry import Position, compute_haversine_m
 from murada.geo.projection import project_point, scale_distance
 from murada.geo.sql import execute_sql, fetch_rows, render_sql
 from murada.geo.walking.snapping import TEMPORARY_ID_OFFSET, snap_positions, split_edges
@@ -19,6 +19,8 @@ STATEMENT_TIMEOUT_MS = 5000
 # pgRouting builds its graph anew for each query, so it gets only the edges around the stops.
 # The wider margin serves a detour to a distant bridge.
 SEARCH_MARGINS_M = (400, 3000)
+# A path this much longer than the straight line may have a shortcut outside the first margin.
+MAX_TRUSTED_DETOUR_M = 1500
 
 
 class NoPathError(Exception):
@@ -51,11 +53,16 @@ def _find_paths(sql_name: str, pairs: Collection[Pair]) -> dict[Pair, list[Any]]
     rows: dict[Pair, list[Any]] = {}
     with _limit_statement_time():
         for margin_m in SEARCH_MARGINS_M:
-            if missing_pairs := [pair for pair in pairs if pair not in rows]:
-                rows |= _query_paths(sql_name, missing_pairs, margin_m)
+            if open_pairs := [pair for pair in pairs if not _is_settled(pair, rows.get(pair))]:
+                rows |= _query_paths(sql_name, open_pairs, margin_m)
     if len(rows) < len(pairs):
         raise NoPathError(f"{len(pairs) - len(rows)} of {len(pairs)} pairs are unreachable.")
     return rows
+
+
+def _is_settled(pair: Pair, row: list[Any] | None) -> bool:
+    """The last column of `row` is the path's length in metres."""
+    return row is not None and row[-1] <= compute_haversine_m(*pair) + MAX_TRUSTED_DETOUR_M
 
 
 @contextmanager
