@@ -2,8 +2,8 @@ import { fitCamera, type MapCamera, ZOOM } from "@/shared/map/camera";
 
 export type CameraParams = { lat?: string; lng?: string; zoom?: string; bbox?: string };
 
-/** Keeps fitted pins clear of the search field, the chips and the strip. */
-const FIT_PADDING = { top: 200, bottom: 140 };
+/** Keeps fitted pins clear of the header, the buttons and the strip. */
+export const FIT_PADDING = { top: 200, bottom: 140, left: 48, right: 80 };
 
 /** Returns `undefined` unless `text` is a number whose magnitude is at most `limit`. */
 const parseNumber = (text: string | undefined, limit: number) => {

@@ -17,7 +17,7 @@ export const map: typeof english = {
   viewMural: "Mostra el mural",
   walkFromHere: "Passeja des d’aquí",
   muralsInView: "Murals a la vista",
-  routesInView: "Rutes a la vista",
+  routesInView: "Rutes per aquesta zona",
   muralsHere_one: "{{count}} mural aquí",
   muralsHere_other: "{{count}} murals aquí",
   likes_one: "{{count}} m’agrada",

@@ -14,7 +14,7 @@ export const map = {
   viewMural: "View mural",
   walkFromHere: "Walk from here",
   muralsInView: "Murals in view",
-  routesInView: "Routes in view",
+  routesInView: "Routes around here",
   muralsHere_one: "{{count}} mural here",
   muralsHere_other: "{{count}} murals here",
   likes_one: "{{count}} like",

@@ -17,7 +17,7 @@ export const map: typeof english = {
   viewMural: "Ver mural",
   walkFromHere: "Pasear desde aquí",
   muralsInView: "Murales a la vista",
-  routesInView: "Rutas a la vista",
+  routesInView: "Rutas por esta zona",
   muralsHere_one: "{{count}} mural aquí",
   muralsHere_other: "{{count}} murales aquí",
   likes_one: "{{count}} me gusta",

@@ -30,7 +30,7 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
   const [isRoutesChipOn, setIsRoutesChipOn] = useState(false);
   const isShowingRoutes = useIsOnline() && isRoutesChipOn;
   const murals = useMapMurals(isShowingRoutes ? undefined : region);
-  const routes = useMapRoutes(isShowingRoutes ? region : undefined);
+  const routes = useMapRoutes(isShowingRoutes ? region : undefined, moveCamera);
   const stripHeight = useStripHeight();
   const [cardPin] = murals.cardPins;
   useUserLocation({ shouldWatch: useIsFocused() });
