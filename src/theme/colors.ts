@@ -3,7 +3,7 @@ const sharedColors = {
   route: "#d4f25a",
   /** Text and icons on an `accent`, `route` or avatar fill. */
   onFill: "#0e0e0f",
-  /** Backdrops, and labels drawn over a photo. */
+  /** Behind labels that are drawn over a photo. */
   scrim: "rgba(14, 14, 15, 0.72)",
   onScrim: "#f2f0ea",
   userPosition: "#4c9aff",
@@ -27,6 +27,7 @@ const darkColors = {
   warning: "#e0a93f",
   warningBackground: "#2b2210",
   error: "#ff7a66",
+  backdrop: "rgba(0, 0, 0, 0.64)",
   mapLand: "#161618",
 };
 
@@ -51,6 +52,7 @@ const lightColors: Colors = {
   warning: "#7d5a00",
   warningBackground: "#fdf1d3",
   error: "#b3261e",
+  backdrop: "rgba(23, 23, 26, 0.4)",
   mapLand: "#efede7",
 };
 

@@ -13,7 +13,7 @@ export const SheetBackdrop = ({ animatedIndex, style }: BottomSheetBackdropProps
   }));
 
   return (
-    <Animated.View style={[style, { backgroundColor: colors.scrim }, fadeStyle]}>
+    <Animated.View style={[style, { backgroundColor: colors.backdrop }, fadeStyle]}>
       <Pressable
         role="button"
         aria-label={t("common.dismiss")}

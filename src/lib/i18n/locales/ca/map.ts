@@ -32,7 +32,7 @@ export const map: typeof english = {
   empty: {
     title: "Encara no hi ha murals",
     message: "Mou el mapa o afegeix-hi el primer.",
-    action: "Afegeix-ne un",
+    action: "Afegeix",
   },
   noMatch: {
     title: "Cap resultat aquí",
@@ -42,7 +42,7 @@ export const map: typeof english = {
   noRoutes: {
     title: "Encara no hi ha rutes",
     message: "Mou el mapa o crea la primera.",
-    action: "Crea’n una",
+    action: "Crea",
   },
   offline: {
     title: "Res desat aquí",

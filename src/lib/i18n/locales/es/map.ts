@@ -32,7 +32,7 @@ export const map: typeof english = {
   empty: {
     title: "Aún no hay murales",
     message: "Mueve el mapa o añade el primero.",
-    action: "Añadir uno",
+    action: "Añadir",
   },
   noMatch: {
     title: "Sin resultados aquí",
@@ -42,7 +42,7 @@ export const map: typeof english = {
   noRoutes: {
     title: "Aún no hay rutas",
     message: "Mueve el mapa o crea la primera.",
-    action: "Crear una",
+    action: "Crear",
   },
   offline: {
     title: "Nada guardado aquí",

@@ -1,6 +1,4 @@
 import { router } from "expo-router";
-import Plus from "lucide-react-native/icons/plus";
-import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/lib/i18n/formatters";
@@ -56,14 +54,12 @@ export const MuralStrip = ({ murals }: { murals: MapMurals }) => {
 
   return isFiltered ? (
     <StripNotice
-      icon={X}
       title={t("map.noMatch.title")}
       message={t("map.noMatch.message")}
       action={{ label: t("map.noMatch.action"), onPress: clearFilters }}
     />
   ) : (
     <StripNotice
-      icon={Plus}
       title={t("map.empty.title")}
       message={t("map.empty.message")}
       action={{ label: t("map.empty.action"), onPress: () => router.push("/upload") }}

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { joinDetails, useFormatters } from "@/lib/i18n/formatters";
 import { Strip } from "@/pages/map/components/strip/Strip";
@@ -42,7 +41,6 @@ export const RouteStrip = ({
 
   return isLoaded ? (
     <StripNotice
-      icon={Plus}
       title={t("map.noRoutes.title")}
       message={t("map.noRoutes.message")}
       action={{ label: t("map.noRoutes.action"), onPress: () => router.push("/route-builder") }}

@@ -8,7 +8,7 @@ import type { StateAction } from "@/shared/ui/states/EmptyState";
 import { Text } from "@/shared/ui/text/Text";
 import { screenMargin, spacing } from "@/theme/scales";
 
-type StripNoticeProps = { icon: LucideIcon; title: string; message: string; action?: StateAction };
+type StripNoticeProps = { icon?: LucideIcon; title: string; message: string; action?: StateAction };
 
 /** Takes the strip's place when it has no cards, and says what to do next. */
 export const StripNotice = ({ icon, title, message, action }: StripNoticeProps) => {
@@ -17,7 +17,7 @@ export const StripNotice = ({ icon, title, message, action }: StripNoticeProps) 
 
   return (
     <View style={[cardStyles.card, styles.notice, { minHeight }]}>
-      {!action && <Icon icon={icon} color="accentText" />}
+      {icon && <Icon icon={icon} color="accentText" />}
       <Column isFlexible style={styles.text}>
         <Text variant="itemTitle">{title}</Text>
         <Text variant="caption" color="textSecondary">
@@ -27,7 +27,6 @@ export const StripNotice = ({ icon, title, message, action }: StripNoticeProps) 
       {action && (
         <Button
           isCompact
-          icon={icon}
           label={action.label}
           onPress={() => action.onPress()}
           style={styles.action}

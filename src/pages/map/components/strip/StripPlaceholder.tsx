@@ -1,4 +1,3 @@
-import RotateCw from "lucide-react-native/icons/rotate-cw";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -34,7 +33,6 @@ export const StripPlaceholder = ({ hasFailed, errorTitle, onRetry }: StripPlaceh
   if (hasFailed) {
     return (
       <StripNotice
-        icon={RotateCw}
         title={errorTitle}
         message={t("map.error.message")}
         action={{ label: t("common.retry"), onPress: onRetry }}

@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "@/lib/network/connection-store";
 import { MapControls } from "@/pages/map/components/map-controls/MapControls";
 import { MapHeader } from "@/pages/map/components/map-header/MapHeader";
@@ -8,7 +8,6 @@ import { MuralStrip } from "@/pages/map/components/mural-strip/MuralStrip";
 import { PinCard } from "@/pages/map/components/pin-card/PinCard";
 import { RoutePins } from "@/pages/map/components/route-pins/RoutePins";
 import { RouteStrip } from "@/pages/map/components/route-strip/RouteStrip";
-import { useStripHeight } from "@/pages/map/components/strip/strip-layout";
 import { useMapCamera } from "@/pages/map/screens/map-screen/useMapCamera";
 import { useMapMurals } from "@/pages/map/screens/map-screen/useMapMurals";
 import { useMapRoutes } from "@/pages/map/screens/map-screen/useMapRoutes";
@@ -31,7 +30,7 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
   const isShowingRoutes = useIsOnline() && isRoutesChipOn;
   const murals = useMapMurals(isShowingRoutes ? undefined : region);
   const routes = useMapRoutes(isShowingRoutes ? region : undefined, moveCamera);
-  const stripHeight = useStripHeight();
+  const [stripHeight, setStripHeight] = useState(0);
   const [cardPin] = murals.cardPins;
   useUserLocation({ shouldWatch: useIsFocused() });
 
@@ -78,7 +77,9 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
       ) : (
         <Column gap="md" style={styles.bottom}>
           {region && <MapControls region={region} onMove={moveCamera} />}
-          {isShowingRoutes ? <RouteStrip {...routes} /> : <MuralStrip murals={murals} />}
+          <View onLayout={({ nativeEvent }) => setStripHeight(nativeEvent.layout.height)}>
+            {isShowingRoutes ? <RouteStrip {...routes} /> : <MuralStrip murals={murals} />}
+          </View>
         </Column>
       )}
     </Screen>
