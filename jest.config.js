@@ -27,6 +27,7 @@ const createProject = (platform) => {
     ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
+      "^@assets/(.*)$": "<rootDir>/assets/$1",
       "^@dev/(.*)$": "<rootDir>/dev/$1",
       // expo-router's test library installs this mock, which lacks APIs that our libraries call.
       "^react-native-reanimated/mock$": "<rootDir>/node_modules/react-native-reanimated/src",

@@ -1,5 +1,14 @@
+import axios from "axios";
 import type { ShareSheet } from "@/services/share-sheet/types";
 import { copyLink } from "@/shared/ui/share-menu/share-menu";
+
+const downloadBlob = (name: string, blob: Blob) => {
+  const anchor = document.createElement("a");
+  anchor.href = URL.createObjectURL(blob);
+  anchor.download = name;
+  anchor.click();
+  URL.revokeObjectURL(anchor.href);
+};
 
 export const browserShareSheet: ShareSheet = {
   shareLink: async (link) => {
@@ -7,11 +16,11 @@ export const browserShareSheet: ShareSheet = {
     // navigator.share rejects when the user closes the sheet.
     await navigator.share(link).catch(() => undefined);
   },
-  shareFile: async ({ name, mimeType, content }) => {
-    const anchor = document.createElement("a");
-    anchor.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-    anchor.download = name;
-    anchor.click();
-    URL.revokeObjectURL(anchor.href);
+  shareFile: async ({ name, mimeType, content }) =>
+    downloadBlob(name, new Blob([content], { type: mimeType })),
+
+  shareRemoteFile: async ({ url, headers, cachePath }) => {
+    const { data } = await axios.get<Blob>(url, { headers, responseType: "blob" });
+    downloadBlob(cachePath.split("/").at(-1) ?? cachePath, data);
   },
 };

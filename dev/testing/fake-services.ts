@@ -8,6 +8,12 @@ export const createFakeServices = (): Services => ({
   ...createDataFakes(),
   DatePicker: PhoneDatePicker,
   mapRenderer: phoneMapRenderer,
-  shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+  shareSheet: {
+    shareLink: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+    shareRemoteFile: jest.fn(async () => {}),
+  },
+  crashReporter: { start: jest.fn(), recordError: jest.fn() },
+  signInProviders: [],
   systemSettings: { openAppSettings: jest.fn(), openLocationSettings: jest.fn() },
 });

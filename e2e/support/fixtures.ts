@@ -4,8 +4,10 @@ import type { Account } from "./accounts";
 import { API_URL, APP_URL } from "./environment";
 
 type DeviceOptions = BrowserContextOptions & {
-  /** Signs this user in. Without it, the device is a fresh install. */
+  /** Signs this user in. Without it, the user is a guest. */
   account?: Account;
+  /** A new install, which opens on Sign-in. */
+  isFirstLaunch?: boolean;
   /** Grants the location permission, with this GPS fix. */
   position?: { lat: number; lng: number };
 };
@@ -14,20 +16,23 @@ type DeviceOptions = BrowserContextOptions & {
 export type OpenApp = (path: string, options?: DeviceOptions) => Promise<Page>;
 
 const buildStoredItems = (account?: Account) => {
-  if (!account) return [];
+  const onboarding = { name: "onboarding", value: '{"state":{"hasSeenSignIn":true},"version":0}' };
+  if (!account) return [onboarding];
   const session = { userId: account.me.id, access: account.access, refresh: account.refresh };
-  return [{ name: "session", value: serializeRecord(1, session) }];
+  return [onboarding, { name: "session", value: serializeRecord(1, session) }];
 };
 
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, use) => {
     const pages: Page[] = [];
 
-    await use(async (path, { account, position, ...contextOptions } = {}) => {
+    await use(async (path, { account, isFirstLaunch, position, ...contextOptions } = {}) => {
       const context = await browser.newContext({
         storageState: {
           cookies: [],
-          origins: [{ origin: APP_URL, localStorage: buildStoredItems(account) }],
+          origins: [
+            { origin: APP_URL, localStorage: isFirstLaunch ? [] : buildStoredItems(account) },
+          ],
         },
         permissions: position ? ["geolocation"] : [],
         geolocation: position && { latitude: position.lat, longitude: position.lng },

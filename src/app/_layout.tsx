@@ -2,15 +2,19 @@ import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { GuestSheet } from "@/pages/auth/components/guest-sheet/GuestSheet";
 import { AppProviders } from "@/shared/app-providers/AppProviders";
 import { useAppearance } from "@/shared/app-providers/useAppearance";
 import { useDataLayer } from "@/shared/offline/useDataLayer";
+import { RecoveryScreen } from "@/shared/recovery/recovery-screen/RecoveryScreen";
 import { useTheme } from "@/theme/useTheme";
 
 SplashScreen.preventAutoHideAsync();
 
 /** A deep link opens above the tabs, so that Back leads to the map. */
 export const unstable_settings = { anchor: "(tabs)" };
+
+export const ErrorBoundary = RecoveryScreen;
 
 /** Routes that render a `SheetScreen`. */
 const SHEET_ROUTES: string[] = [];
@@ -45,6 +49,7 @@ const RootLayout = () => {
           <Stack.Screen key={name} name={name} options={sheetOptions} />
         ))}
       </Stack>
+      <GuestSheet />
     </AppProviders>
   );
 };

@@ -11,7 +11,8 @@ import { phoneSystemSettings } from "@/services/system-settings/phone-system-set
 import { secureTokenStorage } from "@/services/token-storage/secure-token-storage";
 import type { Services } from "@/services/types";
 
-export const phoneServices: Services = {
+/** The services that release and development builds share. */
+export const phoneServices: Omit<Services, "crashReporter" | "signInProviders"> = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "",
   connectivity: phoneConnectivity,
   realtimeSocket: webSocket,

@@ -1,4 +1,5 @@
 import type { Connectivity } from "@/services/connectivity/types";
+import type { CrashReporter } from "@/services/crash-reporter/types";
 import type { DatePicker } from "@/services/date-picker/types";
 import type { FileStorage } from "@/services/file-storage/types";
 import type { MapRenderer } from "@/services/map-renderer/types";
@@ -7,6 +8,7 @@ import type { PushService } from "@/services/push/types";
 import type { RealtimeSocket } from "@/services/realtime-socket/types";
 import type { RecordStorage } from "@/services/record-storage/types";
 import type { ShareSheet } from "@/services/share-sheet/types";
+import type { SignInProvider } from "@/services/sign-in-provider/types";
 import type { SystemSettings } from "@/services/system-settings/types";
 import type { TokenStorage } from "@/services/token-storage/types";
 
@@ -27,4 +29,6 @@ export type Services = {
   mapRenderer: MapRenderer;
   shareSheet: ShareSheet;
   systemSettings: SystemSettings;
+  crashReporter: CrashReporter;
+  signInProviders: SignInProvider[];
 };

@@ -1,8 +1,11 @@
 import { Tabs } from "expo-router/js-tabs";
+import { FirstLaunchGate } from "@/pages/auth/components/first-launch-gate/FirstLaunchGate";
 import { TabBar } from "@/shared/ui/tab-bar/TabBar";
 
 const TabsLayout = () => (
-  <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+  <FirstLaunchGate>
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+  </FirstLaunchGate>
 );
 
 export default TabsLayout;

@@ -4,14 +4,21 @@ import { getSession, useSessionStore } from "@/lib/auth/session-store";
 import { clearSession, saveSession } from "@/lib/auth/stored-session";
 import { removeUserData } from "@/lib/auth/user-data";
 import { loadOutbox } from "@/lib/outbox/load-outbox";
+import type { SessionTokens } from "@/services/sign-in-provider/types";
 
 const readUserId = (accessToken: string): string => {
   const payload = accessToken.split(".")[1] ?? "";
   return JSON.parse(atob(payload.replace(/-/g, "+").replace(/_/g, "/"))).user_id;
 };
 
-/** Signs in, resumes the user's unsent writes and completes the action that a guest began. */
-export const startSession = async (tokens: { access: string; refresh: string }): Promise<void> => {
+/**
+ * Signs in, resumes the user's unsent writes and completes the action that a guest began.
+ * `onStarted` runs just before that action, which may navigate.
+ */
+export const startSession = async (
+  tokens: SessionTokens,
+  onStarted?: () => void,
+): Promise<void> => {
   const { access, refresh } = tokens;
   const userId = readUserId(access);
   const previous = getSession();
@@ -20,6 +27,7 @@ export const startSession = async (tokens: { access: string; refresh: string }):
   await saveSession(session);
   useSessionStore.setState({ session, hasExpired: false });
   if (!isSameUser) await loadOutbox();
+  onStarted?.();
   runDeferredAction();
 };
 

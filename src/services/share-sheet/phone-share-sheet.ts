@@ -16,4 +16,11 @@ export const phoneShareSheet: ShareSheet = {
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
+
+  shareRemoteFile: async ({ url, headers, cachePath, mimeType }) => {
+    const file = new File(Paths.cache, cachePath);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    await shareAsync(file.uri, { mimeType });
+  },
 };

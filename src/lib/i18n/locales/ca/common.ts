@@ -32,6 +32,11 @@ export const common: typeof english = {
   artist: "Artista",
   unknownArtist: "Artista desconegut",
   muralStatus: { gone: "Esborrat", sending: "Enviant", underReview: "En revisió" },
+  unsavedChanges: {
+    title: "Vols descartar els canvis?",
+    message: "No s’han desat.",
+    keepEditing: "Continua editant",
+  },
   tabs: {
     index: "Mapa",
     search: "Cerca",

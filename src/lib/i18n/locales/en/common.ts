@@ -30,6 +30,11 @@ export const common = {
   artist: "Artist",
   unknownArtist: "Unknown artist",
   muralStatus: { gone: "Gone", sending: "Sending", underReview: "Under review" },
+  unsavedChanges: {
+    title: "Discard your changes?",
+    message: "They haven’t been saved.",
+    keepEditing: "Keep editing",
+  },
   tabs: {
     index: "Map",
     search: "Search",

@@ -1,5 +1,62 @@
 import type { auth as english } from "@/lib/i18n/locales/en/auth";
 
 export const auth: typeof english = {
-  errors: {},
+  signIn: {
+    tagline: "La ciudad es la galería.",
+    action: "Iniciar sesión",
+    email: "Correo electrónico",
+    emailPlaceholder: "tu@ejemplo.com",
+    emailRequired: "Escribe tu correo electrónico.",
+    emailInvalid: "Eso no es un correo electrónico. Revísalo.",
+    sendLink: "Enviarme un enlace de acceso",
+    apple: "Continuar con Apple",
+    google: "Continuar con Google",
+    browse: "Echar un vistazo primero",
+    legalNotice:
+      "Al continuar aceptas las <terms>Condiciones</terms> y la <privacy>Política de privacidad</privacy>.",
+  },
+  code: {
+    title: "Mira tu correo",
+    message: "Abre el enlace de acceso que hemos enviado a",
+    label: "O escribe el código de seis cifras",
+    hint: "Dura 15 minutos. ¿No te llega? Mira en el correo no deseado.",
+    incomplete: "El código tiene seis cifras.",
+    resend: "Enviar otro correo",
+    resendIn: "Enviar otro correo en {{seconds}} s",
+    resent: "Te hemos enviado otro correo.",
+  },
+  link: {
+    progress: "Iniciando sesión",
+    expiredTitle: "Este enlace ha caducado",
+    expiredMessage: "Un enlace de acceso sirve una sola vez, durante 15 minutos.",
+    requestNew: "Pedir otro enlace",
+    errorTitle: "No se ha podido iniciar sesión",
+    signedInTitle: "Ya has iniciado sesión",
+    signedInMessage:
+      "Para usar otra cuenta, cierra la sesión en Ajustes y vuelve a abrir el enlace.",
+    continue: "Continuar",
+  },
+  guest: {
+    titles: {
+      like: "Inicia sesión para dar me gusta",
+      save: "Inicia sesión para guardar",
+      follow: "Inicia sesión para seguir",
+      comment: "Inicia sesión para comentar",
+      post: "Inicia sesión para publicar",
+      report: "Inicia sesión para denunciar",
+      other: "Inicia sesión para continuar",
+    },
+    message: "Es gratis y no necesitas contraseña. Después volverás justo donde estabas.",
+  },
+  errors: {
+    code_incorrect: "El código no es correcto. Revisa el correo y vuelve a intentarlo.",
+    code_expired: "El código ha caducado o has agotado los intentos. Pide otro correo.",
+    account_suspended: "Esta cuenta está suspendida por incumplir las condiciones de uso.",
+    email_in_use: "Este correo ya tiene una cuenta. Entra con un enlace de acceso.",
+    email_unverified: "Esa cuenta no tiene un correo verificado. Entra con un enlace de acceso.",
+    id_token_invalid: "No hemos podido confirmar esa cuenta. Vuelve a intentarlo.",
+    provider_disabled: "Este método de acceso está desactivado. Usa un enlace por correo.",
+    provider_unavailable:
+      "Ese servicio no responde. Vuelve a intentarlo o usa un enlace por correo.",
+  },
 };

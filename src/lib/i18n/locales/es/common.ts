@@ -32,6 +32,11 @@ export const common: typeof english = {
   artist: "Artista",
   unknownArtist: "Artista desconocido",
   muralStatus: { gone: "Borrado", sending: "Enviando", underReview: "En revisión" },
+  unsavedChanges: {
+    title: "¿Descartar los cambios?",
+    message: "No se han guardado.",
+    keepEditing: "Seguir editando",
+  },
   tabs: {
     index: "Mapa",
     search: "Buscar",

@@ -1,0 +1,3 @@
+import { ProfileEditScreen } from "@/pages/settings/screens/profile-edit-screen/ProfileEditScreen";
+
+export default ProfileEditScreen;

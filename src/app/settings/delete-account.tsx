@@ -1,0 +1,3 @@
+import { DeleteAccountScreen } from "@/pages/settings/screens/delete-account-screen/DeleteAccountScreen";
+
+export default DeleteAccountScreen;

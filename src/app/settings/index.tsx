@@ -1,0 +1,3 @@
+import { SettingsScreen } from "@/pages/settings/screens/settings-screen/SettingsScreen";
+
+export default SettingsScreen;

@@ -1,0 +1,50 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "@/lib/api/error-messages";
+import { useSignInLinkRequest } from "@/pages/auth/hooks/useSignInLinkRequest";
+import { Button } from "@/shared/ui/button/Button";
+import { showToast } from "@/shared/ui/toast/toast-store";
+
+const COOLDOWN_S = 30;
+
+export const ResendButton = ({ email, onResent }: { email: string; onResent: () => void }) => {
+  const { t } = useTranslation();
+  const linkRequest = useSignInLinkRequest();
+  const [remainingSeconds, setRemainingSeconds] = useState(COOLDOWN_S);
+  const isCoolingDown = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isCoolingDown) return;
+    // Timers pause while the user is in their mail app, so each tick reads the clock.
+    const endsAt = Date.now() + COOLDOWN_S * 1000;
+    const timer = setInterval(
+      () => setRemainingSeconds(Math.round((endsAt - Date.now()) / 1000)),
+      1000,
+    );
+    return () => clearInterval(timer);
+  }, [isCoolingDown]);
+
+  const resend = () =>
+    linkRequest.mutate(email, {
+      onSuccess: () => {
+        setRemainingSeconds(COOLDOWN_S);
+        showToast(t("auth.code.resent"), { tone: "success" });
+        onResent();
+      },
+      onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
+    });
+
+  return (
+    <Button
+      variant="ghost"
+      label={
+        isCoolingDown
+          ? t("auth.code.resendIn", { seconds: remainingSeconds })
+          : t("auth.code.resend")
+      }
+      isDisabled={isCoolingDown}
+      isLoading={linkRequest.isPending}
+      onPress={resend}
+    />
+  );
+};

@@ -1,0 +1,26 @@
+import { useMutation } from "@tanstack/react-query";
+import { saveAccountLanguage } from "@/lib/api/account";
+import { verifySignIn } from "@/lib/api/generated/sdk.gen";
+import type { VerificationRequest } from "@/lib/api/generated/types.gen";
+import { startSession } from "@/lib/auth/session";
+import { useLeaveSignIn } from "@/pages/auth/hooks/useLeaveSignIn";
+import type { SessionTokens } from "@/services/sign-in-provider/types";
+
+/** A mutation that obtains tokens, starts their session and closes the sign-in steps. */
+export const useSignIn = <Input = void>(
+  requestTokens: (input: Input) => Promise<SessionTokens | null>,
+) => {
+  const leaveSignIn = useLeaveSignIn();
+
+  return useMutation({
+    mutationFn: async (input: Input) => {
+      const tokens = await requestTokens(input);
+      if (!tokens) return;
+      await startSession(tokens, leaveSignIn);
+      saveAccountLanguage();
+    },
+  });
+};
+
+export const useEmailVerification = () =>
+  useSignIn(async (body: VerificationRequest) => (await verifySignIn({ body })).data);

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import type { AccountChanges } from "@/lib/api/account";
+import type { Me } from "@/lib/api/generated/types.gen";
+import { Section } from "@/shared/ui/section/Section";
+import { SwitchRow } from "@/shared/ui/switch-row/SwitchRow";
+
+type NotificationType = Me["disabled_notification_types"][number];
+type NotificationSectionProps = { me: Me; onChange: (changes: AccountChanges) => void };
+
+const NOTIFICATION_TYPES: NotificationType[] = [
+  "new_mural",
+  "new_route",
+  "comment",
+  "like",
+  "follow",
+  "follow_request",
+  "credit",
+];
+
+export const NotificationSection = ({ me, onChange }: NotificationSectionProps) => {
+  const { t } = useTranslation();
+  const disabledTypes = me.disabled_notification_types;
+
+  const setIsEnabled = (type: NotificationType, isEnabled: boolean) => {
+    const otherTypes = disabledTypes.filter((disabledType) => disabledType !== type);
+    onChange({ disabled_notification_types: isEnabled ? otherTypes : [...otherTypes, type] });
+  };
+
+  return (
+    <Section title={t("settings.notifications.title")}>
+      {NOTIFICATION_TYPES.map((type) => (
+        <SwitchRow
+          key={type}
+          label={t(`settings.notifications.${type}`)}
+          isOn={!disabledTypes.includes(type)}
+          onChange={(isOn) => setIsEnabled(type, isOn)}
+        />
+      ))}
+    </Section>
+  );
+};

@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import type { AccountChanges } from "@/lib/api/account";
+import type { Me } from "@/lib/api/generated/types.gen";
+import { ListRow } from "@/shared/ui/list-row/ListRow";
+import { Section } from "@/shared/ui/section/Section";
+import { SwitchRow } from "@/shared/ui/switch-row/SwitchRow";
+
+type PrivacySectionProps = { me: Me; onChange: (changes: AccountChanges) => void };
+
+export const PrivacySection = ({ me, onChange }: PrivacySectionProps) => {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t("settings.privacy.title")}>
+      <SwitchRow
+        label={t("settings.privacy.publicProfile")}
+        description={t(`settings.privacy.${me.profile_public ? "publicHint" : "privateHint"}`)}
+        isOn={me.profile_public}
+        onChange={(isOn) => onChange({ profile_public: isOn })}
+      />
+      <SwitchRow
+        label={t("settings.privacy.showLocation")}
+        description={t("settings.privacy.showLocationHint")}
+        isOn={me.show_location}
+        onChange={(isOn) => onChange({ show_location: isOn })}
+      />
+      <ListRow label={t("settings.privacy.blocked")} onPress={() => router.push("/blocked")} />
+    </Section>
+  );
+};

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { useMe } from "@/lib/auth/useMe";
+import { ProfileForm } from "@/pages/settings/components/profile-form/ProfileForm";
+import { Header } from "@/shared/ui/header/Header";
+import { QueryState } from "@/shared/ui/query-state/QueryState";
+import { Screen } from "@/shared/ui/screen/Screen";
+
+export const ProfileEditScreen = () => {
+  const { t } = useTranslation();
+  const query = useMe();
+
+  return (
+    <Screen>
+      <Header title={t("settings.profile.title")} />
+      <QueryState query={query}>{(me) => <ProfileForm me={me} />}</QueryState>
+    </Screen>
+  );
+};

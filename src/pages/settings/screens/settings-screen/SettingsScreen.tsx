@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useAccountSettings } from "@/lib/api/account";
+import { useIsSignedIn } from "@/lib/auth/session-store";
+import { AboutSection } from "@/pages/settings/components/about-section/AboutSection";
+import { AccountSection } from "@/pages/settings/components/account-section/AccountSection";
+import { AppSection } from "@/pages/settings/components/app-section/AppSection";
+import { HomeCityRow } from "@/pages/settings/components/home-city-row/HomeCityRow";
+import { NotificationSection } from "@/pages/settings/components/notification-section/NotificationSection";
+import { PrivacySection } from "@/pages/settings/components/privacy-section/PrivacySection";
+import { StorageSection } from "@/pages/settings/components/storage-section/StorageSection";
+import { showErrorToast } from "@/pages/settings/error-toast";
+import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
+import { Button } from "@/shared/ui/button/Button";
+import { Header } from "@/shared/ui/header/Header";
+import { ListRow } from "@/shared/ui/list-row/ListRow";
+import { QueryPlaceholder } from "@/shared/ui/query-state/QueryPlaceholder";
+import { Screen } from "@/shared/ui/screen/Screen";
+import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
+import { Section } from "@/shared/ui/section/Section";
+
+export const SettingsScreen = () => {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const { query, me, changeSettings } = useAccountSettings(showErrorToast);
+
+  return (
+    <Screen>
+      <Header title={t("settings.title")} />
+      <OfflineBanner message={t("settings.offline")} />
+      <ScrollBody>
+        {me?.is_moderator && (
+          <Section title={t("settings.moderation.title")}>
+            <ListRow
+              label={t("settings.moderation.reports")}
+              onPress={() => router.push("/reports")}
+            />
+          </Section>
+        )}
+        <AppSection>
+          {me && <HomeCityRow cityName={me.home_city} onChange={changeSettings} />}
+        </AppSection>
+        {me && <PrivacySection me={me} onChange={changeSettings} />}
+        {isSignedIn && !me && <QueryPlaceholder query={query} />}
+        <StorageSection />
+        {me && <NotificationSection me={me} onChange={changeSettings} />}
+        {isSignedIn && <AccountSection me={me} />}
+        <AboutSection />
+        {!isSignedIn && (
+          <Button
+            variant="primary"
+            label={t("auth.signIn.action")}
+            onPress={() => router.push("/sign-in")}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
