@@ -963,6 +963,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /moderation/dismiss:
+    post:
+      operationId: dismiss_reports
+      description: Restores the item, and exempts it from automatic hiding until it
+        is edited.
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportTargetRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /moderation/hide:
+    post:
+      operationId: hide_reported_item
+      description: Upholds the item's open reports. For a user, this suspends the
+        account.
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportTargetRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /moderation/queue:
+    get:
+      operationId: list_reported_items
+      description: Lists the items with open reports, the longest waiting first.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 50
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQueueItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /murals:
     get:
       operationId: list_murals
@@ -1716,6 +1796,34 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports:
+    post:
+      operationId: create_report
+      description: Reports an item, once for each reporter. Three open reports hide
+        it.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
           description: ''
         4XX:
           description: The request was refused.
@@ -2588,6 +2696,28 @@ components:
       - lng
       - photo_ids
       - title
+    CreateReportRequest:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/ReportTargetType'
+        target_id:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - id
+      - reason
+      - target_id
+      - target_type
     CreateRouteRequest:
       type: object
       description: Without `tags`, the route is tagged with the neighbourhoods of
@@ -3577,6 +3707,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedQueueItemList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueItem'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedRelatedUserList:
       type: object
       required:
@@ -4074,6 +4217,57 @@ components:
       - id
       - is_artist
       - profile_public
+    QueueItem:
+      type: object
+      description: A reported item, in the field that `target_type` names. The other
+        three are null.
+      properties:
+        target_type:
+          allOf:
+          - $ref: '#/components/schemas/ReportTargetType'
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+        is_hidden:
+          type: boolean
+          readOnly: true
+          description: Whether the reports have hidden it already.
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+          readOnly: true
+        mural:
+          allOf:
+          - $ref: '#/components/schemas/MuralSummary'
+          readOnly: true
+          nullable: true
+        route:
+          allOf:
+          - $ref: '#/components/schemas/RouteSummary'
+          readOnly: true
+          nullable: true
+        comment:
+          allOf:
+          - $ref: '#/components/schemas/ReportedComment'
+          readOnly: true
+          nullable: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/ReportedUser'
+          readOnly: true
+          nullable: true
+      required:
+      - comment
+      - is_hidden
+      - mural
+      - reports
+      - route
+      - target_id
+      - target_type
+      - user
     RefreshTokenRequest:
       type: object
       properties:
@@ -4120,6 +4314,109 @@ components:
       - id
       - is_artist
       - profile_public
+    Report:
+      type: object
+      description: A report, which never names its reporter.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/ReportReason'
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - note
+      - reason
+    ReportReason:
+      enum:
+      - spam
+      - offensive
+      - wrong_location
+      - other
+      type: string
+    ReportTargetRequest:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/ReportTargetType'
+        target_id:
+          type: string
+          format: uuid
+      required:
+      - target_id
+      - target_type
+    ReportTargetType:
+      enum:
+      - mural
+      - route
+      - comment
+      - user
+      type: string
+    ReportedComment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mural_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        body:
+          type: string
+          readOnly: true
+      required:
+      - author
+      - body
+      - id
+      - mural_id
+    ReportedUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        is_artist:
+          type: boolean
+          readOnly: true
+        bio:
+          type: string
+          readOnly: true
+      required:
+      - avatar_url
+      - bio
+      - display_name
+      - handle
+      - id
+      - is_artist
     RouteDetail:
       type: object
       description: '`legs[i]` joins `stops[i]` to `stops[i + 1]`.'

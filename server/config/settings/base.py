@@ -153,6 +153,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "PointType": ["Point"],
         "FeatureType": ["Feature"],
         "FeatureCollectionType": ["FeatureCollection"],
+        "ReportReason": "murada.moderation.models.ReportReason",
+        "ReportTargetType": "murada.moderation.models.ReportTargetType",
         "SightingState": "murada.murals.models.reactions.SightingState",
         "TagKind": "murada.murals.models.tag.TagKind",
         "CommentStatus": "murada.murals.models.comment.CommentStatus",

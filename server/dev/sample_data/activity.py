@@ -7,6 +7,7 @@ from uuid import uuid4
 from django.utils import timezone
 
 from murada.accounts.models import User
+from murada.moderation.services.reports import create_report
 from murada.murals.models import Comment, Mural
 from murada.murals.services.sightings import set_sighting
 from murada.notifications.models import Notification
@@ -40,6 +41,26 @@ def create_activity(users: list[User], murals: list[Mural], generator: Random) -
     set_sighting(
         user=_get_owner(oldest_mural), mural_id=oldest_mural.id, write_id=uuid4(), state="gone"
     )
+
+
+def create_reports(reporter: User, murals: list[Mural]) -> None:
+    """Gives the moderator a queue. One report each hides nothing."""
+    mural = next(mural for mural in murals if mural.owner_id != reporter.id)
+    comment = (
+        Comment.objects.filter(mural__in=murals).exclude(author=reporter).earliest("created_at")
+    )
+    for target_type, target_id, reason, note in [
+        ("mural", mural.id, "wrong_location", "It is on the next block, towards the sea."),
+        ("comment", comment.id, "spam", ""),
+    ]:
+        create_report(
+            reporter=reporter,
+            report_id=uuid4(),
+            target_type=target_type,
+            target_id=target_id,
+            reason=reason,
+            note=note,
+        )
 
 
 def backdate_notifications(users: list[User], generator: Random) -> None:

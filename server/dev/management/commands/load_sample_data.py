@@ -10,7 +10,7 @@ from config.celery import app as celery_app
 from dev.artworks import render_artwork
 from dev.district.importing import import_sample_district
 from dev.sample_data.accounts import create_accounts, has_sample_accounts
-from dev.sample_data.activity import backdate_notifications, create_activity
+from dev.sample_data.activity import backdate_notifications, create_activity, create_reports
 from dev.sample_data.murals import LoadPhoto, create_murals
 from dev.sample_data.routes import create_routes
 
@@ -52,5 +52,6 @@ class Command(BaseCommand):
             murals = create_murals(users, load_photo, generator)
             create_routes(users, murals)
             create_activity(list(users.values()), murals, generator)
+            create_reports(users["sam"], murals)
         backdate_notifications(list(users.values()), generator)
         self.stdout.write(f"Loaded {len(murals)} murals by {len(users)} accounts.")

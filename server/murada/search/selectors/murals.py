@@ -20,6 +20,7 @@ WEIGHT_BY_TAB: dict[str, str] = {
     SearchTab.ARTISTS: ARTIST_WEIGHT,
     SearchTab.TAGS: TAG_WEIGHT,
 }
+MATCH_COLUMNS = ["id", "published_at", "popularity_rank", "distance_m", "index_distance"]
 # Values above every row's, so that ascending distance from them is descending order.
 RANK_CEILING = 1e9
 DATE_CEILING = datetime(2200, 1, 1, tzinfo=UTC)
@@ -65,14 +66,10 @@ def search_murals(*, viewer: User | None, filters: SearchFilters) -> QuerySet[Mu
         index_distance = IndexDistance(
             "published_at", Value(DATE_CEILING), output_field=DurationField()
         )
-    murals = filter_murals(viewer=viewer, filters=filters)
-    return (
-        murals.annotate(distance_m=distance_m, index_distance=index_distance)
-        .order_by(*ordering)
-        .values_list(
-            "id", "published_at", "popularity_rank", "distance_m", "index_distance", named=True
-        )
+    murals = filter_murals(viewer=viewer, filters=filters).annotate(
+        distance_m=distance_m, index_distance=index_distance
     )
+    return murals.order_by(*ordering).values_list(*MATCH_COLUMNS, named=True)
 
 
 def load_matches(*, viewer: User | None, matches: list[Any]) -> list[Mural]:

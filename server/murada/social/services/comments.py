@@ -66,6 +66,18 @@ def delete_comment(*, comment_id: UUID, author: User) -> None:
 
 
 @transaction.atomic
+def set_comment_hidden(*, comment_id: UUID, is_hidden: bool) -> None:
+    """Hides or restores a comment for moderation. A deleted comment stays deleted."""
+    comment = Comment.objects.select_for_update(no_key=True).get(id=comment_id)
+    if comment.is_deleted:
+        return
+    comment.status = CommentStatus.HIDDEN if is_hidden else CommentStatus.VISIBLE
+    comment.save(update_fields=["status"])
+    recount_comments(mural_id=comment.mural_id)
+    _publish_comment_change(comment)
+
+
+@transaction.atomic
 def recount_comments(*, mural_id: UUID) -> None:
     """Sets the mural's comment_count to the number of its visible comments."""
     mural = lock_item(Mural.objects.all(), mural_id)
