@@ -19,6 +19,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 import {
   getMuralOptions,
+  listOwnMuralsInfiniteOptions,
   listOwnMuralsOptions,
 } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { PinFeature } from "@/lib/api/generated/types.gen";
@@ -138,6 +139,21 @@ describe("stored reads", () => {
     await restartDataLayer();
 
     expect(findMuralPreview("a")).toBeUndefined();
+  });
+
+  it("keep the first five pages of a list", async () => {
+    fakeApi.on("GET /me/murals", () => buildPage([buildMuralSummary()], "next"));
+    const options = listOwnMuralsInfiniteOptions();
+    await queryClient.prefetchInfiniteQuery({
+      ...options,
+      initialPageParam: {},
+      getNextPageParam: ({ next_cursor }) => next_cursor,
+      pages: 7,
+    });
+
+    await restartDataLayer();
+
+    expect(queryClient.getQueryData(options.queryKey)?.pages).toHaveLength(5);
   });
 
   it("include the result of a write", async () => {

@@ -1,4 +1,4 @@
-import type { Query, QueryCacheNotifyEvent, QueryKey } from "@tanstack/react-query";
+import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryKey } from "@tanstack/react-query";
 import { isNotFoundError } from "@/lib/api/errors";
 import { getUserId } from "@/lib/auth/session-store";
 import { queryClient } from "@/lib/cache/query-client";
@@ -25,10 +25,16 @@ const QUERY_LIMITS: Record<string, number> = {
   listMuralPins: 10,
 };
 
+// A list reloads every page that it holds.
+const MAX_STORED_PAGES = 5;
+
 const viewedAtByHash = new Map<string, number>();
 
 const getUsedAt = ({ queryHash, state }: Query) =>
   Math.max(viewedAtByHash.get(queryHash) ?? 0, state.dataUpdatedAt);
+
+const getIsPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === "object" && data !== null && "pageParams" in data;
 
 const selectStoredData = ({ queryKey, state: { data } }: Query): unknown => {
   const operation = getOperationName(queryKey);
@@ -36,7 +42,12 @@ const selectStoredData = ({ queryKey, state: { data } }: Query): unknown => {
   if (operation === "listMuralPins") return undefined;
   // The related murals are most of the response, and every record is parsed at launch.
   if (operation === "getMural" && data) return { ...data, nearby: [], more_by_artist: [] };
-  return data;
+  if (!getIsPaged(data)) return data;
+  const { pages, pageParams } = data;
+  return {
+    pages: pages.slice(0, MAX_STORED_PAGES),
+    pageParams: pageParams.slice(0, MAX_STORED_PAGES),
+  };
 };
 
 const storeQuery = (query: Query): void => {
@@ -72,7 +83,8 @@ const evictBeyondLimit = (operation: string): void => {
 
 const handleCacheEvent = (event: QueryCacheNotifyEvent): void => {
   const { query } = event;
-  if (event.type === "added" || event.type === "observerAdded") {
+  const isOpened = event.type === "observerAdded" && query.getObserversCount() === 1;
+  if (event.type === "added" || isOpened) {
     viewedAtByHash.set(query.queryHash, Date.now());
     storeQuery(query);
   } else if (event.type === "removed") {

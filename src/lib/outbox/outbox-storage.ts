@@ -28,21 +28,23 @@ export const deleteItem = async (item: ItemIdentity): Promise<void> => {
   await getServices().documentFiles.removeDirectory(getItemFilePath(item, ""));
 };
 
-const readItem = async (key: string): Promise<OutboxItem[]> => {
+const readItem = async (identity: ItemIdentity): Promise<OutboxItem[]> => {
+  const key = getItemKey(identity);
   const record = parseRecord<OutboxItem>(FORMAT_VERSION, await AsyncStorage.getItem(key));
   if (record.status === "valid") return [record.value];
   reportStorageProblem("unreadable_write");
   // An item in another format is kept for a release that can read it.
-  if (record.status === "corrupt") await AsyncStorage.removeItem(key);
+  if (record.status === "corrupt") await deleteItem(identity);
   return [];
 };
 
 /** Reads each item separately, so that an unreadable one does not affect the others. */
 export const readItems = async (userId: string): Promise<OutboxItem[]> => {
-  const keys = await listStorageKeys(getItemKey({ userId, id: "" }));
+  const prefix = getItemKey({ userId, id: "" });
+  const keys = await listStorageKeys(prefix);
   const items = await Promise.all(
     keys.map((key) =>
-      readItem(key).catch(() => {
+      readItem({ userId, id: key.slice(prefix.length) }).catch(() => {
         reportStorageProblem("unreadable_write");
         return [];
       }),
