@@ -7,6 +7,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+// On Android the picker is a system dialog, whose native module is required at import.
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

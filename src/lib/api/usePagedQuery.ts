@@ -14,15 +14,17 @@ export const usePagedQuery = <
   Key extends QueryKey,
   PageParameter,
 >(
-  options: UseInfiniteQueryOptions<
-    Response,
-    QueryError,
-    InfiniteData<Response>,
-    Key,
-    PageParameter
+  // The generated options leave the result type of `select` unresolved.
+  options: Omit<
+    UseInfiniteQueryOptions<Response, QueryError, unknown, Key, PageParameter>,
+    "select"
   >,
+  { shouldKeepPreviousRows = false } = {},
 ) =>
-  useInfiniteQuery({
+  useInfiniteQuery<Response, QueryError, InfiniteData<Response>, Key, PageParameter>({
+    // A previous empty list is not kept: it would read as the result of the new query.
+    placeholderData: (data) =>
+      shouldKeepPreviousRows && data?.pages[0]?.results.length ? data : undefined,
     ...options,
     // The generated query function reads an object as request options and a string as the cursor.
     initialPageParam: {} as PageParameter,

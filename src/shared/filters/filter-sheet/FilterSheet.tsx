@@ -21,20 +21,23 @@ export const FilterSheet = ({ names, onClose }: FilterSheetProps) => {
     if (isGuestPromptOpen) onClose();
   }, [isGuestPromptOpen, onClose]);
 
+  const footer = (
+    <Row>
+      <Button
+        isFlexible
+        label={t("common.clear")}
+        isDisabled={activeCount === 0}
+        onPress={() => resetFilters(names)}
+      />
+      <Button isFlexible variant="primary" label={t("common.done")} onPress={onClose} />
+    </Row>
+  );
+
   return (
-    <Sheet isOpen onClose={onClose} title={t("search.filters.title")}>
+    <Sheet footer={footer} isOpen onClose={onClose} title={t("search.filters.title")}>
       {names.map((name) => (
         <FilterControl key={name} name={name} />
       ))}
-      <Row>
-        <Button
-          isFlexible
-          label={t("common.clear")}
-          isDisabled={activeCount === 0}
-          onPress={() => resetFilters(names)}
-        />
-        <Button isFlexible variant="primary" label={t("common.done")} onPress={onClose} />
-      </Row>
     </Sheet>
   );
 };

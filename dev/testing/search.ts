@@ -1,0 +1,53 @@
+import { advanceTime, flushTasks } from "@dev/testing/async-utils";
+import { fakeApi } from "@dev/testing/data-layer";
+import { buildPage, buildUserSummary } from "@dev/testing/factories";
+import { renderApp } from "@dev/testing/render";
+import { fireEvent, screen } from "@testing-library/react-native";
+import type { UserResult } from "@/lib/api/generated/types.gen";
+import { useFilterStore } from "@/shared/filters/filter-store";
+
+const SEARCH_PATHS = [
+  "murals",
+  "routes",
+  "users",
+  "artist-names",
+  "tags",
+  "styles",
+  "geocode/search",
+];
+
+export const buildUserResult = (overrides: Partial<UserResult> = {}): UserResult => ({
+  ...buildUserSummary({ is_artist: true }),
+  bio: "",
+  profile_public: true,
+  follower_count: 0,
+  follow_status: "none",
+  thumbnail_url: null,
+  ...overrides,
+});
+
+/** Clears the shared filters, and answers every search endpoint with no rows. */
+export const resetSearch = (): void => {
+  useFilterStore.setState(useFilterStore.getInitialState());
+  for (const path of SEARCH_PATHS) fakeApi.on(`GET /${path}`, buildPage([]));
+  fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features: [] });
+};
+
+export const openScreen = async (url: string) => {
+  const view = await renderApp(url);
+  await flushTasks();
+  return view;
+};
+
+/** Types `text` and waits out the debounce. */
+export const searchFor = async (text: string): Promise<void> => {
+  fireEvent.changeText(screen.getByLabelText("Murals, artists, places"), text);
+  await advanceTime(300);
+};
+
+export const pressControl = async (name: string | RegExp, role = "button"): Promise<void> => {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushTasks();
+};
+
+export const getLastQuery = (path: string) => fakeApi.getRequests(`GET ${path}`).at(-1)?.query;

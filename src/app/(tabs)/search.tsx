@@ -1,0 +1,5 @@
+import { SearchScreen } from "@/pages/search/screens/search-screen/SearchScreen";
+
+const SearchRoute = () => <SearchScreen />;
+
+export default SearchRoute;
