@@ -25,3 +25,16 @@ export const decodePolyline = (encoded: string): Coordinates[] => {
   }
   return points;
 };
+
+const encodeZigzag = (zigzag: number): string =>
+  zigzag < 32
+    ? String.fromCharCode(zigzag + CHARACTER_OFFSET)
+    : String.fromCharCode((zigzag % 32) + 32 + CHARACTER_OFFSET) +
+      encodeZigzag(Math.floor(zigzag / 32));
+
+export const encodePolyline = (points: Coordinates[]): string =>
+  points
+    .flatMap(({ lat, lng }) => [Math.round(lat * PRECISION), Math.round(lng * PRECISION)])
+    .map((value, index, values) => value - (values[index - 2] ?? 0))
+    .map((delta) => encodeZigzag(delta < 0 ? -2 * delta - 1 : 2 * delta))
+    .join("");
