@@ -20,12 +20,19 @@ class NotificationSerializer(OutputSerializer):
     target_title = serializers.SerializerMethodField()
     photo = serializers.SerializerMethodField(help_text="Of the mural or the route's first stop.")
     comment_body = serializers.CharField(allow_null=True)
+    is_actor_artist = serializers.SerializerMethodField(
+        help_text="The actor is credited for the mural and did not add it."
+    )
     read = serializers.BooleanField(source="is_read")
     created_at = serializers.DateTimeField()
 
     def get_target_title(self, notification: Notification) -> str:
         target = notification.mural or notification.route
         return target.title if target else ""
+
+    def get_is_actor_artist(self, notification: Notification) -> bool:
+        mural = notification.mural
+        return mural is not None and mural.owner_id != notification.actor_id == mural.artist_id
 
     @extend_schema_field(PhotoSerializer(allow_null=True))
     def get_photo(self, notification: Notification) -> Any:

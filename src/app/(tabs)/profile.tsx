@@ -1,0 +1,5 @@
+import { OwnProfileScreen } from "@/pages/profile/screens/own-profile-screen/OwnProfileScreen";
+
+const OwnProfileRoute = () => <OwnProfileScreen />;
+
+export default OwnProfileRoute;

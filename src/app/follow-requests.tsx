@@ -1,0 +1,5 @@
+import { FollowRequestsScreen } from "@/pages/notification/screens/follow-requests-screen/FollowRequestsScreen";
+
+const FollowRequestsRoute = () => <FollowRequestsScreen />;
+
+export default FollowRequestsRoute;

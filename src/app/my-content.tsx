@@ -1,0 +1,5 @@
+import { MyContentScreen } from "@/pages/profile/screens/my-content-screen/MyContentScreen";
+
+const MyContentRoute = () => <MyContentScreen />;
+
+export default MyContentRoute;

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { listSavedRoutesInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
+import { NothingSaved } from "@/pages/profile/components/saved-lists/NothingSaved";
+import { useSavedRows } from "@/pages/profile/components/saved-lists/useSavedRows";
+import { RouteCard } from "@/shared/cards/route-card/RouteCard";
+import { PagedList } from "@/shared/ui/paged-list/PagedList";
+import { screenMargin, spacing } from "@/theme/scales";
+
+export const SavedRoutes = () => {
+  const query = usePagedQuery(listSavedRoutesInfiniteOptions());
+  const routes = useSavedRows(getPagedRows(query.data));
+
+  return (
+    <PagedList
+      query={query}
+      items={routes}
+      empty={<NothingSaved isRoutes />}
+      keyExtractor={(route) => route.id}
+      renderItem={({ item }) => (
+        <View style={styles.route}>
+          <RouteCard route={item} />
+        </View>
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  route: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+});
