@@ -21,11 +21,10 @@ class SessionConsumer(AsyncJsonWebsocketConsumer):
     expiry_task: asyncio.Task[None] | None = None
 
     async def connect(self) -> None:
-        match self.scope["subprotocols"]:
-            case [subprotocol, token] if subprotocol == BEARER_SUBPROTOCOL:
-                self.credentials = await database_sync_to_async(authenticate_access_token)(token)
-            case _:
-                subprotocol = None
+        offered = list(self.scope["subprotocols"])
+        subprotocol = BEARER_SUBPROTOCOL if offered[:1] == [BEARER_SUBPROTOCOL] else None
+        if subprotocol is not None:
+            self.credentials = await database_sync_to_async(authenticate_access_token)(offered[-1])
         if self.credentials is None:
             # A refused handshake has no close code, so the client could not tell it from an outage.
             await self.accept(subprotocol)

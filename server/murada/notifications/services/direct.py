@@ -19,7 +19,7 @@ def create_notification(
     recipient_id: UUID | None,
     notification_type: NotificationType,
     actor_id: UUID,
-    mural_id: UUID | None = None,
+    mural: Mural | None = None,
     is_read: bool = False,
 ) -> None:
     """Notifies the recipient once, unless they are the actor or have disabled the type."""
@@ -32,8 +32,8 @@ def create_notification(
         recipient_id=recipient_id,
         type=notification_type,
         actor_id=actor_id,
-        mural_id=mural_id,
-        route_id=None,
+        mural=mural,
+        route=None,
         defaults={"is_read": is_read},
     )
     if is_created and not is_read:
@@ -48,7 +48,7 @@ def notify_credited_artist(*, mural: Mural) -> None:
             recipient_id=mural.artist_id,
             notification_type=NotificationType.CREDIT,
             actor_id=mural.owner_id,
-            mural_id=mural.id,
+            mural=mural,
         )
 
 

@@ -52,8 +52,10 @@ def get_feed_page(*, viewer: User, limit: int, cursor: str | None = None) -> Fee
 
 def _list_feed_keys(viewer: User, cursor: str | None, *, row_count: int) -> list[FeedKey]:
     """Returns the newest keys: at least `row_count` of them, if as many exist."""
-    murals = Mural.objects.filter_listed(viewer).exclude(owner=viewer).order_by(*NEWEST_FIRST)
-    routes = Route.objects.filter_listed(viewer).filter_complete().order_by(*NEWEST_FIRST)
+    murals: QuerySet = (
+        Mural.objects.filter_listed(viewer).exclude(owner=viewer).order_by(*NEWEST_FIRST)
+    )
+    routes: QuerySet = Route.objects.filter_listed(viewer).filter_complete().order_by(*NEWEST_FIRST)
     if cursor is not None:
         murals, routes = filter_after_cursor(murals, cursor), filter_after_cursor(routes, cursor)
     follows = UserFollow.objects.filter_accepted().filter(follower=viewer)

@@ -12,6 +12,8 @@ from murada.routes.models import Route, RouteQuerySet
 from murada.routes.selectors.summaries import select_route_summaries
 from murada.social.selectors.users import list_followers
 
+CREDITED_FIRST = ("-credit_rank", "-published_at", "-id")
+
 
 @dataclass(frozen=True)
 class Profile:
@@ -55,13 +57,13 @@ def get_profile_overview(profile: Profile) -> ProfileOverview:
     user, viewer = profile.user, profile.viewer
     viewer_id = viewer.id if viewer else None
     sightings = Sighting.objects.filter(
-        user_id=viewer_id, mural_id=OuterRef("id"), seen_at__isnull=False
+        Q(user_id=viewer_id), mural_id=OuterRef("id"), seen_at__isnull=False
     )
     murals = filter_profile_murals(profile)
     counts = murals.aggregate(
         mural_count=Count("*"),
         credited_count=Count("id", filter=Q(artist=user)),
-        seen_credited_count=Count("id", filter=Q(artist=user) & Exists(sightings)),
+        seen_credited_count=Count("id", filter=Q(Exists(sightings), artist=user)),
     )
     first_mural = murals.select_related("cover_photo").first()
     follows = UserFollow.objects.filter_accepted().filter(follower=user, followee_id=viewer_id)
@@ -85,7 +87,7 @@ def filter_profile_murals(profile: Profile) -> MuralQuerySet:
     return (
         murals.filter(Q(owner=user) | Q(artist=user))
         .annotate(credit_rank=Case(When(artist=user, then=1), default=0))
-        .order_by("-credit_rank", "-published_at", "-id")
+        .order_by(*CREDITED_FIRST)
     )
 
 

@@ -28,7 +28,7 @@ def create_comment(*, comment_id: UUID, author: User, mural_id: UUID, body: str)
         recipient_id=mural.owner_id,
         notification_type=NotificationType.COMMENT,
         actor_id=author.id,
-        mural_id=mural.id,
+        mural=mural,
     )
     _publish_comment_change(comment)
     return comment

@@ -38,7 +38,7 @@ def set_like(*, write_id: UUID, user: User, mural_id: UUID, is_liked: bool) -> T
             recipient_id=mural.owner_id,
             notification_type=NotificationType.LIKE,
             actor_id=user.id,
-            mural_id=mural.id,
+            mural=mural,
         )
     return ToggleState(is_liked, mural.like_count)
 

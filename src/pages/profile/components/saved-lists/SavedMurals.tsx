@@ -6,7 +6,7 @@ import { MuralGrid } from "@/shared/cards/mural-grid/MuralGrid";
 
 export const SavedMurals = () => {
   const query = usePagedQuery(listSavedMuralsInfiniteOptions());
-  const murals = useSavedRows(getPagedRows(query.data));
+  const murals = useSavedRows(getPagedRows(query.data), "neighbourhood");
 
   return <MuralGrid query={query} items={murals} empty={<NothingSaved />} />;
 };

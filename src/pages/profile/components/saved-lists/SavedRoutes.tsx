@@ -9,7 +9,7 @@ import { screenMargin, spacing } from "@/theme/scales";
 
 export const SavedRoutes = () => {
   const query = usePagedQuery(listSavedRoutesInfiniteOptions());
-  const routes = useSavedRows(getPagedRows(query.data));
+  const routes = useSavedRows(getPagedRows(query.data), "cover_photos");
 
   return (
     <PagedList
