@@ -5,9 +5,10 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery, Value
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Value
 
 from murada.accounts.models import User, UserFollow
+from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility
 from murada.common.pagination import Row, encode_cursor, filter_after_cursor
 from murada.murals.models import Mural
 from murada.murals.selectors.summaries import select_mural_summaries
@@ -43,24 +44,37 @@ def get_feed_page(*, viewer: User, limit: int, cursor: str | None = None) -> Fee
     page_keys = keys[:limit]
     mural_ids = [key.id for key in page_keys if key.type == ContentKind.MURAL]
     route_ids = [key.id for key in page_keys if key.type == ContentKind.ROUTE]
-    murals = select_mural_summaries(Mural.objects.all(), viewer).in_bulk(mural_ids)
-    routes = select_route_summaries(Route.objects.all(), viewer).in_bulk(route_ids)
-    items = [FeedItem(key, murals.get(key.id), routes.get(key.id)) for key in page_keys]
+    murals = select_mural_summaries(Mural.objects.filter_listed(viewer), viewer).in_bulk(mural_ids)
+    routes = _load_routes(viewer, route_ids) if route_ids else {}
+    items = [
+        FeedItem(key, murals.get(key.id), routes.get(key.id))
+        for key in page_keys
+        if key.id in murals or key.id in routes
+    ]
     next_cursor = encode_cursor(list(page_keys[-1][:2])) if len(keys) > limit else None
     return FeedPage(items, next_cursor)
 
 
+def _load_routes(viewer: User, route_ids: list[UUID]) -> dict[UUID, Route]:
+    return select_route_summaries(Route.objects.filter_listed(viewer), viewer).in_bulk(route_ids)
+
+
 def _list_feed_keys(viewer: User, cursor: str | None, *, row_count: int) -> list[FeedKey]:
-    """Returns the newest keys: at least `row_count` of them, if as many exist."""
-    murals: QuerySet = (
-        Mural.objects.filter_listed(viewer).exclude(owner=viewer).order_by(*NEWEST_FIRST)
-    )
-    routes: QuerySet = Route.objects.filter_listed(viewer).filter_complete().order_by(*NEWEST_FIRST)
+    """Returns the newest candidates: at least `row_count` of them, if as many exist.
+
+    The filters here only narrow the search. filter_listed decides when the rows are loaded.
+    """
+    is_shared = IS_LIVE & ~Q(visibility=Visibility.PRIVATE)
+    murals: QuerySet = Mural.objects.filter(is_shared).order_by(*NEWEST_FIRST)
+    routes: QuerySet = Route.objects.filter(is_shared).filter_complete().order_by(*NEWEST_FIRST)
     if cursor is not None:
         murals, routes = filter_after_cursor(murals, cursor), filter_after_cursor(routes, cursor)
+    public_murals = murals.filter(IS_PUBLIC).exclude(owner=viewer)
     follows = UserFollow.objects.filter_accepted().filter(follower=viewer)
     posted_murals = _select_keys(murals, ContentKind.MURAL, "owner_id", follows, row_count)
-    credited_murals = _select_keys(murals, ContentKind.MURAL, "artist_id", follows, row_count)
+    credited_murals = _select_keys(
+        public_murals, ContentKind.MURAL, "artist_id", follows, row_count
+    )
     posted_routes = _select_keys(routes, ContentKind.ROUTE, "owner_id", follows, row_count)
     rows = posted_murals.union(credited_murals, posted_routes, all=True)
     # For a mural whose owner and artist are both followed, the post sorts last and is kept.
