@@ -3634,6 +3634,10 @@ components:
           type: string
           readOnly: true
           nullable: true
+        is_actor_artist:
+          type: boolean
+          readOnly: true
+          description: The actor is credited for the mural and did not add it.
         read:
           type: boolean
           readOnly: true
@@ -3646,6 +3650,7 @@ components:
       - comment_body
       - created_at
       - id
+      - is_actor_artist
       - photo
       - read
       - target_id

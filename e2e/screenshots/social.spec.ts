@@ -1,17 +1,27 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
-import { createBlock, createComment, createFollow, listProfileRoutes, setLike } from "@/lib/api/generated/sdk.gen";
+import {
+  createBlock,
+  createComment,
+  createFollow,
+  listProfileRoutes,
+  setLike,
+} from "@/lib/api/generated/sdk.gen";
 import { type Account, createAccount, startSession } from "../support/accounts";
 import { POBLENOU, publishMural } from "../support/content";
 import { API_URL } from "../support/environment";
 import { defineScreenshots } from "../support/screenshots";
 
 const followUser = ({ client }: Account, followee: Account) =>
-  createFollow({ client, body: { id: randomUUID(), target_type: "user", target_id: followee.me.id } });
+  createFollow({
+    client,
+    body: { id: randomUUID(), target_type: "user", target_id: followee.me.id },
+  });
 
 const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).first().click();
 
-const pressButton = (page: Page, name: string) => page.getByRole("button", { name }).first().click();
+const pressButton = (page: Page, name: string) =>
+  page.getByRole("button", { name }).first().click();
 
 defineScreenshots("feed", async ({ openApp, t, capture }) => {
   const account = await startSession("marta@example.com");
@@ -70,7 +80,11 @@ defineScreenshots("new account", async ({ openApp, capture }) => {
 });
 
 defineScreenshots("requests, credits and blocks", async ({ openApp, capture }) => {
-  const account = await createAccount({ display_name: "Ona", is_artist: true, profile_public: false });
+  const account = await createAccount({
+    display_name: "Ona",
+    is_artist: true,
+    profile_public: false,
+  });
   const [visitor, blockedUser] = await Promise.all([
     createAccount({ display_name: "Maria del Mar Puigdomènech" }),
     createAccount({ display_name: "Biel" }),
@@ -93,7 +107,10 @@ defineScreenshots("requests, credits and blocks", async ({ openApp, capture }) =
 });
 
 defineScreenshots("share pages", async ({ openApp, capture }) => {
-  const { data } = await listProfileRoutes({ client: (await createAccount()).client, path: { handle: "marta" } });
+  const { data } = await listProfileRoutes({
+    client: (await createAccount()).client,
+    path: { handle: "marta" },
+  });
   const page = await openApp(`${API_URL}/r/${data.results[0]?.id}`);
   await capture(page, "share-route");
 

@@ -2,6 +2,13 @@ import { createMuralAction } from "@/lib/outbox/actions/create-mural-action";
 import { deleteMuralAction } from "@/lib/outbox/actions/delete-mural-action";
 import { followAction } from "@/lib/outbox/actions/follow-action";
 import { likeAction } from "@/lib/outbox/actions/like-action";
+import { markReadAction } from "@/lib/outbox/actions/mark-read-action";
+import {
+  answerRequestAction,
+  blockAction,
+  removeFollowerAction,
+} from "@/lib/outbox/actions/relationship-actions";
+import { removeCreditAction } from "@/lib/outbox/actions/remove-credit-action";
 import { saveAction } from "@/lib/outbox/actions/save-action";
 import {
   updateMuralAction,
@@ -20,4 +27,10 @@ export const OUTBOX_ACTIONS: OutboxAction[] = [
   followAction,
   likeAction,
   saveAction,
+  // Relationships and notifications
+  answerRequestAction,
+  blockAction,
+  markReadAction,
+  removeCreditAction,
+  removeFollowerAction,
 ];

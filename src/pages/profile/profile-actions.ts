@@ -39,7 +39,11 @@ export const showProfileMenu = ({ user, follows_viewer: isFollower }: Profile): 
         icon: UserMinus,
         onPress: () => confirmRemoveFollower(user),
       },
-      { label: i18n.t("common.report"), icon: Flag, onPress: () => requireAccount(openReport, "report") },
+      {
+        label: i18n.t("common.report"),
+        icon: Flag,
+        onPress: () => requireAccount(openReport, "report"),
+      },
       {
         label: i18n.t("profile.block.label"),
         icon: Ban,

@@ -5,7 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useUnreadCount } from "@/shared/notification-bell/useUnreadCount";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 
-type NotificationBellProps = Pick<ComponentProps<typeof IconButton>, "variant" | "isCompact" | "style">;
+type NotificationBellProps = Pick<
+  ComponentProps<typeof IconButton>,
+  "variant" | "isCompact" | "style"
+>;
 
 export const NotificationBell = (props: NotificationBellProps) => {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { ProfileScreen } from "@/pages/profile/screens/profile-screen/ProfileScr
 
 const ProfileRoute = () => {
   const { handle } = useLocalSearchParams<{ handle: string }>();
-  return <ProfileScreen handle={handle}  />;
+  return <ProfileScreen handle={handle} />;
 };
 
 export default ProfileRoute;

@@ -4,7 +4,7 @@ import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
 /** `until` is the `created_at` of the newest notification that the user has seen. */
 export const markReadAction: OutboxAction<{ until: string }> = {
-  name: "markNotificationsRead",
+  name: "mark_notifications_read",
   kind: "toggle",
   getEntityKey: () => "notifications",
   send: (body) => markNotificationsRead({ body }),

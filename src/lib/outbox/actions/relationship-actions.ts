@@ -26,7 +26,7 @@ export const blockAction: OutboxAction<UserPayload & { isBlocked: boolean }> = {
 };
 
 export const removeFollowerAction: OutboxAction<UserPayload> = {
-  name: "removeFollower",
+  name: "remove_follower",
   kind: "toggle",
   getEntityKey: ({ userId }) => `follower:${userId}`,
   send: ({ userId }) => removeFollower({ path: { user_id: userId } }),
@@ -35,7 +35,7 @@ export const removeFollowerAction: OutboxAction<UserPayload> = {
 };
 
 export const answerRequestAction: OutboxAction<UserPayload & { isApproved: boolean }> = {
-  name: "answerFollowRequest",
+  name: "answer_follow_request",
   kind: "toggle",
   getEntityKey: ({ userId }) => `followRequest:${userId}`,
   send: ({ userId, isApproved }) =>

@@ -11,7 +11,9 @@ type EmphasisTextProps = Omit<TextProps, "children"> & {
 export const EmphasisText = ({ template, values, ...props }: EmphasisTextProps) => (
   <Text color="textSecondary" {...props}>
     {[...template.matchAll(/{{(\w+)}}|[^{]+/g)].map(({ 0: text, 1: name, index }) => (
-      <Fragment key={index}>{name ? <Text variant="bodyStrong">{values[name]}</Text> : text}</Fragment>
+      <Fragment key={index}>
+        {name ? <Text variant="bodyStrong">{values[name]}</Text> : text}
+      </Fragment>
     ))}
   </Text>
 );

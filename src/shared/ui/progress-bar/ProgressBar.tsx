@@ -6,9 +6,10 @@ type ProgressBarProps = {
   fraction: number;
   /** Read by screen readers. */
   label: string;
+  tone?: "accent" | "route";
 };
 
-export const ProgressBar = ({ fraction, label }: ProgressBarProps) => {
+export const ProgressBar = ({ fraction, label, tone = "accent" }: ProgressBarProps) => {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
 
@@ -22,12 +23,14 @@ export const ProgressBar = ({ fraction, label }: ProgressBarProps) => {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, styles[tone], { width: `${percent}%` }]} />
     </View>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
   track: { height: 4, backgroundColor: colors.border },
-  fill: { height: "100%", backgroundColor: colors.accent },
+  fill: { height: "100%" },
+  accent: { backgroundColor: colors.accent },
+  route: { backgroundColor: colors.routeText },
 }));

@@ -15,7 +15,10 @@ export const EmptyFeed = () => {
       icon={isFollowingAnyone ? Newspaper : UserPlus}
       title={t(`feed.${state}.title`)}
       message={t(`feed.${state}.message`)}
-      action={{ label: t("feed.prompt.action"), onPress: () => router.navigate("/search?tab=artists") }}
+      action={{
+        label: t("feed.prompt.action"),
+        onPress: () => router.navigate("/search?tab=artists"),
+      }}
     />
   );
 };

@@ -33,11 +33,7 @@ export const FeedPost = ({ item, isViewed }: { item: FeedItem; isViewed: boolean
         </Touchable>
       )}
       {mural && <MuralPost mural={mural} isViewed={isViewed} />}
-      {route && (
-        <View style={styles.route}>
-          <RouteCard route={route} />
-        </View>
-      )}
+      {route && <RouteCard route={route} style={styles.route} />}
     </View>
   );
 };
@@ -51,5 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + 2,
   },
   activity: { flex: 1 },
-  route: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+  route: { marginHorizontal: screenMargin, marginBottom: spacing.md },
 });

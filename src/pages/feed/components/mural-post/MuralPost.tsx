@@ -23,7 +23,11 @@ export const MuralPost = ({ mural, isViewed }: { mural: MuralSummary; isViewed: 
     <View>
       {/* The title below is the same link for screen readers. */}
       <Touchable aria-hidden tabIndex={-1} onPress={openMural}>
-        <Photo photo={mural.cover_photo} size={isViewed ? "large" : "thumbnail"} style={styles.photo} />
+        <Photo
+          photo={mural.cover_photo}
+          size={isViewed ? "large" : "thumbnail"}
+          style={styles.photo}
+        />
         {mural.photo_count > 1 && (
           <Text variant="mono" color="onScrim" style={styles.photoCount}>
             {`1 / ${mural.photo_count}`}
@@ -31,7 +35,11 @@ export const MuralPost = ({ mural, isViewed }: { mural: MuralSummary; isViewed: 
         )}
       </Touchable>
       <Row gap="xs" style={styles.footer}>
-        <Touchable aria-label={`${mural.title}, ${detail}`} onPress={openMural} style={styles.caption}>
+        <Touchable
+          aria-label={`${mural.title}, ${detail}`}
+          onPress={openMural}
+          style={styles.caption}
+        >
           <Text variant="subheading" numberOfLines={2}>
             {mural.title}
           </Text>

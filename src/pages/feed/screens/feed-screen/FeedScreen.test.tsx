@@ -1,5 +1,10 @@
 import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
-import { buildMuralSummary, buildPage, buildRouteSummary, buildUserSummary } from "@dev/testing/factories";
+import {
+  buildMuralSummary,
+  buildPage,
+  buildRouteSummary,
+  buildUserSummary,
+} from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { renderApp } from "@dev/testing/render";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -7,7 +12,14 @@ import type { FeedItem, MuralSummary } from "@/lib/api/generated/types.gen";
 
 const buildItem = (overrides: Partial<MuralSummary> = {}): FeedItem => {
   const mural = buildMuralSummary(overrides);
-  return { id: mural.id, type: "mural", published_at: "2026-05-01T10:00:00Z", is_credit: false, mural, route: null };
+  return {
+    id: mural.id,
+    type: "mural",
+    published_at: "2026-05-01T10:00:00Z",
+    is_credit: false,
+    mural,
+    route: null,
+  };
 };
 
 const openFeed = async (items: FeedItem[]) => {
@@ -19,7 +31,9 @@ const openFeed = async (items: FeedItem[]) => {
 
 const publishItem = (item: FeedItem) => {
   fakeApi.on("GET /feed", buildPage([item]));
-  return act(async () => getDataFakes().realtimeSocket.emit({ type: "feed", target_type: "mural", target_id: item.id }));
+  return act(async () =>
+    getDataFakes().realtimeSocket.emit({ type: "feed", target_type: "mural", target_id: item.id }),
+  );
 };
 
 describe("FeedScreen", () => {
@@ -37,7 +51,10 @@ describe("FeedScreen", () => {
   });
 
   it("names the artist of a credited work and the owner of a route", async () => {
-    const credit = { ...buildItem({ artist: buildUserSummary({ display_name: "Lluna" }) }), is_credit: true };
+    const credit = {
+      ...buildItem({ artist: buildUserSummary({ display_name: "Lluna" }) }),
+      is_credit: true,
+    };
     const route = buildRouteSummary();
 
     await openFeed([credit, { ...buildItem(), type: "route", mural: null, route }]);
@@ -49,7 +66,9 @@ describe("FeedScreen", () => {
   it("shows the unread count on the bell", async () => {
     await openFeed([]);
 
-    expect(await screen.findByRole("button", { name: "Notifications, 3 unread" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Notifications, 3 unread" }),
+    ).toBeOnTheScreen();
   });
 
   it("counts a like at once while offline", async () => {

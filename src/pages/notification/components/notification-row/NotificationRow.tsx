@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Notification } from "@/lib/api/generated/types.gen";
 import { useFormatters } from "@/lib/i18n/formatters";
+import { removeCreditAction } from "@/lib/outbox/actions/remove-credit-action";
+import { enqueueAndReport } from "@/lib/outbox/outbox";
+import { usePendingPayload } from "@/lib/outbox/usePendingWrites";
 import { RequestButtons } from "@/pages/notification/components/request-buttons/RequestButtons";
-import { confirmRemoveCredit } from "@/shared/relationships/confirm-remove-credit";
 import { FollowButton } from "@/shared/relationships/follow-button/FollowButton";
 import { Avatar } from "@/shared/ui/avatar/Avatar";
 import { Button } from "@/shared/ui/button/Button";
@@ -30,7 +32,11 @@ export const NotificationRow = ({ notification }: { notification: Notification }
   const styles = useStyles();
   const { formatAge } = useFormatters();
   const { type, actor, photo, comment_body: commentBody, target_title: title } = notification;
-  const sentence = type === "new_mural" && notification.is_actor_artist ? "new_credited_mural" : type;
+  const isRemovingCredit = Boolean(
+    usePendingPayload(removeCreditAction, ({ muralId }) => muralId === notification.target_id),
+  );
+  const sentence =
+    type === "new_mural" && notification.is_actor_artist ? "new_credited_mural" : type;
 
   return (
     <View style={styles.row}>
@@ -53,13 +59,20 @@ export const NotificationRow = ({ notification }: { notification: Notification }
         </Touchable>
         {type === "follow" && <FollowButton user={actor} isCompact />}
       </Row>
-      {type === "follow_request" && <View style={styles.actions}><RequestButtons user={actor} /></View>}
+      {type === "follow_request" && (
+        <View style={styles.actions}>
+          <RequestButtons user={actor} />
+        </View>
+      )}
       {type === "credit" && (
         <Row style={styles.actions}>
           <Button
             isCompact
-            label={t("notification.removeCredit")}
-            onPress={() => confirmRemoveCredit({ id: notification.target_id, title })}
+            isDisabled={isRemovingCredit}
+            label={t(isRemovingCredit ? "notification.creditRemoved" : "notification.removeCredit")}
+            onPress={() =>
+              enqueueAndReport(removeCreditAction, { muralId: notification.target_id, title })
+            }
           />
         </Row>
       )}
@@ -70,6 +83,11 @@ export const NotificationRow = ({ notification }: { notification: Notification }
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: screenMargin, paddingVertical: spacing.sm },
   content: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 52 },
-  photo: { width: 52, height: 52, borderRadius: radius.control, backgroundColor: colors.surfaceRaised },
+  photo: {
+    width: 52,
+    height: 52,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceRaised,
+  },
   actions: { marginTop: spacing.sm, marginLeft: AVATAR_SIZE + spacing.md },
 }));

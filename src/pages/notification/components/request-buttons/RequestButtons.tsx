@@ -20,7 +20,9 @@ export const RequestButtons = ({ user }: { user: UserSummary }) => {
     <Row shouldWrap style={{ minHeight: controlHeight.compact }}>
       {answer ? (
         <Text variant="mono" aria-live="polite">
-          {t(answer.isApproved ? "notification.requests.approved" : "notification.requests.declined")}
+          {t(
+            answer.isApproved ? "notification.requests.approved" : "notification.requests.declined",
+          )}
         </Text>
       ) : (
         <>

@@ -35,7 +35,9 @@ export const FollowRequestsScreen = () => {
             />
           }
           keyExtractor={(user) => user.id}
-          renderItem={({ item: user }) => <UserRow user={user} trailing={<RequestButtons user={user} />} />}
+          renderItem={({ item: user }) => (
+            <UserRow user={user} trailing={<RequestButtons user={user} />} />
+          )}
         />
       </AccountGate>
     </Screen>

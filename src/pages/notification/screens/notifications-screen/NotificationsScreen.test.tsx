@@ -14,7 +14,8 @@ const openNotifications = async (...notifications: Notification[]) => {
   return renderWithProviders(<NotificationsScreen />);
 };
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole("button", { name }));
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("NotificationsScreen", () => {
   it.each([
@@ -22,14 +23,17 @@ describe("NotificationsScreen", () => {
     ["new_route", "route", "Kobalt made La veïna", "/r/target"],
     ["comment", "mural", "Kobalt commented on La veïna", "/m/target/comments"],
     ["follow", "user", "Kobalt started following you", "/u/kobalt"],
-  ] as const)("opens the target of a %s notification", async (type, target_type, text, expectedPath) => {
-    const push = jest.spyOn(router, "push").mockImplementation();
-    await openNotifications(buildNotification({ type, target_type, target_id: "target" }));
+  ] as const)(
+    "opens the target of a %s notification",
+    async (type, target_type, text, expectedPath) => {
+      const push = jest.spyOn(router, "push").mockImplementation();
+      await openNotifications(buildNotification({ type, target_type, target_id: "target" }));
 
-    fireEvent.press(await screen.findByText(text));
+      fireEvent.press(await screen.findByText(text));
 
-    expect(push).toHaveBeenLastCalledWith(expectedPath);
-  });
+      expect(push).toHaveBeenLastCalledWith(expectedPath);
+    },
+  );
 
   it("shows markup and placeholders in a title as text", async () => {
     await openNotifications(buildNotification({ target_title: "<b>{{name}}</b> & co" }));
@@ -42,7 +46,9 @@ describe("NotificationsScreen", () => {
     await screen.findByText("All quiet");
     fakeApi.on("GET /notifications", buildPage([buildNotification()]));
 
-    await act(async () => getDataFakes().realtimeSocket.emit({ type: "notification", notification_id: "1" }));
+    await act(async () =>
+      getDataFakes().realtimeSocket.emit({ type: "notification", notification_id: "1" }),
+    );
 
     expect(await screen.findByText("Kobalt liked La veïna")).toBeOnTheScreen();
   });
@@ -66,7 +72,9 @@ describe("NotificationsScreen", () => {
     view.unmount();
 
     await waitFor(() =>
-      expect(fakeApi.getRequests("POST /notifications/read")).toMatchObject([{ body: { until: notification.created_at } }]),
+      expect(fakeApi.getRequests("POST /notifications/read")).toMatchObject([
+        { body: { until: notification.created_at } },
+      ]),
     );
   });
 
@@ -82,5 +90,16 @@ describe("NotificationsScreen", () => {
     await pressButton(label);
 
     await waitFor(() => expect(fakeApi.getRequests(route)).toHaveLength(1));
+  });
+
+  it("removes a credit in one tap", async () => {
+    fakeApi.on("DELETE /murals/target/credit", {});
+    await openNotifications(buildNotification({ type: "credit", target_id: "target" }));
+
+    await pressButton("Remove credit");
+
+    await waitFor(() =>
+      expect(fakeApi.getRequests("DELETE /murals/target/credit")).toHaveLength(1),
+    );
   });
 });

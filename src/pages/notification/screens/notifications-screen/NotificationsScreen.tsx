@@ -34,7 +34,10 @@ export const NotificationsScreen = () => {
               icon={Bell}
               title={t("notification.emptyTitle")}
               message={t("notification.emptyMessage")}
-              action={{ label: t("profile.findArtists"), onPress: () => router.navigate("/search?tab=artists") }}
+              action={{
+                label: t("profile.findArtists"),
+                onPress: () => router.navigate("/search?tab=artists"),
+              }}
             />
           }
           keyExtractor={(item) => (typeof item === "string" ? item : item.id)}

@@ -29,6 +29,9 @@ export const useNotifications = () => {
   const handleUnmount = useEffectEvent(markRead);
   useEffect(() => () => handleUnmount(), []);
 
-  const items = [...buildSection("unread", unreadRows), ...buildSection("read", rows.filter(getIsRead))];
+  const items = [
+    ...buildSection("unread", unreadRows),
+    ...buildSection("read", rows.filter(getIsRead)),
+  ];
   return { query, items, markRead };
 };

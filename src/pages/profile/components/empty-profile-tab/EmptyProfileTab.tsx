@@ -13,14 +13,21 @@ export const EmptyProfileTab = ({ profile, tab }: { profile: Profile; tab: Profi
   const isRequested = useUserFollow(profile.user).status === "pending";
 
   if (profile.can_view_content) {
-    return <EmptyContent kind={tab === "map" ? "murals" : tab} ownerName={profile.is_own ? undefined : name} />;
+    return (
+      <EmptyContent
+        kind={tab === "map" ? "murals" : tab}
+        ownerName={profile.is_own ? undefined : name}
+      />
+    );
   }
   return (
     <EmptyState
       tone="neutral"
       icon={isRequested ? Clock : Lock}
       title={t(isRequested ? "profile.locked.requestedTitle" : "profile.locked.title")}
-      message={t(isRequested ? "profile.locked.requestedMessage" : "profile.locked.message", { name })}
+      message={t(isRequested ? "profile.locked.requestedMessage" : "profile.locked.message", {
+        name,
+      })}
     />
   );
 };

@@ -40,8 +40,20 @@ export const OwnLinks = ({ requestCount }: { requestCount: number }) => {
         />
       )}
       <Row align="stretch">
-        <Button isCompact isFlexible icon={Bookmark} label={t("profile.favourites.title")} onPress={() => router.push("/favourites")} />
-        <Button isCompact isFlexible icon={LayoutList} label={t("profile.content.title")} onPress={() => router.push("/my-content")} />
+        <Button
+          isCompact
+          isFlexible
+          icon={Bookmark}
+          label={t("profile.favourites.title")}
+          onPress={() => router.push("/favourites")}
+        />
+        <Button
+          isCompact
+          isFlexible
+          icon={LayoutList}
+          label={t("profile.content.title")}
+          onPress={() => router.push("/my-content")}
+        />
       </Row>
     </Column>
   );

@@ -78,5 +78,10 @@ export const OwnItemRow = ({ item, photo, path, state, editPath }: OwnItemRowPro
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: screenMargin, paddingVertical: spacing.sm - 2 },
   content: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
-  photo: { width: 64, height: 64, borderRadius: radius.control, backgroundColor: colors.surfaceRaised },
+  photo: {
+    width: 64,
+    height: 64,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceRaised,
+  },
 }));

@@ -27,14 +27,21 @@ export const ProfileBar = ({ profile, isTab, isOpaque }: ProfileBarProps) => {
     <View pointerEvents="box-none" style={[styles.bar, isOpaque && styles.opaque]}>
       <View style={[styles.statusBarScrim, { height: top }]} />
       <Row pointerEvents="box-none" style={styles.controls}>
-        {!isTab && <IconButton isCompact icon={ArrowLeft} label={t("common.back")} onPress={goBack} />}
+        {!isTab && (
+          <IconButton isCompact icon={ArrowLeft} label={t("common.back")} onPress={goBack} />
+        )}
         <Text aria-hidden variant="subheading" numberOfLines={1} style={styles.title}>
           {isOpaque ? profile?.user.display_name : ""}
         </Text>
         {isOwn && <NotificationBell isCompact />}
         {isOwn && <SettingsButton />}
         {profile && !isOwn && (
-          <IconButton isCompact icon={Ellipsis} label={t("common.more")} onPress={() => showProfileMenu(profile)} />
+          <IconButton
+            isCompact
+            icon={Ellipsis}
+            label={t("common.more")}
+            onPress={() => showProfileMenu(profile)}
+          />
         )}
       </Row>
     </View>

@@ -39,9 +39,19 @@ export const ProfileHeader = ({ profile }: { profile: Profile }) => {
           <View style={styles.avatar}>
             <Avatar name={user.display_name} url={user.avatar_url} size="lg" />
           </View>
-          <IconButton isCompact icon={Share2} label={t("profile.share")} onPress={() => shareProfile(user)} />
+          <IconButton
+            isCompact
+            icon={Share2}
+            label={t("profile.share")}
+            onPress={() => shareProfile(user)}
+          />
           {profile.is_own ? (
-            <Button isCompact label={t("profile.edit")} onPress={() => router.push("/profile-edit")} style={styles.action} />
+            <Button
+              isCompact
+              label={t("profile.edit")}
+              onPress={() => router.push("/profile-edit")}
+              style={styles.action}
+            />
           ) : (
             <FollowButton isCompact isPrimary user={user} style={styles.action} />
           )}

@@ -1,11 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Profile } from "@/lib/api/generated/types.gen";
 import { EmptyProfileTab } from "@/pages/profile/components/empty-profile-tab/EmptyProfileTab";
 import { COVER_HEIGHT } from "@/pages/profile/components/profile-cover/ProfileCover";
 import { ProfileHeader } from "@/pages/profile/components/profile-header/ProfileHeader";
-import { type ProfileRow, type ProfileTab, useProfileRows } from "@/pages/profile/components/profile-list/useProfileRows";
+import {
+  type ProfileRow,
+  type ProfileTab,
+  useProfileRows,
+} from "@/pages/profile/components/profile-list/useProfileRows";
 import { WorksMap } from "@/pages/profile/components/works-map/WorksMap";
 import { getCellStyle } from "@/shared/cards/mural-grid/grid-layout";
 import { MuralGridSkeleton } from "@/shared/cards/mural-grid/MuralGridSkeleton";
@@ -40,11 +44,7 @@ export const ProfileList = ({ profile, onRefresh, onCoverVisibilityChange }: Pro
       return <MuralTile mural={item.mural} isPhotoOnly style={getCellStyle(index, true)} />;
     }
     if (item.type === "map") return <WorksMap murals={item.murals} query={query} />;
-    return (
-      <View style={styles.route}>
-        <RouteCard route={item.route} />
-      </View>
-    );
+    return <RouteCard route={item.route} style={styles.route} />;
   };
 
   return (
@@ -60,11 +60,15 @@ export const ProfileList = ({ profile, onRefresh, onCoverVisibilityChange }: Pro
       renderItem={renderRow}
       skeleton={tab === "routes" ? undefined : <MuralGridSkeleton isPhotoOnly />}
       empty={<EmptyProfileTab profile={profile} tab={tab} />}
-      onScroll={({ nativeEvent }) => onCoverVisibilityChange(nativeEvent.contentOffset.y < COVER_HEIGHT / 2)}
+      onScroll={({ nativeEvent }) =>
+        onCoverVisibilityChange(nativeEvent.contentOffset.y < COVER_HEIGHT / 2)
+      }
       ListHeaderComponent={
         <>
           <ProfileHeader profile={profile} />
-          {profile.can_view_content && <Tabs options={tabs} value={tab} onChange={setTab} style={styles.tabs} />}
+          {profile.can_view_content && (
+            <Tabs options={tabs} value={tab} onChange={setTab} style={styles.tabs} />
+          )}
         </>
       }
     />
@@ -73,5 +77,5 @@ export const ProfileList = ({ profile, onRefresh, onCoverVisibilityChange }: Pro
 
 const styles = StyleSheet.create({
   tabs: { marginHorizontal: screenMargin, marginBottom: spacing.md },
-  route: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+  route: { marginHorizontal: screenMargin, marginBottom: spacing.md },
 });

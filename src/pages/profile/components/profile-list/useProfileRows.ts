@@ -19,7 +19,9 @@ const GRID_PAGE_QUERY = { limit: 48 };
 /** The query of the selected tab, and its rows. A tab loads when it is first selected. */
 export const useProfileRows = (profile: Profile, tab: ProfileTab) => {
   const path = { handle: profile.user.handle };
-  const muralsQuery = usePagedQuery(listProfileMuralsInfiniteOptions({ path, query: GRID_PAGE_QUERY }));
+  const muralsQuery = usePagedQuery(
+    listProfileMuralsInfiniteOptions({ path, query: GRID_PAGE_QUERY }),
+  );
   const routesQuery = usePagedQuery({
     ...listProfileRoutesInfiniteOptions({ path }),
     enabled: tab === "routes",
@@ -31,7 +33,10 @@ export const useProfileRows = (profile: Profile, tab: ProfileTab) => {
 
   if (tab === "routes") {
     const routes = getPagedRows(routesQuery.data);
-    return { query: routesQuery, rows: routes.map((route): ProfileRow => ({ type: "route", id: route.id, route })) };
+    return {
+      query: routesQuery,
+      rows: routes.map((route): ProfileRow => ({ type: "route", id: route.id, route })),
+    };
   }
   const query = tab === "seen" ? seenQuery : muralsQuery;
   const murals = getPagedRows(query.data);

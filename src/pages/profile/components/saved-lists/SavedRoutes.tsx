@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { listSavedRoutesInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
 import { NothingSaved } from "@/pages/profile/components/saved-lists/NothingSaved";
@@ -17,15 +17,11 @@ export const SavedRoutes = () => {
       items={routes}
       empty={<NothingSaved isRoutes />}
       keyExtractor={(route) => route.id}
-      renderItem={({ item }) => (
-        <View style={styles.route}>
-          <RouteCard route={item} />
-        </View>
-      )}
+      renderItem={({ item }) => <RouteCard route={item} style={styles.route} />}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  route: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+  route: { marginHorizontal: screenMargin, marginBottom: spacing.md },
 });

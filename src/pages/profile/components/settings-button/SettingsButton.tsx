@@ -7,6 +7,11 @@ export const SettingsButton = () => {
   const { t } = useTranslation();
 
   return (
-    <IconButton isCompact icon={Settings} label={t("profile.settings")} onPress={() => router.push("/settings")} />
+    <IconButton
+      isCompact
+      icon={Settings}
+      label={t("profile.settings")}
+      onPress={() => router.push("/settings")}
+    />
   );
 };

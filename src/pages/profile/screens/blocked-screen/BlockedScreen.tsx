@@ -45,7 +45,12 @@ export const BlockedScreen = () => {
           items={users}
           skeleton={<RowsSkeleton hasAvatar />}
           empty={
-            <EmptyState icon={Ban} tone="neutral" title={t("profile.block.emptyTitle")} message={t("profile.block.emptyMessage")} />
+            <EmptyState
+              icon={Ban}
+              tone="neutral"
+              title={t("profile.block.emptyTitle")}
+              message={t("profile.block.emptyMessage")}
+            />
           }
           keyExtractor={(user) => user.id}
           renderItem={({ item: user }) => (

@@ -8,6 +8,11 @@ export const FavouritesScreen = () => {
   const { t } = useTranslation();
 
   return (
-    <LibraryScreen title={t("profile.favourites.title")} icon={Bookmark} murals={<SavedMurals />} routes={<SavedRoutes />} />
+    <LibraryScreen
+      title={t("profile.favourites.title")}
+      icon={Bookmark}
+      murals={<SavedMurals />}
+      routes={<SavedRoutes />}
+    />
   );
 };

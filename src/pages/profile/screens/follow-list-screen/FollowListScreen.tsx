@@ -21,7 +21,10 @@ import { RowsSkeleton } from "@/shared/ui/skeleton/RowsSkeleton";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
 import { spacing } from "@/theme/scales";
 
-const listOptions = { followers: listFollowersInfiniteOptions, following: listFollowingInfiniteOptions };
+const listOptions = {
+  followers: listFollowersInfiniteOptions,
+  following: listFollowingInfiniteOptions,
+};
 
 type FollowListScreenProps = { handle: string; list: keyof typeof listOptions };
 

@@ -20,7 +20,11 @@ export const OwnProfileScreen = () => {
         <SettingsButton />
       </Header>
       <AccountGate icon={User}>
-        <QueryPlaceholder query={query} skeleton={<ProfileSkeleton />} errorTitle={t("profile.errorTitle")} />
+        <QueryPlaceholder
+          query={query}
+          skeleton={<ProfileSkeleton />}
+          errorTitle={t("profile.errorTitle")}
+        />
       </AccountGate>
     </Screen>
   );

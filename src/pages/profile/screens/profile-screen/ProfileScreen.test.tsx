@@ -1,5 +1,12 @@
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
-import { buildLocalPhotos, buildMe, buildMuralSummary, buildPage, buildRouteSummary, USER_ID } from "@dev/testing/factories";
+import {
+  buildLocalPhotos,
+  buildMe,
+  buildMuralSummary,
+  buildPage,
+  buildRouteSummary,
+  USER_ID,
+} from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { getSourceData, loadMaps } from "@dev/testing/map";
 import { renderApp } from "@dev/testing/render";
@@ -17,7 +24,8 @@ const openProfile = (profile: Profile, murals: MuralSummary[] = []) => {
   return renderApp(profile.is_own ? "/profile" : "/u/kobalt");
 };
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole("button", { name }));
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
 
 const pressTab = async (name: string) => fireEvent.press(await screen.findByRole("tab", { name }));
 
@@ -27,7 +35,9 @@ beforeEach(() => signIn());
 
 describe("another user's profile", () => {
   it("shows an artist's badge and how many works the viewer has seen", async () => {
-    await openProfile(buildProfile({ is_artist: true }, { credited_count: 17, seen_credited_count: 5 }));
+    await openProfile(
+      buildProfile({ is_artist: true }, { credited_count: 17, seen_credited_count: 5 }),
+    );
 
     await expectText("Artist");
     await expectText("Seen 5 of 17");
@@ -91,7 +101,9 @@ describe("another user's profile", () => {
 
     await pressButton("Block");
 
-    await waitFor(() => expect(fakeApi.getRequests(`PUT /blocks/${profile.user.id}`)).toHaveLength(1));
+    await waitFor(() =>
+      expect(fakeApi.getRequests(`PUT /blocks/${profile.user.id}`)).toHaveLength(1),
+    );
   });
 
   it("says that a missing profile is not available", async () => {
@@ -143,13 +155,23 @@ describe("the own profile", () => {
     await expectText("Nothing saved yet");
     await setConnection({ isOnline: false });
 
-    await act(() => enqueueWrite(saveAction, { targetType: "mural", targetId: mural.id, title: mural.title, isSaved: true }));
+    await act(() =>
+      enqueueWrite(saveAction, {
+        targetType: "mural",
+        targetId: mural.id,
+        title: mural.title,
+        isSaved: true,
+      }),
+    );
 
     await expectText("La veïna");
   });
 
   it("shows each item's visibility and state in My content", async () => {
-    fakeApi.on("GET /me/murals", buildPage([buildMuralSummary({ visibility: "private", status: "hidden" })]));
+    fakeApi.on(
+      "GET /me/murals",
+      buildPage([buildMuralSummary({ visibility: "private", status: "hidden" })]),
+    );
 
     await renderApp("/my-content");
 

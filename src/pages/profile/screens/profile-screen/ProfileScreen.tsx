@@ -27,10 +27,18 @@ export const ProfileScreen = ({ handle, isTab = false }: ProfileScreenProps) => 
     <Screen isFullBleed>
       <ProfileBar profile={profile} isTab={isTab} isOpaque={!isCoverVisible} />
       {profile ? (
-        <ProfileList profile={profile} onRefresh={query.refetch} onCoverVisibilityChange={setIsCoverVisible} />
+        <ProfileList
+          profile={profile}
+          onRefresh={query.refetch}
+          onCoverVisibilityChange={setIsCoverVisible}
+        />
       ) : (
         <View style={{ flex: 1, paddingTop: top }}>
-          <QueryPlaceholder query={query} skeleton={<ProfileSkeleton />} errorTitle={t("profile.errorTitle")} />
+          <QueryPlaceholder
+            query={query}
+            skeleton={<ProfileSkeleton />}
+            errorTitle={t("profile.errorTitle")}
+          />
         </View>
       )}
     </Screen>
