@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Subquery
+from django.db.models import Exists, F, OuterRef, Q, Subquery
 
 from murada.accounts.follow_status import build_follow_status
 from murada.accounts.models import User
@@ -34,7 +34,8 @@ def list_mural_photos(*, mural: Mural, viewer: User | None) -> list[Photo]:
 
 def get_served_photo(*, photo_id: UUID, viewer: User | None) -> Photo:
     is_visible = Exists(Mural.objects.filter_visible(viewer).filter(id=OuterRef("mural_id")))
-    photos = Photo.objects.filter(is_visible, upload_state=UploadState.UPLOADED)
+    is_shown = Q(is_removed=False) | Q(mural__cover_photo_id=F("id"))
+    photos = Photo.objects.filter(is_visible, is_shown, upload_state=UploadState.UPLOADED)
     return photos.select_related("mural").get(id=photo_id)
 
 

@@ -34,3 +34,11 @@ def test_unprocessed_photo_returns_404(post_mural, post_photo, user_client, url_
     post_photo(mural["id"], mural["photos"][0]["id"])
 
     assert user_client.get(mural["photos"][0][url_name]).status_code == 404
+
+
+def test_removed_photo_returns_404_before_its_purge(publish_mural, user_client, url_name):
+    mural = publish_mural(photo_count=2)
+    removed_photo, kept_photo = mural["photos"]
+    user_client.patch(f"/murals/{mural['id']}", {"photo_ids": [kept_photo["id"]]})
+
+    assert user_client.get(removed_photo[url_name]).status_code == 404

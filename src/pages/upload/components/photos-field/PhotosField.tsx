@@ -2,7 +2,7 @@ import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import SprayCan from "lucide-react-native/icons/spray-can";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { PhotoPreview } from "@/pages/upload/components/photo-preview/PhotoPreview";
 import { PhotoSlot } from "@/pages/upload/components/photo-slot/PhotoSlot";
 import { PhotoStrip } from "@/pages/upload/components/photo-strip/PhotoStrip";
@@ -19,9 +19,13 @@ import { Text } from "@/shared/ui/text/Text";
 import { radius } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
+/** Leaves the buttons in view on a short screen. */
+const PREVIEW_HEIGHT_FRACTION = 0.32;
+
 export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const previewHeight = Math.round(useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION);
   const { pendingCount, problem, addPhotos, clearProblem } = photoImport;
   const { photos, selectedPhoto, error, setPhotos, setSelectedId, movePhoto, removePhoto } =
     usePhotoList();
@@ -46,7 +50,7 @@ export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
 
   return (
     <Column gap="md">
-      <View style={styles.preview}>
+      <View style={[styles.preview, { height: previewHeight }]}>
         {selectedPhoto ? (
           <PhotoPreview
             photo={selectedPhoto}
@@ -92,7 +96,6 @@ export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   preview: {
-    aspectRatio: 10 / 7,
     borderRadius: radius.control,
     overflow: "hidden",
     backgroundColor: colors.surface,
