@@ -44,6 +44,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // jest-expo's stubs of these functions return nothing.
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
+  digestStringAsync: async (algorithm: string, text: string) =>
+    require("node:crypto").createHash(algorithm).update(text).digest("hex"),
   getRandomValues: require("node:crypto").randomFillSync,
   randomUUID: require("node:crypto").randomUUID,
 }));

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { clearCache } from "@/lib/cache/clear-cache";
+import { i18n } from "@/lib/i18n/i18n";
 import { getServices } from "@/services/provider";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
@@ -14,7 +15,7 @@ const clearCacheAndRestart = () => void clearCache().finally(reloadAppAsync);
 
 /** The root error boundary. It renders outside the app's providers, which may be what failed. */
 export const RecoveryScreen = ({ error, retry }: ErrorBoundaryProps) => {
-  const { t } = useTranslation();
+  const { t } = useTranslation(undefined, { i18n });
 
   useEffect(() => getServices().crashReporter.recordError(error), [error]);
 
