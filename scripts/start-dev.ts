@@ -14,6 +14,7 @@ const serverEnv = {
 
 prepareServer(serverEnv);
 mkdirSync("server/var", { recursive: true });
+console.log(`Open the browser preview at ${serverEnv.PREVIEW_URL}. Ctrl-C stops everything.`);
 
 const { result } = concurrently(
   [
@@ -23,8 +24,7 @@ const { result } = concurrently(
     {
       name: "expo",
       command: `expo start dev --port ${EXPO_PORT}`,
-      // Expo keeps the terminal, for its QR code and keyboard shortcuts.
-      raw: true,
+      // Without the first two variables, Expo needs a network to start.
       env: { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1", EXPO_PUBLIC_API_PORT: API_PORT },
     },
   ],
