@@ -48,4 +48,4 @@ class SessionTokenAuthentication(JWTAuthentication):
 
 
 class SessionTokenScheme(SimpleJWTScheme):
-    target_class = SessionTokenAuthentication
+    target_class = "murada.accounts.authentication.SessionTokenAuthentication"

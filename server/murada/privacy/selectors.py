@@ -1,6 +1,6 @@
 """What "Download my data" holds. Other users appear by their handle, and only if visible."""
 
-from collections.abc import Iterable
+from collections.abc import Iterator
 from typing import Any
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -31,14 +31,12 @@ def list_exported_photos(user: User) -> QuerySet[Photo]:
     return photos.filter(mural__owner=user).exclude(mural__status=ContentStatus.DELETED)
 
 
-def get_record_lists(user: User) -> dict[str, Iterable[Any]]:
+def get_record_lists(user: User) -> dict[str, Iterator[Any]]:
     """Returns each file's rows as an iterator, which queries only when it is read."""
     visible_users = User.objects.filter_visible(user)
     following = user.outgoing_follows.filter(followee__in=visible_users)
     followers = user.incoming_follows.filter(follower__in=visible_users)
     querysets: dict[str, QuerySet[Any, Any]] = {
-        "murals": _list_murals(user),
-        "routes": _list_routes(user),
         "comments": user.comments.exclude(body="").values("id", "mural_id", "body", "created_at"),
         "likes": user.like_set.values("mural_id", "created_at"),
         "saved_murals": user.muralsave_set.values("mural_id", "created_at"),
@@ -50,27 +48,39 @@ def get_record_lists(user: User) -> dict[str, Iterable[Any]]:
         "blocked": user.outgoing_blocks.values("created_at", handle=F("blocked__handle")),
         "sessions": user.sessions.values("created_at", "refreshed_at"),
     }
-    return {name: queryset.iterator() for name, queryset in querysets.items()}
+    return {
+        "murals": _iterate_murals(user),
+        "routes": _iterate_routes(user),
+        **{name: queryset.iterator() for name, queryset in querysets.items()},
+    }
 
 
-def _list_murals(user: User) -> QuerySet[Mural, Any]:
+def _iterate_murals(user: User) -> Iterator[dict[str, Any]]:
     murals = Mural.objects.filter(owner=user).exclude(status=ContentStatus.DELETED)
     photos = list_exported_photos(user).filter(mural_id=OuterRef("id")).order_by("position")
-    return murals.order_by("created_at").values(
-        *CONTENT_FIELDS,
-        *MURAL_FIELDS,
-        artist_handle=F("artist__handle"),
-        tag_names=ArraySubquery(Tag.objects.filter(murals=OuterRef("id")).values("name")),
-        photo_ids=ArraySubquery(photos.values("id")),
+    yield from (
+        murals.order_by("created_at")
+        .values(
+            *CONTENT_FIELDS,
+            *MURAL_FIELDS,
+            artist_handle=F("artist__handle"),
+            tag_names=ArraySubquery(Tag.objects.filter(murals=OuterRef("id")).values("name")),
+            photo_ids=ArraySubquery(photos.values("id")),
+        )
+        .iterator()
     )
 
 
-def _list_routes(user: User) -> QuerySet[Route, Any]:
+def _iterate_routes(user: User) -> Iterator[dict[str, Any]]:
     routes = Route.objects.filter(owner=user).exclude(status=ContentStatus.DELETED)
     stops = RouteStop.objects.filter(route_id=OuterRef("id"), is_active=True).order_by("position")
-    return routes.order_by("created_at").values(
-        *CONTENT_FIELDS,
-        *("distance_m", "duration_s", "geometry"),
-        tag_names=ArraySubquery(Tag.objects.filter(routes=OuterRef("id")).values("name")),
-        mural_ids=ArraySubquery(stops.values("mural_id")),
+    yield from (
+        routes.order_by("created_at")
+        .values(
+            *CONTENT_FIELDS,
+            *("distance_m", "duration_s", "geometry"),
+            tag_names=ArraySubquery(Tag.objects.filter(routes=OuterRef("id")).values("name")),
+            mural_ids=ArraySubquery(stops.values("mural_id")),
+        )
+        .iterator()
     )

@@ -48,9 +48,9 @@ class DataExportView(APIView):
 @require_safe
 def render_legal_page(request: HttpRequest, page_name: str) -> HttpResponse:
     """`?lang=` overrides Accept-Language, since the app's language can differ from the phone's."""
-    language = request.GET.get("lang")
+    language = request.GET.get("lang", "")
     if language not in dict(settings.LANGUAGES):
-        language = translation.get_language()
+        language = request.LANGUAGE_CODE
     context = {"operator": settings.OPERATOR_NAME, "contact_email": settings.CONTACT_EMAIL}
     with translation.override(language):
         response = render(request, f"privacy/{page_name}.html", context)

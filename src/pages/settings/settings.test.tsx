@@ -2,28 +2,18 @@ import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMe, USER_ID } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
+import { buildAsset, setPickedAssets } from "@dev/testing/photo-picker";
 import { renderApp } from "@dev/testing/render";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import { requestCameraPermissionsAsync } from "expo-image-picker";
 import type { Me } from "@/lib/api/generated/types.gen";
 import { getUserId } from "@/lib/auth/session-store";
 import { likeAction } from "@/lib/outbox/actions/like-action";
 import { enqueueWrite } from "@/lib/outbox/outbox";
 import { getServices } from "@/services/provider";
 
-jest.mock("expo-image-picker", () => ({
-  launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-}));
-jest.mock("expo-image-manipulator", () => ({
-  SaveFormat: { JPEG: "jpeg" },
-  ImageManipulator: {
-    manipulate: () => ({
-      resize: jest.fn(),
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: "file:///avatar.jpg" }) }),
-    }),
-  },
-}));
+jest.mock("expo-image-picker");
+jest.mock("expo-image-manipulator");
 
 const pressControl = async (name: string | RegExp, role = "button") => {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -210,8 +200,7 @@ describe("Profile Edit", () => {
   });
 
   it("uploads a chosen avatar on Save", async () => {
-    const assets = [{ uri: "file:///camera.heic", width: 4000, height: 3000 }];
-    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+    setPickedAssets([buildAsset()]);
     fakeApi.on("PUT /me/avatar", buildMe({ id: USER_ID }));
     await openSignedIn("/profile-edit");
 

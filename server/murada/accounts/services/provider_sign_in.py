@@ -37,12 +37,12 @@ def _check_enabled(provider_config: dict[str, str]) -> None:
 def _get_or_create_identity(
     provider: Provider, verified: VerifiedIdentity, locale: str
 ) -> Identity:
-    # get_or_create calls the function only for a new identity.
-    identity, _ = Identity.objects.get_or_create(
-        provider=provider,
-        subject=verified.subject,
-        defaults={"user": lambda: _get_or_create_linkable_user(verified, locale)},
-    )
+    identity = Identity.objects.filter(provider=provider, subject=verified.subject).first()
+    if identity is None:
+        user = _get_or_create_linkable_user(verified, locale)
+        identity, _ = Identity.objects.get_or_create(
+            provider=provider, subject=verified.subject, defaults={"user": user}
+        )
     return identity
 
 

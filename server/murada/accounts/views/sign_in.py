@@ -1,5 +1,4 @@
 from django.conf import settings
-from django.utils.translation import get_language
 from django.views.generic import TemplateView
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import AllowAny
@@ -42,7 +41,7 @@ class SignInLinkView(SignInView):
         """Mails a sign-in link and code. Answers 202 whether or not the account exists."""
         body = validate_input(SignInLinkSerializer, request.data)
         request_sign_in_link(
-            email=body["email"], locale=body.get("locale"), fallback_locale=get_language()
+            email=body["email"], locale=body.get("locale"), fallback_locale=request.LANGUAGE_CODE
         )
         return Response(status=202)
 

@@ -1,4 +1,3 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   type ImagePickerOptions,
   launchCameraAsync,
@@ -6,11 +5,11 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { i18n } from "@/lib/i18n/i18n";
+import { renderImage, saveResizedJpeg } from "@/lib/images/resize-image";
 import { getServices } from "@/services/provider";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 
-const UPLOAD_WIDTH_PX = 800;
-const JPEG_QUALITY = 0.85;
+const UPLOAD_EDGE_PX = 800;
 const pickerOptions: ImagePickerOptions = { allowsEditing: true, aspect: [1, 1] };
 
 const requestCamera = async (): Promise<boolean> => {
@@ -31,8 +30,10 @@ export const pickAvatar = async (source: "camera" | "library"): Promise<string |
   const launchPicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launchPicker(pickerOptions)).assets?.[0];
   if (!asset) return null;
-  const context = ImageManipulator.manipulate(asset.uri);
-  if (asset.width > UPLOAD_WIDTH_PX) context.resize({ width: UPLOAD_WIDTH_PX });
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const image = await renderImage(asset.uri);
+  try {
+    return (await saveResizedJpeg(image, UPLOAD_EDGE_PX)).uri;
+  } finally {
+    image.release();
+  }
 };

@@ -1,36 +1,13 @@
-import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import type { ImagePickerAsset } from "expo-image-picker";
 import { createId } from "@/lib/api/create-id";
 import { resolvePhotoUri } from "@/lib/cache/usePhotoUri";
+import { renderImage, saveResizedJpeg } from "@/lib/images/resize-image";
 import type { LocalPhoto } from "@/lib/outbox/actions/mural-photos";
 import type { FormPhoto } from "@/pages/upload/form/mural-form";
 import { readExifPosition } from "@/pages/upload/photos/exif-position";
 
 const PHOTO_EDGE_PX = 2048;
 const THUMBNAIL_EDGE_PX = 400;
-const JPEG_QUALITY = 0.85;
-
-const renderImage = async (source: string | ImageRef, size?: { width: number; height: number }) => {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    if (size) context.resize(size);
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-};
-
-const saveResizedJpeg = async (source: ImageRef, maxEdgePx: number) => {
-  const scale = Math.min(1, maxEdgePx / Math.max(source.width, source.height));
-  const scaleEdge = (edgePx: number) => Math.max(1, Math.round(edgePx * scale));
-  const size = { width: scaleEdge(source.width), height: scaleEdge(source.height) };
-  const image = await renderImage(source, size);
-  try {
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  } finally {
-    image.release();
-  }
-};
 
 /** Converts a picked image, HEIC included, to a JPEG and a thumbnail. Neither keeps the EXIF. */
 export const preparePhoto = async (asset: ImagePickerAsset): Promise<FormPhoto> => {

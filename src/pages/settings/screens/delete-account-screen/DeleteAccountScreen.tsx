@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { getErrorMessage } from "@/lib/api/error-messages";
 import { deleteAccount } from "@/lib/api/generated/sdk.gen";
 import { RadioRow } from "@/pages/settings/components/radio-row/RadioRow";
 import { endSession } from "@/pages/settings/end-session";
+import { AccountGate } from "@/shared/account-gate/AccountGate";
 import { Button } from "@/shared/ui/button/Button";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { Field } from "@/shared/ui/field/Field";
@@ -43,36 +45,38 @@ export const DeleteAccountScreen = () => {
   return (
     <Screen>
       <Header title={t("settings.deletion.title")} />
-      <ScrollBody>
-        <Text role="heading" variant="title">
-          {t("settings.deletion.heading")}
-        </Text>
-        <Text color="textSecondary">{t("settings.deletion.message")}</Text>
-        <Section title={t("settings.deletion.murals")}>
-          <View role="radiogroup" aria-label={t("settings.deletion.murals")}>
-            {MURAL_DISPOSALS.map((disposal) => (
-              <RadioRow
-                key={disposal}
-                label={t(`settings.deletion.${disposal}.label`)}
-                description={t(`settings.deletion.${disposal}.hint`)}
-                isChecked={disposal === murals}
-                onPress={() => setMurals(disposal)}
-              />
-            ))}
-          </View>
-        </Section>
-        <Text variant="caption">{t("settings.deletion.exportHint")}</Text>
-      </ScrollBody>
-      <Footer>
-        <Field error={deletion.error ? getErrorMessage(deletion.error) : undefined}>
-          <Button
-            variant="danger"
-            label={t("settings.deletion.action")}
-            isLoading={deletion.isPending}
-            onPress={confirmDeletion}
-          />
-        </Field>
-      </Footer>
+      <AccountGate icon={UserRound}>
+        <ScrollBody>
+          <Text role="heading" variant="title">
+            {t("settings.deletion.heading")}
+          </Text>
+          <Text color="textSecondary">{t("settings.deletion.message")}</Text>
+          <Section title={t("settings.deletion.murals")}>
+            <View role="radiogroup" aria-label={t("settings.deletion.murals")}>
+              {MURAL_DISPOSALS.map((disposal) => (
+                <RadioRow
+                  key={disposal}
+                  label={t(`settings.deletion.${disposal}.label`)}
+                  description={t(`settings.deletion.${disposal}.hint`)}
+                  isChecked={disposal === murals}
+                  onPress={() => setMurals(disposal)}
+                />
+              ))}
+            </View>
+          </Section>
+          <Text variant="caption">{t("settings.deletion.exportHint")}</Text>
+        </ScrollBody>
+        <Footer>
+          <Field error={deletion.error ? getErrorMessage(deletion.error) : undefined}>
+            <Button
+              variant="danger"
+              label={t("settings.deletion.action")}
+              isLoading={deletion.isPending}
+              onPress={confirmDeletion}
+            />
+          </Field>
+        </Footer>
+      </AccountGate>
     </Screen>
   );
 };

@@ -1,6 +1,8 @@
+import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/useMe";
 import { ProfileForm } from "@/pages/settings/components/profile-form/ProfileForm";
+import { AccountGate } from "@/shared/account-gate/AccountGate";
 import { Header } from "@/shared/ui/header/Header";
 import { QueryState } from "@/shared/ui/query-state/QueryState";
 import { Screen } from "@/shared/ui/screen/Screen";
@@ -12,7 +14,9 @@ export const ProfileEditScreen = () => {
   return (
     <Screen>
       <Header title={t("settings.profile.title")} />
-      <QueryState query={query}>{(me) => <ProfileForm me={me} />}</QueryState>
+      <AccountGate icon={UserRound}>
+        <QueryState query={query}>{(me) => <ProfileForm me={me} />}</QueryState>
+      </AccountGate>
     </Screen>
   );
 };

@@ -1,0 +1,67 @@
+import { expect } from "@playwright/test";
+import { createAccount, createEmail, startSession } from "../support/accounts";
+import { API_URL } from "../support/environment";
+import { defineScreenshots } from "../support/screenshots";
+
+defineScreenshots("sign-in", async ({ openApp, t, capture }) => {
+  const page = await openApp("/", { isFirstLaunch: true });
+  await expect(page.getByText(t("auth.signIn.tagline"))).toBeVisible();
+  await capture(page, "sign-in");
+
+  await page.getByLabel(t("auth.signIn.email")).fill(createEmail().slice(24));
+  await page.getByRole("button", { name: t("auth.signIn.sendLink") }).click();
+  await expect(page.getByText(t("auth.code.title"))).toBeVisible();
+  await capture(page, "sign-in-code");
+
+  await page.getByLabel(t("auth.code.label")).fill("000000");
+  await expect(page.getByText(t("auth.errors.code_incorrect"))).toBeVisible();
+  await capture(page, "sign-in-code-incorrect");
+
+  await page.goto("/sign-in/link?token=expired");
+  await expect(page.getByText(t("auth.link.expiredTitle"))).toBeVisible();
+  await capture(page, "sign-in-link-expired");
+});
+
+defineScreenshots("guest sheet", async ({ openApp, t, capture }) => {
+  const page = await openApp("/u/lluna");
+  await page.getByRole("button", { name: new RegExp(`^${t("offline.actions.follow")}`) }).click();
+  await expect(page.getByText(t("auth.guest.message"))).toBeVisible();
+  await capture(page, "guest-sheet");
+});
+
+defineScreenshots("settings", async ({ openApp, t, capture }) => {
+  const page = await openApp("/settings", { account: await startSession("marta@example.com") });
+  await expect(page.getByText(t("settings.privacy.blocked"))).toBeVisible();
+  await capture(page, "settings");
+
+  await page.getByText(t("settings.about.version")).scrollIntoViewIfNeeded();
+  await capture(page, "settings-account");
+
+  await page.getByRole("button", { name: t("settings.deletion.title") }).click();
+  await capture(page, "delete-account");
+
+  await page.goBack();
+  await page.getByRole("button", { name: t("settings.homeCity.label") }).click();
+  await page.getByRole("searchbox").fill("valen");
+  await expect(page.getByRole("button", { name: /^Val/ }).first()).toBeVisible();
+  await capture(page, "home-city");
+});
+
+defineScreenshots("profile edit", async ({ openApp, t, capture }) => {
+  const page = await openApp("/profile-edit", { account: await createAccount() });
+  await expect(page.getByLabel(t("settings.profile.handle"))).toBeVisible();
+  await capture(page, "profile-edit");
+
+  await page.getByLabel(t("settings.profile.handle")).fill("lluna");
+  await page.getByRole("button", { name: t("common.save") }).click();
+  await expect(page.getByText(t("settings.errors.handle_taken"))).toBeVisible();
+  await capture(page, "profile-edit-handle-taken");
+});
+
+defineScreenshots("server pages", async ({ openApp, capture }) => {
+  const page = await openApp(`${API_URL}/sign-in/link`);
+  await capture(page, "page-sign-in-link");
+
+  await page.goto(`${API_URL}/privacy`);
+  await capture(page, "page-privacy");
+});
