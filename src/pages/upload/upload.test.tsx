@@ -119,7 +119,11 @@ describe("photos step", () => {
 });
 
 describe("publishing", () => {
-  beforeEach(() => renderApp("/upload"));
+  let app: Awaited<ReturnType<typeof renderApp>>;
+
+  beforeEach(async () => {
+    app = await renderApp("/upload");
+  });
 
   it("sends the details at the device's position and opens the mural", async () => {
     const artist = buildUserSummary({ display_name: "Lluna", is_artist: true });
@@ -142,7 +146,7 @@ describe("publishing", () => {
       style: "stencil",
       tags: [{ name: "street art" }, { name: "unconfirmed" }],
     });
-    expect(screen).toHavePathname(`/m/${mural?.id}`);
+    expect(app.getPathname()).toBe(`/m/${mural?.id}`);
   });
 
   it("prefers the position in a photo", async () => {
@@ -211,7 +215,7 @@ describe("publishing", () => {
     await pressButton(answer);
 
     expect(listCreatedMurals()).toHaveLength(expectedCount);
-    expect(screen).toHavePathname(`/m/${listCreatedMurals()[0]?.id ?? duplicate.id}`);
+    expect(app.getPathname()).toBe(`/m/${listCreatedMurals()[0]?.id ?? duplicate.id}`);
   });
 
   it("publishes when the duplicate check fails", async () => {

@@ -5,7 +5,6 @@ export const upload: typeof english = {
   guest: {
     title: "Posa una paret al mapa",
     message: "Inicia la sessió per afegir murals. Només et cal una adreça de correu.",
-    signIn: "Inicia la sessió",
   },
   draft: {
     restored: "Esborrany recuperat",
@@ -131,8 +130,6 @@ export const upload: typeof english = {
   edit: {
     title: "Edita el mural",
     save: "Desa els canvis",
-    discardTitle: "Vols descartar els canvis?",
-    keepEditing: "Continua editant",
   },
   errors: {
     artist_not_found: "Aquest artista ja no es pot enllaçar. Escriu-ne el nom.",

@@ -3,7 +3,6 @@ export const upload = {
   guest: {
     title: "Put a wall on the map",
     message: "Sign in to add murals. It only takes an email address.",
-    signIn: "Sign in",
   },
   draft: {
     restored: "Your draft is back",
@@ -126,8 +125,6 @@ export const upload = {
   edit: {
     title: "Edit mural",
     save: "Save changes",
-    discardTitle: "Discard your changes?",
-    keepEditing: "Keep editing",
   },
   errors: {
     artist_not_found: "That artist can’t be linked any more. Type their name instead.",

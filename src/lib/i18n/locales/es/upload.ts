@@ -5,7 +5,6 @@ export const upload: typeof english = {
   guest: {
     title: "Pon un muro en el mapa",
     message: "Inicia sesión para añadir murales. Solo necesitas un correo electrónico.",
-    signIn: "Iniciar sesión",
   },
   draft: {
     restored: "Borrador recuperado",
@@ -131,8 +130,6 @@ export const upload: typeof english = {
   edit: {
     title: "Editar mural",
     save: "Guardar los cambios",
-    discardTitle: "¿Descartar los cambios?",
-    keepEditing: "Seguir editando",
   },
   errors: {
     artist_not_found: "Ya no se puede enlazar a ese artista. Escribe su nombre.",

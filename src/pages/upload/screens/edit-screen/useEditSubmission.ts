@@ -1,7 +1,5 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef, useState } from "react";
-import { type FieldErrors, useWatch } from "react-hook-form";
+import { useEffect, useState } from "react";
+import { type FieldErrors, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { enqueueMuralEdit } from "@/lib/outbox/mural-edits";
@@ -9,7 +7,7 @@ import type { MuralFormValues } from "@/pages/upload/form/mural-form";
 import { toMuralChanges } from "@/pages/upload/form/mural-request";
 import { useMuralForm } from "@/pages/upload/hooks/useMuralForm";
 import { toLocalPhoto } from "@/pages/upload/photos/prepare-photo";
-import { confirmAction } from "@/shared/ui/dialog/confirm-action";
+import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { goBack } from "@/shared/ui/header/go-back";
 import { showToast } from "@/shared/ui/toast/toast-store";
@@ -31,31 +29,21 @@ const enqueueEdit = async (initial: MuralFormValues, edited: MuralFormValues) =>
 /** Saves the edit, and asks before any other way of leaving would lose it. */
 export const useEditSubmission = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { control, getValues, handleSubmit } = useMuralForm();
   const [initialValues] = useState(() => ({ ...getValues() }));
   const hasChanges = useWatch({
     control,
     compute: (values) => getHasChanges(initialValues, values),
   });
-  const isSavedRef = useRef(false);
+  const { isSubmitSuccessful } = useFormState({ control });
 
-  const confirmDiscard = () =>
-    confirmAction({
-      title: t("upload.edit.discardTitle"),
-      confirmLabel: t("common.discard"),
-      cancelLabel: t("upload.edit.keepEditing"),
-      isDestructive: true,
-    });
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(hasChanges && !isSubmitSuccessful);
+  useEffect(() => {
+    if (isSubmitSuccessful) goBack();
+  }, [isSubmitSuccessful]);
 
   const saveEdit = async (values: MuralFormValues) => {
     if (getHasChanges(initialValues, values)) await enqueueEdit(initialValues, values);
-    isSavedRef.current = true;
-    goBack();
   };
 
   const reportInvalidField = (errors: FieldErrors<MuralFormValues>) => {

@@ -1,13 +1,13 @@
-import { router } from "expo-router";
 import SprayCan from "lucide-react-native/icons/spray-can";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 import { useUserId } from "@/lib/auth/session-store";
 import { FormStack } from "@/pages/upload/components/form-stack/FormStack";
 import { DraftProvider } from "@/pages/upload/draft/DraftProvider";
 import { useStoredDraft } from "@/pages/upload/draft/useStoredDraft";
+import { AccountGate } from "@/shared/account-gate/AccountGate";
 import { Header } from "@/shared/ui/header/Header";
 import { Screen } from "@/shared/ui/screen/Screen";
-import { EmptyState } from "@/shared/ui/states/EmptyState";
 
 /** The wizard's layout: its steps open once the user's draft has loaded. */
 export const UploadFlow = () => {
@@ -25,14 +25,13 @@ export const UploadFlow = () => {
   return (
     <Screen>
       <Header leading="close" />
-      {!userId && (
-        <EmptyState
-          icon={SprayCan}
-          title={t("upload.guest.title")}
-          message={t("upload.guest.message")}
-          action={{ label: t("upload.guest.signIn"), onPress: () => router.push("/sign-in") }}
-        />
-      )}
+      <AccountGate
+        icon={SprayCan}
+        title={t("upload.guest.title")}
+        message={t("upload.guest.message")}
+      >
+        <ActivityIndicator aria-label={t("common.loading")} />
+      </AccountGate>
     </Screen>
   );
 };
