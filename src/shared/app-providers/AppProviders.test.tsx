@@ -1,8 +1,12 @@
+import { advanceTime } from "@dev/testing/async-utils";
 import { renderApp } from "@dev/testing/render";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { showShareMenu } from "@/shared/ui/share-menu/share-menu";
+import { showToast } from "@/shared/ui/toast/toast-store";
+import { setThemeMode } from "@/theme/theme-store";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
@@ -16,7 +20,7 @@ const openDialog = <Result,>(show: () => Promise<Result>) => {
 
 const confirmDeletion = () => confirmAction({ title: "Delete it?", confirmLabel: "Delete" });
 
-beforeEach(() => renderApp("/unknown"));
+beforeEach(() => renderApp("/"));
 
 it.each([
   ["Delete", true],
@@ -45,4 +49,25 @@ it("copies a link from the share menu", async () => {
 
   expect(await screen.findByText("Link copied")).toBeOnTheScreen();
   expect(setStringAsync).toHaveBeenCalledWith("https://murada.test/m/1");
+});
+
+it("offers a mural or a route from the tab bar", () => {
+  fireEvent.press(screen.getByRole("button", { name: "Add" }));
+
+  expect(screen.getAllByRole("button", { name: /^(Mural|Route)\b/ })).toHaveLength(2);
+});
+
+it("hides a toast after its duration", async () => {
+  act(() => showToast("Saved to favourites"));
+
+  await advanceTime(4000);
+
+  expect(screen.queryByText("Saved to favourites")).toBeNull();
+});
+
+it("applies and stores the chosen theme", async () => {
+  await act(async () => setThemeMode("dark"));
+
+  expect(screen.getByText("Search")).toHaveStyle({ color: "#928f87" });
+  expect(await AsyncStorage.getItem("theme")).toContain('"mode":"dark"');
 });
