@@ -78,7 +78,7 @@ const createFormatters = (language: Language) => {
   };
 };
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 export const formattersByLanguage = Object.fromEntries(
   LANGUAGES.map((language) => [language, createFormatters(language)]),

@@ -6,7 +6,7 @@ import type { MapRegion } from "@/shared/map/camera";
 import { type MuralPin, parseCells, parsePins } from "@/shared/map/mural-pins/mural-pin";
 import { getPinViewport } from "@/shared/map/mural-pins/pin-viewport";
 
-export type PinFilters = Omit<ListMuralPinsData["query"], "bbox" | "zoom">;
+type PinFilters = Omit<ListMuralPinsData["query"], "bbox" | "zoom">;
 
 /** Returns a function that keeps the identity of every pin that equals the last one with its id. */
 const createPinInterner = () => {
