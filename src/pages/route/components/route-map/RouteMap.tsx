@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
+import type { MuralSummary } from "@/lib/api/generated/types.gen";
+import type { Coordinates } from "@/lib/geo/coordinates";
+import { listLegPoints, type WalkingLine } from "@/lib/geo/walking-line";
+import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
+import { fitCamera } from "@/shared/map/camera";
+import { MapView } from "@/shared/map/map-view/MapView";
+import { RouteLine } from "@/shared/map/route-line/RouteLine";
+import { StopMarker } from "@/shared/map/stop-marker/StopMarker";
+import { UserMarker } from "@/shared/map/user-marker/UserMarker";
+
+type RouteMapProps = {
+  /** At least one. */
+  stops: MuralSummary[];
+  line: WalkingLine;
+  origin?: Coordinates;
+  /** The height of whatever covers the top of the map. */
+  topInset?: number;
+  /** Makes each marker open its mural. */
+  canOpenStops?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+const MARKER_CLEARANCE = 28;
+
+/** A whole route: its line and numbered stops. */
+export const RouteMap = ({
+  stops,
+  line,
+  origin,
+  topInset = 0,
+  canOpenStops,
+  style,
+}: RouteMapProps) => {
+  const { t } = useTranslation();
+  const points = listLegPoints(line.legs);
+  const padding = { top: topInset + MARKER_CLEARANCE, bottom: MARKER_CLEARANCE };
+
+  return (
+    <MapView camera={fitCamera([...stops, ...points], padding)} style={style}>
+      <RouteLine id="route" points={points} isApproximate={line.is_approximate} />
+      <UserMarker />
+      {origin && <OriginMarker position={origin} />}
+      {stops.map((stop, index) => (
+        <StopMarker
+          key={stop.id}
+          position={stop}
+          number={index + 1}
+          label={t("route.stop", { number: index + 1, title: stop.title })}
+          onPress={canOpenStops ? () => router.push(`/m/${stop.id}`) : undefined}
+        />
+      ))}
+    </MapView>
+  );
+};

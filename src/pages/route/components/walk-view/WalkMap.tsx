@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { MuralSummary } from "@/lib/api/generated/types.gen";
+import { calculateDistance } from "@/lib/geo/coordinates";
+import { useLocationStore } from "@/lib/geo/user-location";
+import { listLegPoints } from "@/lib/geo/walking-line";
+import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
+import type { WalkSession } from "@/pages/route/walk/useWalkSession";
+import { getArrivalLeg } from "@/pages/route/walk/walk";
+import { fitCamera } from "@/shared/map/camera";
+import { LocateButton } from "@/shared/map/locate-button/LocateButton";
+import { type MapHandle, MapView } from "@/shared/map/map-view/MapView";
+import { PhotoPin } from "@/shared/map/photo-pin/PhotoPin";
+import { RouteLine } from "@/shared/map/route-line/RouteLine";
+import { StopMarker } from "@/shared/map/stop-marker/StopMarker";
+import { UserMarker } from "@/shared/map/user-marker/UserMarker";
+import { radius, screenMargin, spacing } from "@/theme/scales";
+
+type WalkMapProps = { session: WalkSession; nextStop: MuralSummary; topInset: number };
+
+/** A user who is further from the next stop is not on the walk yet, and stays out of the frame. */
+const NEARBY_METERS = 2000;
+const PIN_LIFT = 15;
+const PIN_CLEARANCE = 88;
+
+/** Frames the way to each next stop once, so that a new GPS fix never undoes the user's pan. */
+export const WalkMap = ({ session: { walk, outcomes }, nextStop, topInset }: WalkMapProps) => {
+  const { t } = useTranslation();
+  const mapRef = useRef<MapHandle>(null);
+  const isNearby = useLocationStore(
+    ({ position }) => !!position && calculateDistance(position, nextStop) < NEARBY_METERS,
+  );
+  const padding = { top: topInset + PIN_CLEARANCE, left: 56, right: 72, bottom: 48 };
+  const nextLeg = getArrivalLeg(walk, walk.stops.indexOf(nextStop));
+  const nextLegIndex = nextLeg ? walk.legs.indexOf(nextLeg) : 0;
+
+  const frameNextStop = () => {
+    const { position } = useLocationStore.getState();
+    const legPoints = listLegPoints(nextLeg ? [nextLeg] : []);
+    return fitCamera(
+      [nextStop, ...legPoints, ...(isNearby && position ? [position] : [])],
+      padding,
+    );
+  };
+  const [initialCamera] = useState(frameNextStop);
+  const moveToNextStop = useEffectEvent(() => mapRef.current?.moveCamera(frameNextStop()));
+  // biome-ignore lint/correctness/useExhaustiveDependencies: these values decide the frame.
+  useEffect(() => void moveToNextStop(), [nextStop.id, isNearby, topInset]);
+
+  return (
+    <View style={styles.container}>
+      <MapView ref={mapRef} camera={initialCamera} attributionOffset={radius.sheet}>
+        <RouteLine
+          isMuted
+          id="walked"
+          points={listLegPoints(walk.legs.slice(0, nextLegIndex))}
+          isApproximate={walk.is_approximate}
+        />
+        <RouteLine
+          id="remaining"
+          points={listLegPoints(walk.legs.slice(nextLegIndex))}
+          isApproximate={walk.is_approximate}
+        />
+        <UserMarker />
+        {walk.origin && <OriginMarker position={walk.origin} />}
+        {walk.stops.map((stop, index) => (
+          <StopMarker
+            key={stop.id}
+            position={stop}
+            number={index + 1}
+            isVisited={outcomes.get(stop.id) === "visited"}
+            label={t("route.stop", { number: index + 1, title: stop.title })}
+          />
+        ))}
+        <PhotoPin
+          key={`pin-${nextStop.id}`}
+          isLarge
+          tone="route"
+          lift={PIN_LIFT}
+          position={nextStop}
+          photo={nextStop.cover_photo}
+          label={t("map.pin", { name: nextStop.title })}
+        />
+      </MapView>
+      <LocateButton
+        onLocate={(position) =>
+          mapRef.current?.moveCamera(fitCamera([nextStop, position], padding))
+        }
+        style={styles.locate}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The map continues behind the panel's rounded corners.
+  container: { flex: 1, marginBottom: -radius.sheet },
+  locate: { position: "absolute", right: screenMargin, bottom: radius.sheet + spacing.md },
+});

@@ -1,0 +1,68 @@
+import Bookmark from "lucide-react-native/icons/bookmark";
+import Share2 from "lucide-react-native/icons/share-2";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { RouteDetail } from "@/lib/api/generated/types.gen";
+import { useFormatters } from "@/lib/i18n/formatters";
+import { useRouteFollow, useSave } from "@/lib/outbox/toggles";
+import { openRouteEditor } from "@/pages/route/screens/route-screen/route-menu";
+import { getCanShare, shareRoute } from "@/pages/route/share-route";
+import { UserRow } from "@/shared/cards/user-row/UserRow";
+import { Button } from "@/shared/ui/button/Button";
+import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { Row } from "@/shared/ui/row/Row";
+
+/** The creator and follower count, beside follow or edit, save and share. */
+export const RouteByline = ({ route }: { route: RouteDetail }) => {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const { isFollowing, followerCount, toggle: toggleFollow } = useRouteFollow(route);
+  const { isSaved, toggle: toggleSave } = useSave("route", route);
+  const followerText = t("route.detail.followers", {
+    count: followerCount,
+    total: formatCount(followerCount),
+  });
+
+  return (
+    <Row shouldWrap>
+      {route.owner && <UserRow user={route.owner} detail={followerText} style={styles.owner} />}
+      <Row>
+        {route.can_follow && (
+          <Button
+            isCompact
+            isSelected={isFollowing}
+            label={t(isFollowing ? "route.detail.following" : "route.detail.follow")}
+            onPress={toggleFollow}
+          />
+        )}
+        {route.can_edit && (
+          <Button isCompact label={t("common.edit")} onPress={() => openRouteEditor(route.id)} />
+        )}
+        <IconButton
+          isCompact
+          icon={Bookmark}
+          isSelected={isSaved}
+          isFilled={isSaved}
+          label={t("common.save")}
+          onPress={() => {
+            playHaptic("save");
+            toggleSave();
+          }}
+        />
+        {getCanShare(route) && (
+          <IconButton
+            isCompact
+            icon={Share2}
+            label={t("common.share")}
+            onPress={() => shareRoute(route)}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  owner: { flexGrow: 1, flexBasis: 150, paddingHorizontal: 0, paddingVertical: 0 },
+});

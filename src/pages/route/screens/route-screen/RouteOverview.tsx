@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import type { RouteDetail } from "@/lib/api/generated/types.gen";
+import { joinDetails } from "@/lib/i18n/formatters";
+import type { PendingWrite } from "@/lib/outbox/outbox-store";
+import { LineStats } from "@/pages/route/components/line-stats/LineStats";
+import { RouteByline } from "@/pages/route/screens/route-screen/RouteByline";
+import { RouteNotices } from "@/pages/route/screens/route-screen/RouteNotices";
+import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
+import { OfflineRouteBadge } from "@/shared/offline/offline-route-badge/OfflineRouteBadge";
+import { WriteStatus } from "@/shared/offline/write-status/WriteStatus";
+import { Chip } from "@/shared/ui/chip/Chip";
+import { Column } from "@/shared/ui/column/Column";
+import { Row } from "@/shared/ui/row/Row";
+import { Stat } from "@/shared/ui/stat/Stat";
+import { Text } from "@/shared/ui/text/Text";
+import { screenMargin, spacing } from "@/theme/scales";
+import { createThemedStyles } from "@/theme/themed-styles";
+
+type RouteOverviewProps = { route: RouteDetail; writes: PendingWrite[] };
+
+/** Everything between the map and the stops. */
+export const RouteOverview = ({ route, writes: [nextWrite] }: RouteOverviewProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { theme, visibility } = route;
+
+  return (
+    <Column gap="md" style={styles.overview}>
+      <OfflineBanner style={styles.banner} />
+      <Column gap="xs">
+        <Text variant="label" color="routeText">
+          {joinDetails(
+            t("route.label"),
+            theme !== "other" && t(`common.themes.${theme}`),
+            visibility !== "public" && t(`common.visibility.${visibility}`),
+          )}
+        </Text>
+        <Text role="heading" variant="heading">
+          {route.title}
+        </Text>
+      </Column>
+      {nextWrite && <WriteStatus write={nextWrite} />}
+      <RouteByline route={route} />
+      <LineStats line={route} style={styles.stats}>
+        <Stat value={String(route.stop_count)} label={t("route.stats.stops")} />
+      </LineStats>
+      <RouteNotices route={route} />
+      {route.description !== "" && <Text color="textSecondary">{route.description}</Text>}
+      <Row shouldWrap>
+        {route.tags.map(({ name }) => (
+          <Chip
+            key={name}
+            label={`#${name}`}
+            onPress={() => router.push(`/works?tag=${encodeURIComponent(name)}`)}
+          />
+        ))}
+        {!nextWrite && !route.is_incomplete && <OfflineRouteBadge route={route} />}
+      </Row>
+    </Column>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  overview: { paddingHorizontal: screenMargin, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  banner: { marginBottom: spacing.xs },
+  stats: {
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

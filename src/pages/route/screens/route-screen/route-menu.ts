@@ -1,0 +1,77 @@
+import { router } from "expo-router";
+import Download from "lucide-react-native/icons/download";
+import Flag from "lucide-react-native/icons/flag";
+import Navigation from "lucide-react-native/icons/navigation";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { getErrorMessage } from "@/lib/api/error-messages";
+import { exportRouteGpx } from "@/lib/api/generated/sdk.gen";
+import type { RouteDetail } from "@/lib/api/generated/types.gen";
+import { requireAccount } from "@/lib/auth/guest-prompt";
+import { openDirections } from "@/lib/geo/directions";
+import { i18n } from "@/lib/i18n/i18n";
+import { getServices } from "@/services/provider";
+import { confirmRouteDeletion } from "@/shared/routes/confirm-route-deletion";
+import { showActionMenu } from "@/shared/ui/dialog/action-menu";
+import { goBack } from "@/shared/ui/header/go-back";
+import { showToast } from "@/shared/ui/toast/toast-store";
+
+/** An ASCII name, which every file system and share target accepts. */
+const getGpxFileName = (title: string): string => {
+  const words = title
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .match(/[a-z0-9]+/gi);
+  return `${words?.join("-").toLowerCase() ?? "route"}.gpx`;
+};
+
+const shareGpx = async ({ id, title }: RouteDetail): Promise<void> => {
+  try {
+    const { data } = await exportRouteGpx({ path: { route_id: id }, responseType: "text" });
+    const file = { name: getGpxFileName(title), mimeType: "application/gpx+xml", content: data };
+    await getServices().shareSheet.shareFile(file);
+  } catch (error) {
+    showToast(getErrorMessage(error), { tone: "error" });
+  }
+};
+
+export const openRouteEditor = (routeId: string): void =>
+  router.push(`/route-builder?route_id=${routeId}`);
+
+export const showRouteMenu = (route: RouteDetail): Promise<void> => {
+  const [firstStop] = route.stops;
+  const openReport = () => router.push(`/report?target_type=route&target_id=${route.id}`);
+
+  return showActionMenu({
+    title: route.title,
+    actions: [
+      route.can_edit && {
+        icon: Pencil,
+        label: i18n.t("route.actions.update"),
+        onPress: () => openRouteEditor(route.id),
+      },
+      firstStop && {
+        icon: Navigation,
+        label: i18n.t("route.detail.directions"),
+        onPress: () => openDirections(firstStop),
+      },
+      route.published_at !== null && {
+        icon: Download,
+        label: i18n.t("route.detail.exportGpx"),
+        description: i18n.t("route.detail.exportGpxDescription"),
+        onPress: () => shareGpx(route),
+      },
+      route.can_report && {
+        icon: Flag,
+        label: i18n.t("common.report"),
+        onPress: () => requireAccount(openReport, "report"),
+      },
+      route.can_edit && {
+        icon: Trash,
+        label: i18n.t("route.actions.delete"),
+        isDestructive: true,
+        onPress: async () => (await confirmRouteDeletion(route)) && goBack(),
+      },
+    ],
+  });
+};
