@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import {
   listArtistNamesOptions,
   listMuralsInfiniteOptions,
@@ -18,17 +19,26 @@ const MINIMUM_PLACE_QUERY_LENGTH = 2;
 
 const SEARCH_OPTIONS = { shouldKeepPreviousRows: true };
 
+/** A tab stays mounted. Subscribing again when it regains the focus reloads stale results. */
+const useFocusOptions = () => ({ subscribed: useIsFocused() });
+
 export const useMuralSearch = (query: ListMuralsData["query"], isEnabled = true) =>
-  usePagedQuery({ ...listMuralsInfiniteOptions({ query }), enabled: isEnabled }, SEARCH_OPTIONS);
+  usePagedQuery(
+    { ...listMuralsInfiniteOptions({ query }), ...useFocusOptions(), enabled: isEnabled },
+    SEARCH_OPTIONS,
+  );
 
 export const useRouteSearch = (query: ListRoutesData["query"]) =>
-  usePagedQuery(listRoutesInfiniteOptions({ query }), SEARCH_OPTIONS);
+  usePagedQuery({ ...listRoutesInfiniteOptions({ query }), ...useFocusOptions() }, SEARCH_OPTIONS);
 
 export const useUserSearch = (query: ListUsersData["query"]) =>
-  usePagedQuery(listUsersInfiniteOptions({ query }), SEARCH_OPTIONS);
+  usePagedQuery({ ...listUsersInfiniteOptions({ query }), ...useFocusOptions() }, SEARCH_OPTIONS);
 
 export const useTagSearch = (q: string) =>
-  usePagedQuery(listTagsInfiniteOptions({ query: { q } }), SEARCH_OPTIONS);
+  usePagedQuery(
+    { ...listTagsInfiniteOptions({ query: { q } }), ...useFocusOptions() },
+    SEARCH_OPTIONS,
+  );
 
 /** Artists who are credited by name and have no account. */
 export const useArtistNameSearch = (q: string) =>

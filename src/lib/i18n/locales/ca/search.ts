@@ -35,7 +35,8 @@ export const search: typeof english = {
   styles: "Estils",
   themes: "Temes",
   onMap: "Al mapa",
-  offline: "Es mostren resultats desats",
+  offline: "Només resultats desats",
+  results: "Resultats",
   errorTitle: "La cerca ha fallat",
   noMurals: {
     action: "Afegeix un mural",

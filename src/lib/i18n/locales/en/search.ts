@@ -33,7 +33,8 @@ export const search = {
   styles: "Styles",
   themes: "Themes",
   onMap: "On map",
-  offline: "Showing saved results",
+  offline: "Saved results only",
+  results: "Results",
   errorTitle: "The search failed",
   noMurals: {
     action: "Add a mural",

@@ -35,7 +35,8 @@ export const search: typeof english = {
   styles: "Estilos",
   themes: "Temas",
   onMap: "En el mapa",
-  offline: "Se muestran resultados guardados",
+  offline: "Solo resultados guardados",
+  results: "Resultados",
   errorTitle: "La búsqueda ha fallado",
   noMurals: {
     action: "Añadir un mural",

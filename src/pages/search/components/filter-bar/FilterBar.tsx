@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { Rail } from "@/pages/search/components/rail/Rail";
 import { showSearchOnMap } from "@/pages/search/map-navigation";
@@ -15,9 +15,10 @@ import {
   type SearchTab,
 } from "@/shared/filters/filters";
 import { Chip } from "@/shared/ui/chip/Chip";
-import { Row } from "@/shared/ui/row/Row";
+import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
-import { screenMargin, spacing } from "@/theme/scales";
+import { controlHeight, screenMargin, spacing } from "@/theme/scales";
+import { createThemedStyles } from "@/theme/themed-styles";
 
 type FilterBarProps = { tab: SearchTab; query: string; origin: Coordinates };
 
@@ -33,6 +34,7 @@ const SHORTCUT_NAMES = Object.keys(SHORTCUT_LABEL_KEYS) as (keyof typeof SHORTCU
 /** The filters that apply to `tab` as chips, the active ones first, and "On map". */
 export const FilterBar = ({ tab, query, origin }: FilterBarProps) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const filters = useFilters();
   const [openName, setOpenName] = useState<FilterName | null>(null);
   const mapNavigation = useMutation({
@@ -48,9 +50,10 @@ export const FilterBar = ({ tab, query, origin }: FilterBarProps) => {
   if (names.length === 0 && !canShowOnMap) return null;
 
   return (
-    <Row gap="xs">
+    <View style={styles.bar}>
       <View style={styles.chips}>
         <Rail contentContainerStyle={styles.rail}>
+          {names.length === 0 && <Text variant="label">{t("search.results")}</Text>}
           <ActiveFilterChips names={names} />
           {shortcutNames.map((name) => (
             <Chip
@@ -61,6 +64,7 @@ export const FilterBar = ({ tab, query, origin }: FilterBarProps) => {
           ))}
         </Rail>
       </View>
+      {canShowOnMap && names.length > 0 && <View style={styles.divider} />}
       {canShowOnMap && (
         <TextButton
           label={t("search.onMap")}
@@ -71,12 +75,14 @@ export const FilterBar = ({ tab, query, origin }: FilterBarProps) => {
         />
       )}
       {openName && <FilterSheet names={[openName]} onClose={() => setOpenName(null)} />}
-    </Row>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: "row", alignItems: "center" },
+  divider: { width: 1, height: controlHeight.chip, backgroundColor: colors.border },
   chips: { flex: 1 },
   rail: { paddingVertical: spacing.sm + 2, paddingRight: spacing.xs },
-  mapButton: { paddingLeft: spacing.xs, paddingRight: screenMargin },
-});
+  mapButton: { paddingLeft: spacing.md, paddingRight: screenMargin },
+}));

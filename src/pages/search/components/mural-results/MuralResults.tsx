@@ -27,7 +27,7 @@ export const MuralResults = ({ query, origin, onClearQuery }: ResultsProps) => {
       ListHeaderComponent={
         <>
           <PlaceRail query={query} origin={origin} />
-          <ListOriginNote />
+          {!murals.isLoadingError && <ListOriginNote />}
         </>
       }
       empty={<NoResults tab="murals" query={query} onClearQuery={onClearQuery} />}

@@ -28,7 +28,7 @@ export const RouteResults = ({ query, origin, onClearQuery }: ResultsProps) => {
       keyExtractor={(route) => route.id}
       renderItem={({ item }) => <RouteCard route={item} style={styles.card} />}
       errorTitle={t("search.errorTitle")}
-      ListHeaderComponent={<ListOriginNote />}
+      ListHeaderComponent={routes.isLoadingError ? null : <ListOriginNote />}
       empty={<NoResults tab="routes" query={query} onClearQuery={onClearQuery} />}
     />
   );

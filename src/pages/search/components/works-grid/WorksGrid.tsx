@@ -4,13 +4,13 @@ import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { useMuralSearch } from "@/lib/api/search";
 import { ListOriginNote } from "@/pages/search/components/list-origin-note/ListOriginNote";
 import { NoMurals } from "@/pages/search/components/no-murals/NoMurals";
+import { Rail } from "@/pages/search/components/rail/Rail";
 import { useResultListProps } from "@/pages/search/hooks/useResultListProps";
 import { MuralGrid } from "@/shared/cards/mural-grid/MuralGrid";
 import type { MuralParameters } from "@/shared/filters/filter-parameters";
 import { type Filters, SORTS } from "@/shared/filters/filters";
 import { Chip } from "@/shared/ui/chip/Chip";
-import { Row } from "@/shared/ui/row/Row";
-import { screenMargin, spacing } from "@/theme/scales";
+import { spacing } from "@/theme/scales";
 
 type WorksGridProps = {
   parameters: MuralParameters;
@@ -25,7 +25,7 @@ export const WorksGrid = ({ parameters, onSortChange }: WorksGridProps) => {
 
   const header = (
     <>
-      <Row shouldWrap role="group" aria-label={t("search.filters.sort")} style={styles.sorts}>
+      <Rail role="group" aria-label={t("search.filters.sort")} contentContainerStyle={styles.sorts}>
         {SORTS.map((sort) => (
           <Chip
             key={sort}
@@ -34,8 +34,8 @@ export const WorksGrid = ({ parameters, onSortChange }: WorksGridProps) => {
             onPress={() => onSortChange(sort)}
           />
         ))}
-      </Row>
-      <ListOriginNote />
+      </Rail>
+      {!murals.isLoadingError && <ListOriginNote />}
     </>
   );
 
@@ -50,5 +50,5 @@ export const WorksGrid = ({ parameters, onSortChange }: WorksGridProps) => {
 };
 
 const styles = StyleSheet.create({
-  sorts: { paddingTop: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: screenMargin },
+  sorts: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

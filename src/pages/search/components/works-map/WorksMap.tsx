@@ -19,7 +19,7 @@ export const WorksMap = ({ parameters }: { parameters: MuralParameters }) => {
       {({ results }) => {
         const camera = frameNearest(results);
         return camera ? (
-          <WorksPinMap parameters={parameters} initialCamera={camera} />
+          <WorksPinMap parameters={parameters} initialCamera={camera} fallbackPins={results} />
         ) : (
           <NoMurals />
         );

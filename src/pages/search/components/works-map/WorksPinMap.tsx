@@ -12,14 +12,19 @@ import { UserMarker } from "@/shared/map/user-marker/UserMarker";
 import { borderWidth, radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-type WorksPinMapProps = { parameters: MuralParameters; initialCamera: MapCamera };
+type WorksPinMapProps = {
+  parameters: MuralParameters;
+  initialCamera: MapCamera;
+  /** Shown until the viewport's pins load, and if they fail to. */
+  fallbackPins: MuralPin[];
+};
 
 /** A photo pin stands above its point, and a card may cover the bottom. */
 const PADDING = { top: 90, bottom: 130 };
 const ATTRIBUTION_HEIGHT = 28;
 
 /** Pressing a pin lists the murals at its point. */
-export const WorksPinMap = ({ parameters, initialCamera }: WorksPinMapProps) => {
+export const WorksPinMap = ({ parameters, initialCamera, fallbackPins }: WorksPinMapProps) => {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
@@ -29,9 +34,9 @@ export const WorksPinMap = ({ parameters, initialCamera }: WorksPinMapProps) => 
   });
   const [region, setRegion] = useState<MapRegion>();
   const [selectedPins, setSelectedPins] = useState<MuralPin[]>([]);
-  const { pins, cells } = usePinsInRegion(region, parameters);
-  // The outbox adds its murals to every map, whatever their tags.
-  const matchingPins = pins.filter((pin) => pin.published_at !== null);
+  const { pins, cells, hasLoaded } = usePinsInRegion(region, parameters);
+  // Neither cached pins nor the outbox's murals are filtered by `parameters`.
+  const matchingPins = hasLoaded ? pins.filter((pin) => pin.published_at !== null) : fallbackPins;
 
   return (
     <View style={styles.container}>

@@ -108,6 +108,18 @@ describe("mural search", () => {
     expect(screen.getByText("Koi crossing")).toBeOnTheScreen();
   });
 
+  it("reloads stale results when the user returns to the tab", async () => {
+    await openScreen("/search");
+    await searchFor("koi");
+    await pressControl("Map", "tab");
+    fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
+    await advanceTime(31_000);
+
+    await pressControl("Search", "tab");
+
+    expect(screen.getByText("Koi crossing")).toBeOnTheScreen();
+  });
+
   it("reports a missing connection instead of the previous results", async () => {
     fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
     await openScreen("/search");
@@ -249,6 +261,19 @@ describe("the map", () => {
     expect(getLastQuery("/murals/pins")).toMatchObject({ q: "lluna", tab: "artists" });
   });
 
+  it("keeps a tag's nearest works on its map when the pins fail to load", async () => {
+    fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
+    fakeApi.on("GET /murals/pins", replyWithError(500));
+    await openScreen("/works?tag=fish");
+
+    await pressControl("Map");
+    await loadMaps();
+    await moveMap(region);
+    await flushTasks();
+
+    expect(screen.getByRole("button", { name: /Koi crossing/ })).toBeOnTheScreen();
+  });
+
   it("lists both works at one point of a tag's map", async () => {
     const features = ["Upper", "Lower"].map((title) => buildPinFeature(POBLENOU, { title }));
     fakeApi.on("GET /murals", buildMuralPage("Upper"));
@@ -319,6 +344,19 @@ describe("browsing", () => {
     expect(getField()).toHaveDisplayValue("");
     expect(screen.getByLabelText("Filters")).toBeOnTheScreen();
     expect(screen.queryByText("koi")).toBeNull();
+  });
+
+  it("shows none of the previous user's results while the guest's load", async () => {
+    await signIn();
+    fakeApi.on("GET /murals", buildMuralPage("Followers only"));
+    await openScreen("/search");
+    await searchFor("followers");
+    fakeApi.on("GET /murals", () => new Promise(() => {}));
+
+    await act(signOut);
+    await flushTasks();
+
+    expect(screen.queryByText("Followers only")).toBeNull();
   });
 
   it("treats a works link with an unknown style as not available", async () => {
