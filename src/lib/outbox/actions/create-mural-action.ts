@@ -36,7 +36,7 @@ export const createMuralAction: OutboxAction<CreateMuralPayload, MuralDetail> = 
   },
   onSuccess: async (mural) => {
     queryClient.setQueryData(getMuralQueryKey({ path: { mural_id: mural.id } }), mural);
-    invalidateOperations("listProfileMurals", "getProfile");
+    invalidateOperations("listProfileMurals", "getProfile", "listMurals");
     // These lists show the pending mural until they hold the real one.
     await refetchOperations("listOwnMurals", "listMuralPins");
   },

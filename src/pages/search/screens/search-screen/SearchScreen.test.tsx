@@ -352,9 +352,10 @@ describe("browsing", () => {
     await openScreen("/search");
     await searchFor("followers");
     fakeApi.on("GET /murals", () => new Promise(() => {}));
+    await pressControl("Map", "tab");
 
     await act(signOut);
-    await flushTasks();
+    await pressControl("Search", "tab");
 
     expect(screen.queryByText("Followers only")).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useUserId } from "@/lib/auth/session-store";
 import { ArtistResults } from "@/pages/search/components/artist-results/ArtistResults";
 import { BrowseList } from "@/pages/search/components/browse-list/BrowseList";
 import { FilterBar } from "@/pages/search/components/filter-bar/FilterBar";
@@ -32,6 +33,7 @@ export const SearchScreen = () => {
   const { t } = useTranslation();
   const { inputRef, text, query, tab, recentSearches, changeText, setTab, runSearch } =
     useSearchInput();
+  const userId = useUserId();
   const origin = useSearchOrigin();
   const hasFilters = countActiveFilters(useFilters(), FILTER_NAMES) > 0;
   const isBrowsing = tab === "murals" && query === "" && !hasFilters;
@@ -59,7 +61,8 @@ export const SearchScreen = () => {
         />
       </Column>
       <OfflineBanner message={t("search.offline")} style={styles.banner} />
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      {/* The lists keep their previous rows while loading, which must not outlast a session. */}
+      <KeyboardAvoidingView key={userId} behavior="padding" style={styles.body}>
         {origin && isBrowsing && (
           <BrowseList
             origin={origin}
