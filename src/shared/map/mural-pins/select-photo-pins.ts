@@ -1,4 +1,4 @@
-import { type Coordinates, isInBounds } from "@/lib/geo/coordinates";
+import { isInBounds } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
 import { listPinsAt, type MuralPin, sortByDistance } from "@/shared/map/mural-pins/mural-pin";
 import { getDegreesPerPoint } from "@/shared/map/mural-pins/pin-viewport";
@@ -12,26 +12,33 @@ export const CLUSTER_MAX_ZOOM = 15;
 const MAXIMUM_PHOTO_PINS = 14;
 const PHOTO_PIN_SPACING = PIN_SIZE.large + 8;
 
-/** The offset from `from` to `to` in screen points, which Mercator stretches along the meridian. */
-const measureOffset = (from: Coordinates, to: Coordinates, zoom: number) => ({
-  x: (to.lng - from.lng) / getDegreesPerPoint(zoom),
-  y: (to.lat - from.lat) / getDegreesPerPoint(zoom) / Math.cos((from.lat * Math.PI) / 180),
-});
+/** A pin with its offset from the map's centre, in screen points. */
+type ProjectedPin = { pin: MuralPin; x: number; y: number };
 
-const isOverlapping = (first: MuralPin, second: MuralPin, zoom: number) => {
-  const { x, y } = measureOffset(first, second, zoom);
-  return Math.max(Math.abs(x), Math.abs(y)) < PHOTO_PIN_SPACING;
+const projectPins = (pins: MuralPin[], { center, zoom }: MapRegion): ProjectedPin[] => {
+  const lngPerPoint = getDegreesPerPoint(zoom);
+  // Mercator stretches the map along the meridian.
+  const latPerPoint = lngPerPoint * Math.cos((center.lat * Math.PI) / 180);
+  return pins.map((pin) => ({
+    pin,
+    x: (pin.lng - center.lng) / lngPerPoint,
+    y: (pin.lat - center.lat) / latPerPoint,
+  }));
 };
 
-const isClustered = (pin: MuralPin, pins: MuralPin[], zoom: number) => {
-  // A source clusters once for each whole zoom level.
-  const clusterZoom = Math.floor(zoom);
-  if (clusterZoom > CLUSTER_MAX_ZOOM) return false;
-  const neighbours = pins.filter((other) => {
-    const { x, y } = measureOffset(pin, other, clusterZoom);
-    return Math.hypot(x, y) < CLUSTER_RADIUS;
-  });
-  return neighbours.length >= CLUSTER_MIN_POINTS;
+const isOverlapping = (first: ProjectedPin, second: ProjectedPin) =>
+  Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) < PHOTO_PIN_SPACING;
+
+const isClustered = ({ x, y }: ProjectedPin, candidates: ProjectedPin[], zoom: number) => {
+  if (Math.floor(zoom) > CLUSTER_MAX_ZOOM) return false;
+  // A source clusters once for each whole zoom level, so its radius grows in between.
+  const radius = CLUSTER_RADIUS * 2 ** (zoom % 1);
+  let neighbourCount = 0;
+  for (const other of candidates) {
+    if ((other.x - x) ** 2 + (other.y - y) ** 2 < radius * radius) neighbourCount += 1;
+    if (neighbourCount === CLUSTER_MIN_POINTS) return true;
+  }
+  return false;
 };
 
 /**
@@ -39,13 +46,13 @@ const isClustered = (pin: MuralPin, pins: MuralPin[], zoom: number) => {
  * neither belong to a cluster nor cover another photo. Each lists the murals that share its point.
  */
 export const selectPhotoPins = (pins: MuralPin[], region: MapRegion, selectedId?: string) => {
-  const photoPins = pins.filter(({ id }) => id === selectedId);
-  const visiblePins = pins.filter((pin) => isInBounds(pin, region.bounds));
+  const candidates = projectPins(sortByDistance(pins, region.center), region);
+  const photos = candidates.filter(({ pin }) => pin.id === selectedId);
 
-  for (const pin of sortByDistance(visiblePins, region.center)) {
-    if (photoPins.length === MAXIMUM_PHOTO_PINS) break;
-    if (photoPins.some((other) => isOverlapping(pin, other, region.zoom))) continue;
-    if (!isClustered(pin, pins, region.zoom)) photoPins.push(pin);
+  for (const candidate of candidates.filter(({ pin }) => isInBounds(pin, region.bounds))) {
+    if (photos.length === MAXIMUM_PHOTO_PINS) break;
+    if (photos.some((other) => isOverlapping(candidate, other))) continue;
+    if (!isClustered(candidate, candidates, region.zoom)) photos.push(candidate);
   }
-  return photoPins.map((pin) => ({ pin, group: listPinsAt(pins, pin) }));
+  return photos.map(({ pin }) => ({ pin, group: listPinsAt(pins, pin) }));
 };
