@@ -4,8 +4,9 @@
 {% block content %}
   <nav class="label">
     {% get_available_languages as languages %}
-    {% for code, name in languages %}
-      <a href="?lang={{ code }}" lang="{{ code }}">{{ name }}</a>{% if not forloop.last %} ·{% endif %}
+    {% get_language_info_list for languages as options %}
+    {% for option in options %}
+      <a href="?lang={{ option.code }}" lang="{{ option.code }}">{{ option.name_local }}</a>{% if not forloop.last %} ·{% endif %}
     {% endfor %}
   </nav>
   {% block article %}{% endblock %}

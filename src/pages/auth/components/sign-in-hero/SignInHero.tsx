@@ -1,26 +1,27 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { VerticalFade } from "@/pages/auth/components/sign-in-hero/VerticalFade";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { screenMargin, spacing } from "@/theme/scales";
 
-const FADE_HEIGHT = 120;
-
 /** A wall of murals that fades out behind the status bar and the tagline. It fills spare height. */
 export const SignInHero = () => {
   const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { paddingTop: top }]}>
       <Image
-        alt=""
+        aria-hidden
+        accessibilityLabel=""
         source={require("@assets/sign-in-wall.jpg")}
         contentPosition="top"
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.statusBarFade}>
+      <View style={[styles.statusBarFade, { height: top * 1.5 }]}>
         <VerticalFade topOpacity={0.7} bottomOpacity={0} />
       </View>
       <View style={styles.wallFade}>
@@ -30,7 +31,12 @@ export const SignInHero = () => {
         <VerticalFade topOpacity={0.9} bottomOpacity={1} />
         <View style={styles.taglineText}>
           <Row gap="xs">
-            <Image alt="" source={require("@assets/mark.svg")} style={styles.mark} />
+            <Image
+              aria-hidden
+              accessibilityLabel=""
+              source={require("@assets/mark.svg")}
+              style={styles.mark}
+            />
             <Text variant="subheading" color="accentText">
               Murada
             </Text>
@@ -46,8 +52,8 @@ export const SignInHero = () => {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "flex-end" },
-  statusBarFade: { position: "absolute", top: 0, width: "100%", height: FADE_HEIGHT * 0.75 },
-  wallFade: { height: FADE_HEIGHT },
+  statusBarFade: { position: "absolute", top: 0, width: "100%" },
+  wallFade: { height: 64, marginTop: spacing.xxxl },
   tagline: { marginBottom: -1 },
   taglineText: { gap: spacing.xs, paddingHorizontal: screenMargin, paddingBottom: spacing.md },
   mark: { width: 26, height: 26 },

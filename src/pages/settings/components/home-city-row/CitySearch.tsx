@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import { searchPlacesOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import { getDistanceOrigin } from "@/lib/geo/last-area-store";
 import { useLanguage } from "@/lib/i18n/language-store";
 import type { HomeCity } from "@/pages/settings/form/home-city";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
@@ -19,10 +20,12 @@ const MAXIMUM_RESULT_COUNT = 4;
 export const CitySearch = ({ onSelect }: { onSelect: (homeCity: HomeCity) => void }) => {
   const { t } = useTranslation();
   const [text, setText] = useState("");
+  // Ranks the nearest of several cities with one name first.
+  const [origin] = useState(getDistanceOrigin);
   const [q] = useDebounce(text.trim(), DEBOUNCE_MS);
   const hasQuery = q.length >= MINIMUM_QUERY_LENGTH;
   const query = useQuery({
-    ...searchPlacesOptions({ query: { q, kind: "city", lang: useLanguage() } }),
+    ...searchPlacesOptions({ query: { q, kind: "city", lang: useLanguage(), ...origin } }),
     select: ({ results }) => results.slice(0, MAXIMUM_RESULT_COUNT),
     placeholderData: keepPreviousData,
     enabled: hasQuery,

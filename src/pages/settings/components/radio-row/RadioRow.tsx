@@ -1,5 +1,5 @@
 import Circle from "lucide-react-native/icons/circle";
-import CircleDot from "lucide-react-native/icons/circle-dot";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { ListRow, type ListRowProps } from "@/shared/ui/list-row/ListRow";
 
@@ -14,7 +14,7 @@ export const RadioRow = ({ isChecked, ...props }: RadioRowProps) => (
     aria-checked={isChecked}
     trailing={
       <Icon
-        icon={isChecked ? CircleDot : Circle}
+        icon={isChecked ? CircleCheck : Circle}
         color={isChecked ? "accentText" : "inputBorder"}
       />
     }
