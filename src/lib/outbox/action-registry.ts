@@ -1,3 +1,8 @@
+import {
+  createCommentAction,
+  deleteCommentAction,
+  updateCommentAction,
+} from "@/lib/outbox/actions/comment-actions";
 import { createMuralAction } from "@/lib/outbox/actions/create-mural-action";
 import { deleteMuralAction } from "@/lib/outbox/actions/delete-mural-action";
 import { followAction } from "@/lib/outbox/actions/follow-action";
@@ -23,6 +28,10 @@ export const OUTBOX_ACTIONS: OutboxAction[] = [
   deleteMuralAction,
   updateMuralAction,
   updateMuralWithPhotosAction,
+  // Comments
+  createCommentAction,
+  deleteCommentAction,
+  updateCommentAction,
   // Reactions
   followAction,
   likeAction,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
@@ -12,15 +13,19 @@ const variants = {
   route: { fill: "route", border: "route", content: "onFill" },
   secondary: { fill: "surface", border: "border", content: "textPrimary" },
   selected: { fill: "accentBackground", border: "accentText", content: "accentText" },
+  selectedRoute: { fill: "surface", border: "routeText", content: "routeText" },
   danger: { fill: "surface", border: "error", content: "error" },
   ghost: { fill: "transparent", border: "transparent", content: "textPrimary" },
 } satisfies Record<string, Record<"fill" | "border" | "content", ColorName>>;
 
 export type ButtonProps = Omit<TouchableProps, "children"> & {
   label: string;
-  variant?: Exclude<keyof typeof variants, "selected">;
+  variant?: Exclude<keyof typeof variants, "selected" | "selectedRoute">;
+  selectedTone?: "accent" | "route";
   icon?: LucideIcon;
   isIconFilled?: boolean;
+  /** Takes the place of `icon`, for an animated one. */
+  leading?: ReactNode;
   isCompact?: boolean;
   /** Shares the width of a row equally with its flexible siblings. */
   isFlexible?: boolean;
@@ -30,8 +35,10 @@ export type ButtonProps = Omit<TouchableProps, "children"> & {
 export const Button = ({
   label,
   variant = "secondary",
+  selectedTone,
   icon,
   isIconFilled,
+  leading,
   isCompact,
   isFlexible,
   isLoading,
@@ -40,7 +47,8 @@ export const Button = ({
   ...props
 }: ButtonProps) => {
   const { colors } = useTheme();
-  const { fill, border, content } = variants[props.isSelected ? "selected" : variant];
+  const selectedVariant = selectedTone === "route" ? "selectedRoute" : "selected";
+  const { fill, border, content } = variants[props.isSelected ? selectedVariant : variant];
 
   return (
     <Touchable
@@ -59,6 +67,7 @@ export const Button = ({
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[content]} />}
       {icon && !isLoading && <Icon icon={icon} size="sm" color={content} isFilled={isIconFilled} />}
+      {leading}
       <Text
         variant="bodyStrong"
         color={content}

@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import Navigation from "lucide-react-native/icons/navigation";
+import Route from "lucide-react-native/icons/route";
+import { useTranslation } from "react-i18next";
+import type { MuralDetail } from "@/lib/api/generated/types.gen";
+import { requireAccount } from "@/lib/auth/guest-prompt";
+import { openDirections } from "@/lib/geo/directions";
+import { Button } from "@/shared/ui/button/Button";
+import { Footer } from "@/shared/ui/footer/Footer";
+import { Row } from "@/shared/ui/row/Row";
+
+export const MuralFooter = ({ mural }: { mural: MuralDetail }) => {
+  const { t } = useTranslation();
+  const canAddToRoute = !mural.is_gone && mural.status === "active";
+  const addToRoute = () =>
+    requireAccount(() => router.push(`/add-to-route?mural_id=${mural.id}`), "post");
+
+  return (
+    <Footer>
+      <Row align="stretch">
+        {canAddToRoute && (
+          <Button isFlexible icon={Route} label={t("mural.addToRoute")} onPress={addToRoute} />
+        )}
+        <Button
+          isFlexible
+          variant={mural.is_gone ? "secondary" : "primary"}
+          icon={Navigation}
+          label={t("common.directions")}
+          onPress={() => openDirections(mural)}
+        />
+      </Row>
+    </Footer>
+  );
+};
