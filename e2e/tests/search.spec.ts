@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
-import { deleteMural, getRoute } from "@/lib/api/generated/sdk.gen";
 import { createAccount } from "../support/accounts";
 import {
   createEmptyArea,
@@ -45,21 +44,28 @@ test("acceptance check 12: a route that loses one of its two stops is incomplete
 }) => {
   const [owner, position, keyword] = [await createAccount(), createEmptyArea(), createKeyword()];
   const stops = await Promise.all([
-    publishMural(owner, position),
+    publishMural(owner, { title: `Stop ${keyword}`, ...position }),
     publishMural(owner, moveNorth(position, 300)),
   ]);
   const route = await publishRoute(owner, stops, { title: `Walk ${keyword}` });
-  const page = await openApp("/search?tab=routes", { account: owner });
+  const page = await openApp("/search", { account: owner });
   await searchFor(page, keyword);
+  await page.getByRole("tab", { name: "Routes" }).click();
   await expect(getButton(page, route.title)).toBeVisible();
 
-  await deleteMural({ client: owner.client, path: { mural_id: stops[0].id } });
+  await page.getByRole("tab", { name: "Murals" }).click();
+  await getButton(page, stops[0].title).click();
+  await getButton(page, "More options").click();
+  await getButton(page, "Delete").click();
+  await page
+    .getByRole("dialog", { name: "Delete this mural?" })
+    .getByRole("button", { name: "Delete" })
+    .click();
 
-  const { data } = await getRoute({ client: owner.client, path: { route_id: route.id } });
-  expect(data.is_incomplete).toBe(true);
-  const otherPage = await openApp("/search?tab=routes");
-  await searchFor(otherPage, keyword);
-  await expect(otherPage.getByText("No routes found")).toBeVisible();
+  await page.getByRole("tab", { name: "Routes" }).click();
+  await expect(page.getByText("No routes found")).toBeVisible();
+  await page.goto(`/r/${route.id}`);
+  await expect(page.getByText("Incomplete: a mural was removed")).toBeVisible();
 });
 
 test("a calendar date keeps its day, and finds its mural, on a phone in Mexico City", async ({
@@ -96,4 +102,20 @@ test("On map shows a distant search result as a pin", async ({ openApp }) => {
   await getButton(page, "On map").click();
 
   await expect(page.locator(".maplibregl-marker").getByLabel(mural.title)).toBeInViewport();
+});
+
+test("the map's field opens Search ready to type, and a street leads back to the map", async ({
+  openApp,
+}) => {
+  const page = await openApp("/", { position: createEmptyArea() });
+
+  await getButton(page, "Murals, artists, places").click();
+  await expect(page.getByRole("searchbox")).toBeFocused();
+  await page.keyboard.type("carrer de pallars");
+  await getButton(page, /^Carrer de Pallars, Street/)
+    .first()
+    .click();
+
+  await expect(page.getByRole("tab", { name: "Map" })).toHaveAttribute("aria-selected", "true");
+  await expect(page.locator(".maplibregl-marker").getByRole("button").first()).toBeVisible();
 });
