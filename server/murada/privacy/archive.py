@@ -1,5 +1,6 @@
 """Streams a user's data as a ZIP archive, holding one photo or record in memory at a time."""
 
+import asyncio
 import io
 from collections.abc import AsyncIterator, Iterable, Iterator
 from typing import Any
@@ -12,6 +13,11 @@ from murada.accounts.models import User
 from murada.accounts.services.avatars import get_avatar_key
 from murada.common.media import read_file
 from murada.privacy.selectors import get_profile_record, get_record_lists, list_exported_photos
+
+# Daphne applies no backpressure: it buffers whatever the response yields. Pacing the chunks lets
+# its event loop send each one before the next arrives.
+CHUNK_BYTES = 64 * 1024
+CHUNK_INTERVAL_S = 0.001
 
 
 class ChunkBuffer(io.RawIOBase):
@@ -31,12 +37,14 @@ class ChunkBuffer(io.RawIOBase):
 
 async def stream_archive(user: User) -> AsyncIterator[bytes]:
     # Under ASGI, Django reads a synchronous iterator whole before it sends the first byte.
-    chunks = filter(None, _generate_chunks(user))
-    while chunk := await sync_to_async(lambda: next(chunks, b""))():
-        yield chunk
+    parts = filter(None, _generate_parts(user))
+    while part := await sync_to_async(lambda: next(parts, b""))():
+        for offset in range(0, len(part), CHUNK_BYTES):
+            yield part[offset : offset + CHUNK_BYTES]
+            await asyncio.sleep(CHUNK_INTERVAL_S)
 
 
-def _generate_chunks(user: User) -> Iterator[bytes]:
+def _generate_parts(user: User) -> Iterator[bytes]:
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
         archive.writestr("profile.json", _encode_record(get_profile_record(user)))
