@@ -12,7 +12,7 @@ const SECONDS_PER_UNIT = [
   ["minute", 60],
 ] as const;
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1_000_000;
 
 const measureElapsedTime = (timestamp: string | number, now: number) => {
   const elapsedSeconds = (now - new Date(timestamp).getTime()) / 1000;
