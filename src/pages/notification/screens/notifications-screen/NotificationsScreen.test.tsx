@@ -1,6 +1,6 @@
 import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildPage } from "@dev/testing/factories";
-import { renderWithProviders } from "@dev/testing/render";
+import { renderApp, renderWithProviders } from "@dev/testing/render";
 import { buildNotification } from "@dev/testing/social-factories";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
@@ -14,8 +14,9 @@ const openNotifications = async (...notifications: Notification[]) => {
   return renderWithProviders(<NotificationsScreen />);
 };
 
-const pressButton = async (name: string | RegExp) =>
+const pressButton = async (name: string | RegExp) => {
   fireEvent.press(await screen.findByRole("button", { name }));
+};
 
 describe("NotificationsScreen", () => {
   it.each([
@@ -42,7 +43,9 @@ describe("NotificationsScreen", () => {
   });
 
   it("adds a notification that the socket announces", async () => {
-    await openNotifications();
+    fakeApi.on("GET /notifications", buildPage([]));
+    await signIn();
+    await renderApp("/notifications");
     await screen.findByText("All quiet");
     fakeApi.on("GET /notifications", buildPage([buildNotification()]));
 

@@ -5,6 +5,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import type { Visibility } from "@/lib/api/generated/types.gen";
+import type { PendingWrite } from "@/lib/outbox/outbox-store";
+import { WriteStatus } from "@/shared/offline/write-status/WriteStatus";
 import { Column } from "@/shared/ui/column/Column";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -31,47 +33,51 @@ type OwnItemRowProps = {
   item: { title: string; visibility: Visibility };
   photo: PhotoSource | null | undefined;
   path: string;
-  /** Both are absent while the item waits in the outbox. */
-  state?: OwnItemState;
-  editPath?: string;
+  state: OwnItemState;
+  editPath: string;
+  /** Set while the item waits in the outbox. Its status replaces the state and Edit. */
+  write?: PendingWrite;
 };
 
 /** One of the user's murals or routes, with its visibility and state. */
-export const OwnItemRow = ({ item, photo, path, state, editPath }: OwnItemRowProps) => {
+export const OwnItemRow = ({ item, photo, path, state, editPath, write }: OwnItemRowProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <Row style={styles.row}>
-      <Touchable onPress={() => router.push(path)} style={styles.content}>
-        <Photo photo={photo} style={styles.photo} />
-        <Column isFlexible>
-          <Text variant="itemTitle" numberOfLines={2}>
-            {item.title}
-          </Text>
-          <Row gap="xs">
-            <Icon icon={visibilityIcons[item.visibility]} size="xs" color="textSecondary" />
-            <Text variant="mono" color="textSecondary">
-              {t(`common.visibility.${item.visibility}`)}
+    <Column gap="sm" style={styles.row}>
+      <Row>
+        <Touchable onPress={() => router.push(path)} style={styles.content}>
+          <Photo photo={photo} style={styles.photo} />
+          <Column isFlexible>
+            <Text variant="itemTitle" numberOfLines={2}>
+              {item.title}
             </Text>
-          </Row>
-          {state && (
-            <Text variant="mono" color={stateColors[state]}>
-              {t(`profile.content.states.${state}`)}
-            </Text>
-          )}
-        </Column>
-      </Touchable>
-      {editPath && (
-        <IconButton
-          isCompact
-          icon={Pencil}
-          color="textSecondary"
-          label={t("profile.content.edit", { title: item.title })}
-          onPress={() => router.push(editPath)}
-        />
-      )}
-    </Row>
+            <Row gap="xs">
+              <Icon icon={visibilityIcons[item.visibility]} size="xs" color="textSecondary" />
+              <Text variant="mono" color="textSecondary">
+                {t(`common.visibility.${item.visibility}`)}
+              </Text>
+            </Row>
+            {!write && (
+              <Text variant="mono" color={stateColors[state]}>
+                {t(`profile.content.states.${state}`)}
+              </Text>
+            )}
+          </Column>
+        </Touchable>
+        {!write && (
+          <IconButton
+            isCompact
+            icon={Pencil}
+            color="textSecondary"
+            label={t("profile.content.edit", { title: item.title })}
+            onPress={() => router.push(editPath)}
+          />
+        )}
+      </Row>
+      {write && <WriteStatus write={write} />}
+    </Column>
   );
 };
 

@@ -1,15 +1,11 @@
-import { StyleSheet, View } from "react-native";
 import { listOwnMuralsInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
-import { type PendingMural, usePendingMurals } from "@/lib/outbox/pending-murals";
+import { usePendingMurals } from "@/lib/outbox/pending-murals";
 import { EmptyContent } from "@/pages/profile/components/empty-content/EmptyContent";
+import { mergePendingRows } from "@/pages/profile/components/own-lists/merge-pending-rows";
 import { OwnItemRow, type OwnItemState } from "@/pages/profile/components/own-lists/OwnItemRow";
-import { WriteStatus } from "@/shared/offline/write-status/WriteStatus";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
-import { screenMargin, spacing } from "@/theme/scales";
-
-type OwnMural = { mural: MuralSummary; write?: PendingMural["write"] };
 
 const getMuralState = (mural: MuralSummary): OwnItemState => {
   if (mural.status === "hidden") return "hidden";
@@ -17,41 +13,26 @@ const getMuralState = (mural: MuralSummary): OwnItemState => {
   return mural.is_gone ? "gone" : "published";
 };
 
-const renderRow = ({ item: { mural, write } }: { item: OwnMural }) => (
-  <View>
-    <OwnItemRow
-      item={mural}
-      photo={mural.cover_photo}
-      path={`/m/${mural.id}`}
-      {...(!write && { state: getMuralState(mural), editPath: `/m/${mural.id}/edit` })}
-    />
-    {write && (
-      <View style={styles.status}>
-        <WriteStatus write={write} />
-      </View>
-    )}
-  </View>
-);
-
 export const OwnMurals = () => {
   const query = usePagedQuery(listOwnMuralsInfiniteOptions());
-  const pendingMurals = usePendingMurals();
-  // The server lists a mural before its photos have finished uploading.
-  const storedMurals = getPagedRows(query.data)
-    .filter(({ id }) => !pendingMurals.some(({ mural }) => mural.id === id))
-    .map((mural): OwnMural => ({ mural }));
+  const pendingRows = usePendingMurals().map(({ mural, write }) => ({ item: mural, write }));
+  const rows = mergePendingRows(getPagedRows(query.data), pendingRows);
 
   return (
     <PagedList
       query={query}
-      items={[...pendingMurals, ...storedMurals]}
+      items={rows}
       empty={<EmptyContent kind="murals" />}
-      keyExtractor={({ mural }) => mural.id}
-      renderItem={renderRow}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: row }) => (
+        <OwnItemRow
+          {...row}
+          photo={row.item.cover_photo}
+          state={getMuralState(row.item)}
+          path={`/m/${row.item.id}`}
+          editPath={`/m/${row.item.id}/edit`}
+        />
+      )}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  status: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
-});

@@ -1,7 +1,9 @@
 import { listOwnRoutesInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { RouteSummary } from "@/lib/api/generated/types.gen";
-import { usePagedQuery } from "@/lib/api/usePagedQuery";
+import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
+import { usePendingRoutes } from "@/lib/outbox/pending-routes";
 import { EmptyContent } from "@/pages/profile/components/empty-content/EmptyContent";
+import { mergePendingRows } from "@/pages/profile/components/own-lists/merge-pending-rows";
 import { OwnItemRow, type OwnItemState } from "@/pages/profile/components/own-lists/OwnItemRow";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 
@@ -10,19 +12,26 @@ const getRouteState = (route: RouteSummary): OwnItemState => {
   return route.is_incomplete ? "incomplete" : "published";
 };
 
-export const OwnRoutes = () => (
-  <PagedList
-    query={usePagedQuery(listOwnRoutesInfiniteOptions())}
-    empty={<EmptyContent kind="routes" />}
-    keyExtractor={(route) => route.id}
-    renderItem={({ item: route }) => (
-      <OwnItemRow
-        item={route}
-        photo={route.cover_photos[0]}
-        state={getRouteState(route)}
-        path={`/r/${route.id}`}
-        editPath={`/route-builder?route_id=${route.id}`}
-      />
-    )}
-  />
-);
+export const OwnRoutes = () => {
+  const query = usePagedQuery(listOwnRoutesInfiniteOptions());
+  const pendingRows = usePendingRoutes().map(({ route, write }) => ({ item: route, write }));
+  const rows = mergePendingRows(getPagedRows(query.data), pendingRows);
+
+  return (
+    <PagedList
+      query={query}
+      items={rows}
+      empty={<EmptyContent kind="routes" />}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: row }) => (
+        <OwnItemRow
+          {...row}
+          photo={row.item.cover_photos[0]}
+          state={getRouteState(row.item)}
+          path={`/r/${row.item.id}`}
+          editPath={`/route-builder?route_id=${row.item.id}`}
+        />
+      )}
+    />
+  );
+};

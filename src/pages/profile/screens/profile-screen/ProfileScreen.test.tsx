@@ -24,8 +24,9 @@ const openProfile = (profile: Profile, murals: MuralSummary[] = []) => {
   return renderApp(profile.is_own ? "/profile" : "/u/kobalt");
 };
 
-const pressButton = async (name: string | RegExp) =>
+const pressButton = async (name: string | RegExp) => {
   fireEvent.press(await screen.findByRole("button", { name }));
+};
 
 const pressTab = async (name: string) => fireEvent.press(await screen.findByRole("tab", { name }));
 
