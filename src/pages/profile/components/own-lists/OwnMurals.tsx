@@ -3,7 +3,10 @@ import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
 import { usePendingMurals } from "@/lib/outbox/pending-murals";
 import { EmptyContent } from "@/pages/profile/components/empty-content/EmptyContent";
-import { mergePendingRows } from "@/pages/profile/components/own-lists/merge-pending-rows";
+import {
+  mergePendingRows,
+  type OwnRow,
+} from "@/pages/profile/components/own-lists/merge-pending-rows";
 import { OwnItemRow, type OwnItemState } from "@/pages/profile/components/own-lists/OwnItemRow";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 
@@ -19,7 +22,7 @@ export const OwnMurals = () => {
   const rows = mergePendingRows(getPagedRows(query.data), pendingRows);
 
   return (
-    <PagedList
+    <PagedList<OwnRow<MuralSummary>>
       query={query}
       items={rows}
       empty={<EmptyContent kind="murals" />}

@@ -3,7 +3,10 @@ import type { RouteSummary } from "@/lib/api/generated/types.gen";
 import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
 import { usePendingRoutes } from "@/lib/outbox/pending-routes";
 import { EmptyContent } from "@/pages/profile/components/empty-content/EmptyContent";
-import { mergePendingRows } from "@/pages/profile/components/own-lists/merge-pending-rows";
+import {
+  mergePendingRows,
+  type OwnRow,
+} from "@/pages/profile/components/own-lists/merge-pending-rows";
 import { OwnItemRow, type OwnItemState } from "@/pages/profile/components/own-lists/OwnItemRow";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 
@@ -18,7 +21,7 @@ export const OwnRoutes = () => {
   const rows = mergePendingRows(getPagedRows(query.data), pendingRows);
 
   return (
-    <PagedList
+    <PagedList<OwnRow<RouteSummary>>
       query={query}
       items={rows}
       empty={<EmptyContent kind="routes" />}

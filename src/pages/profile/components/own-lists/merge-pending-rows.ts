@@ -1,6 +1,6 @@
 import type { PendingWrite } from "@/lib/outbox/outbox-store";
 
-type OwnRow<Item> = { item: Item; write?: PendingWrite };
+export type OwnRow<Item> = { item: Item; write?: PendingWrite };
 
 /** Pending rows come first. The server also lists a mural whose photos are still uploading. */
 export const mergePendingRows = <Item extends { id: string }>(
