@@ -1,6 +1,5 @@
 """The template context of each share page. Every read is a guest's, whoever asks."""
 
-import math
 from typing import Any
 from uuid import UUID
 
@@ -65,7 +64,7 @@ def _describe_route(route: Route, *, stop_count: int) -> str:
     return _join_details(
         ngettext("%(count)d stop", "%(count)d stops", stop_count) % {"count": stop_count},
         f"{number_format(round(route.distance_m / 1000, 1), decimal_pos=1)} km",
-        f"{math.ceil(route.duration_s / 60)} min",
+        f"{max(1, round(route.duration_s / 60))} min",
         gettext("approximate") if route.is_approximate else "",
     )
 

@@ -25,7 +25,7 @@ type ProfileListProps = {
   onCoverVisibilityChange: (isVisible: boolean) => void;
 };
 
-const COLUMN_COUNT = 3;
+const GRID_COLUMN_COUNT = 3;
 const PUBLIC_TABS: ProfileTab[] = ["murals", "routes", "map"];
 const OWN_TABS: ProfileTab[] = [...PUBLIC_TABS, "seen"];
 
@@ -51,17 +51,14 @@ export const ProfileList = ({ profile, onRefresh, onCoverVisibilityChange }: Pro
     <PagedList
       query={{ ...query, refetch: () => Promise.all([query.refetch(), onRefresh()]) }}
       items={rows}
-      numColumns={COLUMN_COUNT}
-      overrideItemLayout={(layout, row) => {
-        layout.span = row.type === "mural" ? 1 : COLUMN_COUNT;
-      }}
+      numColumns={tab === "murals" || tab === "seen" ? GRID_COLUMN_COUNT : 1}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       renderItem={renderRow}
       skeleton={tab === "routes" ? undefined : <MuralGridSkeleton isPhotoOnly />}
       empty={<EmptyProfileTab profile={profile} tab={tab} />}
       onScroll={({ nativeEvent }) =>
-        onCoverVisibilityChange(nativeEvent.contentOffset.y < COVER_HEIGHT / 2)
+        onCoverVisibilityChange(nativeEvent.contentOffset.y < COVER_HEIGHT / 3)
       }
       ListHeaderComponent={
         <>
