@@ -1,20 +1,30 @@
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
 import { i18n } from "@/lib/i18n/i18n";
 import type { PhotoSource } from "@/pages/upload/photos/pick-photos";
+import { getServices } from "@/services/provider";
+import { Button } from "@/shared/ui/button/Button";
+import { Column } from "@/shared/ui/column/Column";
 import { showDialog } from "@/shared/ui/dialog/dialog-store";
-import { PermissionDeniedState } from "@/shared/ui/states/PermissionDeniedState";
+import { Text } from "@/shared/ui/text/Text";
 
 /** Explains a denied permission, and resolves to the other source if the user chooses it. */
-export const explainDenial = (source: PhotoSource): Promise<PhotoSource | undefined> =>
-  showDialog<PhotoSource>(undefined, (close) => (
-    <PermissionDeniedState
-      icon={source === "camera" ? Camera : Images}
-      title={i18n.t(`upload.sources.${source}.deniedTitle`)}
-      message={i18n.t(`upload.sources.${source}.deniedMessage`)}
-      alternative={{
-        label: i18n.t(`upload.sources.${source}.alternative`),
-        onPress: () => close(source === "camera" ? "gallery" : "camera"),
-      }}
-    />
+export const explainDenial = async (source: PhotoSource): Promise<PhotoSource | undefined> => {
+  const title = i18n.t(`upload.sources.${source}.deniedTitle`);
+  const choice = await showDialog<PhotoSource | "settings">(title, (close) => (
+    <>
+      <Text color="textSecondary">{i18n.t(`upload.sources.${source}.deniedMessage`)}</Text>
+      <Column gap="sm">
+        <Button
+          variant="primary"
+          label={i18n.t("common.openSettings")}
+          onPress={() => close("settings")}
+        />
+        <Button
+          label={i18n.t(`upload.sources.${source}.alternative`)}
+          onPress={() => close(source === "camera" ? "gallery" : "camera")}
+        />
+      </Column>
+    </>
   ));
+  if (choice !== "settings") return choice;
+  await getServices().systemSettings.openAppSettings();
+};

@@ -31,7 +31,7 @@ export const LocationField = () => {
   const [mapCenter, setMapCenter] = useState(initialCamera.center);
 
   const searchPlace = async () => {
-    const place = await showDialog<Place>(undefined, (close) => (
+    const place = await showDialog<Place>(t("upload.location.title"), (close) => (
       <PlaceSearch origin={mapCenter} onSelect={close} />
     ));
     if (place) moveToPosition(place, "manual", place.zoom);

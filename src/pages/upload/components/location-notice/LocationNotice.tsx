@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useMe } from "@/lib/auth/useMe";
 import { getServices } from "@/services/provider";
 import { useUserLocation } from "@/shared/hooks/useUserLocation";
+import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
 
@@ -14,18 +15,21 @@ export const LocationNotice = ({ hasLocation }: { hasLocation: boolean }) => {
 
   if (!hasLocation && permission === "denied") {
     return (
-      <View>
-        <Text variant="caption" color="warning">
+      <Row gap="md">
+        <Text variant="caption" color="warning" style={styles.text}>
           {t("upload.location.denied")}
         </Text>
         <TextButton
           label={t("common.openSettings")}
+          style={styles.action}
           onPress={() => getServices().systemSettings.openAppSettings()}
         />
-      </View>
+      </Row>
     );
   }
   return me?.show_location === false ? (
     <Text variant="caption">{t("upload.location.hidden")}</Text>
   ) : null;
 };
+
+const styles = StyleSheet.create({ text: { flex: 1 }, action: { maxWidth: "40%" } });
