@@ -17,7 +17,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export const ErrorBoundary = RecoveryScreen;
 
 /** Routes that render a `SheetScreen`. */
-const SHEET_ROUTES: string[] = [];
+const SHEET_ROUTES = ["report"];
 
 // A contained modal stays below the dialogs and toasts of the root view on iOS.
 const sheetOptions = {

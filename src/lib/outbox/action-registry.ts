@@ -14,7 +14,15 @@ import {
   removeFollowerAction,
 } from "@/lib/outbox/actions/relationship-actions";
 import { removeCreditAction } from "@/lib/outbox/actions/remove-credit-action";
+import { reportAction } from "@/lib/outbox/actions/report-action";
+import {
+  addRouteStopAction,
+  createRouteAction,
+  deleteRouteAction,
+  updateRouteAction,
+} from "@/lib/outbox/actions/route-actions";
 import { saveAction } from "@/lib/outbox/actions/save-action";
+import { sightingAction } from "@/lib/outbox/actions/sighting-action";
 import {
   updateMuralAction,
   updateMuralWithPhotosAction,
@@ -32,6 +40,14 @@ export const OUTBOX_ACTIONS: OutboxAction[] = [
   createCommentAction,
   deleteCommentAction,
   updateCommentAction,
+  // Moderation
+  reportAction,
+  // Routes and walks
+  addRouteStopAction,
+  createRouteAction,
+  deleteRouteAction,
+  sightingAction,
+  updateRouteAction,
   // Reactions
   followAction,
   likeAction,

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import Flag from "lucide-react-native/icons/flag";
 import UserMinus from "lucide-react-native/icons/user-minus";
@@ -9,6 +8,7 @@ import { i18n } from "@/lib/i18n/i18n";
 import { removeFollowerAction } from "@/lib/outbox/actions/relationship-actions";
 import { enqueueAndReport } from "@/lib/outbox/outbox";
 import { confirmBlock } from "@/shared/relationships/confirm-block";
+import { openReport } from "@/shared/reports/open-report";
 import { showActionMenu } from "@/shared/ui/dialog/action-menu";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { goBack } from "@/shared/ui/header/go-back";
@@ -28,7 +28,6 @@ export const confirmRemoveFollower = async ({ id, display_name: name }: UserSumm
 };
 
 export const showProfileMenu = ({ user, follows_viewer: isFollower }: Profile): Promise<void> => {
-  const openReport = () => router.push(`/report?target_type=user&target_id=${user.id}`);
   const blockAndLeave = async () => (await confirmBlock(user)) && goBack();
 
   return showActionMenu({
@@ -42,7 +41,7 @@ export const showProfileMenu = ({ user, follows_viewer: isFollower }: Profile): 
       {
         label: i18n.t("common.report"),
         icon: Flag,
-        onPress: () => requireAccount(openReport, "report"),
+        onPress: () => openReport("user", user.id),
       },
       {
         label: i18n.t("profile.block.label"),

@@ -16,6 +16,8 @@ type PhotoProps = Pick<ImageProps, "style" | "contentFit" | "accessibilityLabel"
    * - `full`: full size on any connection, for a photo that the user has opened.
    */
   size?: "thumbnail" | "large" | "full";
+  /** Decodes every pixel instead of only those that the view needs. */
+  isZoomable?: boolean;
 };
 
 /** Shows the blurhash, then the thumbnail, then the full-size photo, as each becomes available. */
@@ -23,6 +25,7 @@ export const Photo = ({
   photo,
   size = "thumbnail",
   contentFit = "cover",
+  isZoomable,
   ...props
 }: PhotoProps) => {
   const isCellular = useConnectionStore((state) => state.isCellular);
@@ -43,6 +46,7 @@ export const Photo = ({
       placeholder={photo?.blurhash ? { blurhash: photo.blurhash } : null}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
+      allowDownscaling={!isZoomable}
       recyclingKey={photo?.url}
       // The file is already on disk, in the cache that the app can measure and trim.
       cachePolicy="memory"

@@ -2,9 +2,9 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { VerticalFade } from "@/pages/auth/components/sign-in-hero/VerticalFade";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { VerticalFade } from "@/shared/ui/vertical-fade/VerticalFade";
 import { screenMargin, spacing } from "@/theme/scales";
 
 /** A wall of murals that fades out behind the status bar and the tagline. It fills spare height. */

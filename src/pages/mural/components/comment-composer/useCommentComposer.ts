@@ -6,13 +6,13 @@ import type { Comment } from "@/lib/api/generated/types.gen";
 import { requireAccount } from "@/lib/auth/guest-prompt";
 import { createCommentAction, updateCommentAction } from "@/lib/outbox/actions/comment-actions";
 import { enqueueWrite } from "@/lib/outbox/outbox";
-import { useCommentDraft } from "@/pages/mural/comments/comment-drafts";
 import type { CommentedMural } from "@/pages/mural/comments/comment-menu";
 import {
   MAX_COMMENT_LENGTH,
   measureCommentLength,
   validateComment,
 } from "@/pages/mural/comments/comment-rules";
+import { useTextDraft } from "@/shared/hooks/useTextDraft";
 
 export type CommentComposerProps = {
   mural: CommentedMural;
@@ -23,7 +23,7 @@ export type CommentComposerProps = {
 };
 
 export const useCommentComposer = ({ mural, editedComment, onFinish }: CommentComposerProps) => {
-  const { draft, setDraft } = useCommentDraft(editedComment?.id ?? mural.id);
+  const { draft, setDraft } = useTextDraft(`comment:${editedComment?.id ?? mural.id}`);
   const [submitError, setSubmitError] = useState<string>();
   const body = draft ?? editedComment?.body ?? "";
   const length = measureCommentLength(body);

@@ -3,9 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { Carousel, type CarouselPanGesture } from "react-native-reanimated-carousel";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { Photo } from "@/shared/ui/photo/Photo";
 import { Text } from "@/shared/ui/text/Text";
+import { VerticalFade } from "@/shared/ui/vertical-fade/VerticalFade";
 import { radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
@@ -21,6 +23,7 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
   const [snappedIndex, setSnappedIndex] = useState(0);
   const { photos } = mural;
   // A list row has only the cover, but knows how many photos follow.
@@ -49,6 +52,9 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
           </Pressable>
         )}
       />
+      <View style={[styles.statusBarFade, { height: top * 1.4 }]}>
+        <VerticalFade topOpacity={0.75} bottomOpacity={0} />
+      </View>
       {mural.is_gone && (
         <Text variant="subheading" color="onFill" style={styles.goneStamp}>
           {t("common.muralStatus.gone")}
@@ -66,6 +72,7 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
 const useStyles = createThemedStyles((colors) => ({
   hero: { overflow: "hidden", backgroundColor: colors.surfaceRaised },
   photo: { flex: 1 },
+  statusBarFade: { position: "absolute", top: 0, right: 0, left: 0, pointerEvents: "none" },
   counter: {
     position: "absolute",
     right: screenMargin,

@@ -7,10 +7,10 @@ import Trash from "lucide-react-native/icons/trash";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { exportRouteGpx } from "@/lib/api/generated/sdk.gen";
 import type { RouteDetail } from "@/lib/api/generated/types.gen";
-import { requireAccount } from "@/lib/auth/guest-prompt";
 import { openDirections } from "@/lib/geo/directions";
 import { i18n } from "@/lib/i18n/i18n";
 import { getServices } from "@/services/provider";
+import { openReport } from "@/shared/reports/open-report";
 import { confirmRouteDeletion } from "@/shared/routes/confirm-route-deletion";
 import { showActionMenu } from "@/shared/ui/dialog/action-menu";
 import { goBack } from "@/shared/ui/header/go-back";
@@ -40,7 +40,6 @@ export const openRouteEditor = (routeId: string): void =>
 
 export const showRouteMenu = (route: RouteDetail): Promise<void> => {
   const [firstStop] = route.stops;
-  const openReport = () => router.push(`/report?target_type=route&target_id=${route.id}`);
 
   return showActionMenu({
     title: route.title,
@@ -64,7 +63,7 @@ export const showRouteMenu = (route: RouteDetail): Promise<void> => {
       route.can_report && {
         icon: Flag,
         label: i18n.t("common.report"),
-        onPress: () => requireAccount(openReport, "report"),
+        onPress: () => openReport("route", route.id),
       },
       route.can_edit && {
         icon: Trash,
