@@ -24,7 +24,7 @@ export const enqueueMural = (
 };
 
 /** What the server knows and a pending mural does not. */
-const UNSENT_VALUES = {
+export const UNSENT_VALUES = {
   address: "",
   neighbourhood: "",
   distance_m: null,

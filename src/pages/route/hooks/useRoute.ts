@@ -5,7 +5,7 @@ import { createRouteAction, deleteRouteAction } from "@/lib/outbox/actions/route
 import { applyRouteWrites, omitRefusedEdits, useRouteWrites } from "@/lib/outbox/pending-routes";
 
 /**
- * A route with its pending writes applied, in the shape that `QueryState` reads.
+ * A route with its pending writes applied, or no `data` and the reason.
  * `shouldApplyRefused` also applies refused edits, for the builder to correct them.
  */
 export const useRoute = (routeId: string, { shouldApplyRefused = false } = {}) => {
@@ -25,6 +25,6 @@ export const useRoute = (routeId: string, { shouldApplyRefused = false } = {}) =
     fetchStatus,
     refetch,
     writes,
-    isDeleted: appliedWrites.some(({ action }) => action === deleteRouteAction.name),
+    isUnavailable: appliedWrites.some(({ action }) => action === deleteRouteAction.name),
   };
 };

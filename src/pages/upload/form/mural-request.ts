@@ -1,6 +1,6 @@
 import type { MuralChanges } from "@/lib/outbox/actions/update-mural-action";
+import { appendTags } from "@/lib/tags/tags";
 import type { MuralFormValues } from "@/pages/upload/form/mural-form";
-import { appendTags } from "@/pages/upload/form/tags";
 
 /** Fields that the server needs together are in one group. */
 const toFieldGroups = (values: MuralFormValues) => {

@@ -11,7 +11,6 @@ export const route: typeof english = {
   stopCount_other: "{{count}} parades",
   stop: "Parada {{number}}: {{title}}",
   removeStop: "Treu {{title}}",
-  stopRemoved: "Has tret «{{title}}»",
   stats: {
     distance: "Distància",
     walking: "A peu",
@@ -56,7 +55,6 @@ export const route: typeof english = {
   guest: {
     title: "Crea el teu passeig",
     message: "Inicia la sessió per unir murals en una ruta i compartir-la.",
-    signIn: "Inicia la sessió",
   },
   builder: {
     emptyTitle: "Tria les parades",
@@ -68,17 +66,18 @@ export const route: typeof english = {
     reordered: "Parades reordenades",
     alreadyBest: "Aquest ordre ja és el més curt",
     reorder: "Reordena {{title}}",
+    remove: "Treu de la ruta",
+    stopUnavailable: "«{{title}}» ja no està disponible i s’ha tret de la ruta.",
     moveUp: "Puja",
     moveDown: "Baixa",
     moved: "{{title}} ara és la parada {{number}}",
     draftKept: "Esborrany desat",
     discardDraft: "Descarta l’esborrany",
     discardDraftTitle: "Vols descartar l’esborrany?",
-    discardChangesTitle: "Vols descartar els canvis?",
-    keepEditing: "Continua editant",
   },
   picker: {
-    mapTitle: "Toca els murals en ordre",
+    mapTitle: "Tria parades",
+    mapHint: "Toca els murals que vulguis visitar.",
     favouritesTitle: "Els teus preferits",
     done_one: "Fet · {{count}} parada",
     done_other: "Fet · {{count}} parades",
@@ -113,7 +112,6 @@ export const route: typeof english = {
   },
   addTo: {
     yourRoutes: "Les teves rutes",
-    newRouteDescription: "Comença’n una amb aquest mural",
     draft: "El teu esborrany",
     emptyTitle: "Encara no tens rutes",
     emptyMessage: "Comença la primera amb aquest mural.",

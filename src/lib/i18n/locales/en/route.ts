@@ -9,7 +9,6 @@ export const route = {
   stopCount_other: "{{count}} stops",
   stop: "Stop {{number}}: {{title}}",
   removeStop: "Remove {{title}}",
-  stopRemoved: "Removed “{{title}}”",
   stats: {
     distance: "Distance",
     walking: "Walking",
@@ -53,7 +52,6 @@ export const route = {
   guest: {
     title: "Make a walk of your own",
     message: "Sign in to join murals into a route and share it.",
-    signIn: "Sign in",
   },
   builder: {
     emptyTitle: "Pick your stops",
@@ -65,17 +63,18 @@ export const route = {
     reordered: "Stops reordered",
     alreadyBest: "This is already the shortest order",
     reorder: "Reorder {{title}}",
+    remove: "Remove from route",
+    stopUnavailable: "“{{title}}” is no longer available, so it has left this route.",
     moveUp: "Move up",
     moveDown: "Move down",
     moved: "{{title}} is now stop {{number}}",
     draftKept: "Draft saved",
     discardDraft: "Discard the draft",
     discardDraftTitle: "Discard the draft?",
-    discardChangesTitle: "Discard your changes?",
-    keepEditing: "Keep editing",
   },
   picker: {
-    mapTitle: "Tap murals in order",
+    mapTitle: "Pick stops",
+    mapHint: "Tap the murals that you want to walk to.",
     favouritesTitle: "Your favourites",
     done_one: "Done · {{count}} stop",
     done_other: "Done · {{count}} stops",
@@ -110,7 +109,6 @@ export const route = {
   },
   addTo: {
     yourRoutes: "Your routes",
-    newRouteDescription: "Start one from this mural",
     draft: "Your draft",
     emptyTitle: "No routes yet",
     emptyMessage: "Start your first with this mural.",

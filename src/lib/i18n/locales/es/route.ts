@@ -11,7 +11,6 @@ export const route: typeof english = {
   stopCount_other: "{{count}} paradas",
   stop: "Parada {{number}}: {{title}}",
   removeStop: "Quitar {{title}}",
-  stopRemoved: "Has quitado «{{title}}»",
   stats: {
     distance: "Distancia",
     walking: "A pie",
@@ -57,7 +56,6 @@ export const route: typeof english = {
   guest: {
     title: "Crea tu propio paseo",
     message: "Inicia sesión para unir murales en una ruta y compartirla.",
-    signIn: "Iniciar sesión",
   },
   builder: {
     emptyTitle: "Elige las paradas",
@@ -69,17 +67,18 @@ export const route: typeof english = {
     reordered: "Paradas reordenadas",
     alreadyBest: "Este orden ya es el más corto",
     reorder: "Reordenar {{title}}",
+    remove: "Quitar de la ruta",
+    stopUnavailable: "«{{title}}» ya no está disponible y se ha quitado de la ruta.",
     moveUp: "Subir",
     moveDown: "Bajar",
     moved: "{{title}} es ahora la parada {{number}}",
     draftKept: "Borrador guardado",
     discardDraft: "Descartar el borrador",
     discardDraftTitle: "¿Descartar el borrador?",
-    discardChangesTitle: "¿Descartar los cambios?",
-    keepEditing: "Seguir editando",
   },
   picker: {
-    mapTitle: "Toca los murales en orden",
+    mapTitle: "Elige paradas",
+    mapHint: "Toca los murales que quieras visitar.",
     favouritesTitle: "Tus favoritos",
     done_one: "Listo · {{count}} parada",
     done_other: "Listo · {{count}} paradas",
@@ -114,7 +113,6 @@ export const route: typeof english = {
   },
   addTo: {
     yourRoutes: "Tus rutas",
-    newRouteDescription: "Empieza una con este mural",
     draft: "Tu borrador",
     emptyTitle: "Aún no tienes rutas",
     emptyMessage: "Empieza la primera con este mural.",

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { listLegPoints, type WalkingLine } from "@/lib/geo/walking-line";
 import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
+import { StopMarkers } from "@/pages/route/components/stop-markers/StopMarkers";
 import { fitCamera } from "@/shared/map/camera";
 import { MapView } from "@/shared/map/map-view/MapView";
 import { RouteLine } from "@/shared/map/route-line/RouteLine";
-import { StopMarker } from "@/shared/map/stop-marker/StopMarker";
 import { UserMarker } from "@/shared/map/user-marker/UserMarker";
 
 type RouteMapProps = {
@@ -34,7 +33,6 @@ export const RouteMap = ({
   canOpenStops,
   style,
 }: RouteMapProps) => {
-  const { t } = useTranslation();
   const points = listLegPoints(line.legs);
   const padding = { top: topInset + MARKER_CLEARANCE, bottom: MARKER_CLEARANCE };
 
@@ -43,15 +41,10 @@ export const RouteMap = ({
       <RouteLine id="route" points={points} isApproximate={line.is_approximate} />
       <UserMarker />
       {origin && <OriginMarker position={origin} />}
-      {stops.map((stop, index) => (
-        <StopMarker
-          key={stop.id}
-          position={stop}
-          number={index + 1}
-          label={t("route.stop", { number: index + 1, title: stop.title })}
-          onPress={canOpenStops ? () => router.push(`/m/${stop.id}`) : undefined}
-        />
-      ))}
+      <StopMarkers
+        stops={stops}
+        onPress={canOpenStops ? ({ id }) => router.push(`/m/${id}`) : undefined}
+      />
     </MapView>
   );
 };

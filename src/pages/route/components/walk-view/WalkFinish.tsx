@@ -20,7 +20,7 @@ import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
 
-export type FinishAction = { icon: LucideIcon; label: string; onPress: () => void };
+export type FinishAction = { icon?: LucideIcon; label: string; onPress: () => void };
 
 type WalkFinishProps = { session: WalkSession; action?: FinishAction; onDone: () => void };
 

@@ -6,6 +6,7 @@ import { calculateDistance } from "@/lib/geo/coordinates";
 import { useLocationStore } from "@/lib/geo/user-location";
 import { listLegPoints } from "@/lib/geo/walking-line";
 import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
+import { StopMarkers } from "@/pages/route/components/stop-markers/StopMarkers";
 import type { WalkSession } from "@/pages/route/walk/useWalkSession";
 import { getArrivalLeg } from "@/pages/route/walk/walk";
 import { fitCamera } from "@/shared/map/camera";
@@ -13,7 +14,6 @@ import { LocateButton } from "@/shared/map/locate-button/LocateButton";
 import { type MapHandle, MapView } from "@/shared/map/map-view/MapView";
 import { PhotoPin } from "@/shared/map/photo-pin/PhotoPin";
 import { RouteLine } from "@/shared/map/route-line/RouteLine";
-import { StopMarker } from "@/shared/map/stop-marker/StopMarker";
 import { UserMarker } from "@/shared/map/user-marker/UserMarker";
 import { radius, screenMargin, spacing } from "@/theme/scales";
 
@@ -25,7 +25,7 @@ const PIN_LIFT = 15;
 const PIN_CLEARANCE = 88;
 
 /** Frames the way to each next stop once, so that a new GPS fix never undoes the user's pan. */
-export const WalkMap = ({ session: { walk, outcomes }, nextStop, topInset }: WalkMapProps) => {
+export const WalkMap = ({ session: { walk, visitedStops }, nextStop, topInset }: WalkMapProps) => {
   const { t } = useTranslation();
   const mapRef = useRef<MapHandle>(null);
   const isNearby = useLocationStore(
@@ -64,15 +64,7 @@ export const WalkMap = ({ session: { walk, outcomes }, nextStop, topInset }: Wal
         />
         <UserMarker />
         {walk.origin && <OriginMarker position={walk.origin} />}
-        {walk.stops.map((stop, index) => (
-          <StopMarker
-            key={stop.id}
-            position={stop}
-            number={index + 1}
-            isVisited={outcomes.get(stop.id) === "visited"}
-            label={t("route.stop", { number: index + 1, title: stop.title })}
-          />
-        ))}
+        <StopMarkers stops={walk.stops} visitedStops={visitedStops} />
         <PhotoPin
           key={`pin-${nextStop.id}`}
           isLarge

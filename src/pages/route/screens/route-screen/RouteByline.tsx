@@ -32,6 +32,7 @@ export const RouteByline = ({ route }: { route: RouteDetail }) => {
           <Button
             isCompact
             isSelected={isFollowing}
+            selectedTone="route"
             label={t(isFollowing ? "route.detail.following" : "route.detail.follow")}
             onPress={toggleFollow}
           />

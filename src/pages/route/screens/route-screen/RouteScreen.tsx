@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { useFormatters } from "@/lib/i18n/formatters";
-import { RouteState } from "@/pages/route/components/route-state/RouteState";
+import { RoutePlaceholder } from "@/pages/route/components/route-placeholder/RoutePlaceholder";
 import { StopRow } from "@/pages/route/components/stop-row/StopRow";
 import { useRoute } from "@/pages/route/hooks/useRoute";
 import { RouteFooter } from "@/pages/route/screens/route-screen/RouteFooter";
@@ -23,6 +23,9 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
   const [isRefreshing, setIsRefreshing] = useState(false);
   useAndroidBack(() => setIsMapExpanded(false), isMapExpanded);
 
+  const route = query.data;
+  if (!route) return <RoutePlaceholder query={query} />;
+
   const refreshRoute = async () => {
     setIsRefreshing(true);
     await query.refetch();
@@ -33,24 +36,20 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
   );
 
   return (
-    <RouteState query={query}>
-      {(route) => (
-        <Screen isFullBleed>
-          <RouteHero route={route} isExpanded={isMapExpanded} onExpand={setIsMapExpanded} />
-          {!isMapExpanded && (
-            <ScrollBody isFullBleed refreshControl={refreshControl}>
-              <RouteOverview route={route} writes={query.writes} />
-              {route.stops.map((stop, index) => {
-                const leg = route.legs[index - 1];
-                const legText = leg ? formatDistance(leg.distance_m) : t("route.detail.start");
-                const trailing = <Text variant="mono">{legText}</Text>;
-                return <StopRow key={stop.id} stop={stop} number={index + 1} trailing={trailing} />;
-              })}
-            </ScrollBody>
-          )}
-          <RouteFooter route={route} />
-        </Screen>
+    <Screen isFullBleed>
+      <RouteHero route={route} isExpanded={isMapExpanded} onExpand={setIsMapExpanded} />
+      {!isMapExpanded && (
+        <ScrollBody isFullBleed refreshControl={refreshControl}>
+          <RouteOverview route={route} writes={query.writes} />
+          {route.stops.map((stop, index) => {
+            const leg = route.legs[index - 1];
+            const legText = leg ? formatDistance(leg.distance_m) : t("route.detail.start");
+            const trailing = <Text variant="mono">{legText}</Text>;
+            return <StopRow key={stop.id} stop={stop} number={index + 1} trailing={trailing} />;
+          })}
+        </ScrollBody>
       )}
-    </RouteState>
+      <RouteFooter route={route} />
+    </Screen>
   );
 };

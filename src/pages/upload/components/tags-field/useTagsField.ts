@@ -2,8 +2,8 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { listTagsOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import { appendTags } from "@/lib/tags/tags";
 import { MURAL_LIMITS, type MuralFormValues } from "@/pages/upload/form/mural-form";
-import { appendTags } from "@/pages/upload/form/tags";
 import { useMuralForm, useMuralValue } from "@/pages/upload/hooks/useMuralForm";
 import { useSuggestionQuery } from "@/pages/upload/hooks/useSuggestionQuery";
 

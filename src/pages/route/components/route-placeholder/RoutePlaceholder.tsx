@@ -1,28 +1,19 @@
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isNotFoundError } from "@/lib/api/errors";
-import type { RouteDetail } from "@/lib/api/generated/types.gen";
-import { RouteSkeleton } from "@/pages/route/components/route-state/RouteSkeleton";
+import { RouteSkeleton } from "@/pages/route/components/route-placeholder/RouteSkeleton";
 import type { useRoute } from "@/pages/route/hooks/useRoute";
 import { Header } from "@/shared/ui/header/Header";
 import { QueryPlaceholder } from "@/shared/ui/query-state/QueryPlaceholder";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { NotAvailableState } from "@/shared/ui/states/NotAvailableState";
 
-type RouteStateProps = {
-  query: ReturnType<typeof useRoute>;
-  children: (route: RouteDetail) => ReactNode;
-};
-
-/** Renders `children` with the route, or a whole screen that explains its absence. */
-export const RouteState = ({ query, children }: RouteStateProps) => {
+/** A whole screen for a route that is loading, has failed to load or is not available. */
+export const RoutePlaceholder = ({ query }: { query: ReturnType<typeof useRoute> }) => {
   const { t } = useTranslation();
-  if (query.data && !isNotFoundError(query.error)) return children(query.data);
 
   return (
     <Screen>
       <Header />
-      {query.isDeleted ? (
+      {query.isUnavailable ? (
         <NotAvailableState />
       ) : (
         <QueryPlaceholder

@@ -1,0 +1,42 @@
+import { useMutation } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { getErrorMessage } from "@/lib/api/error-messages";
+import { generateWalk } from "@/lib/api/generated/sdk.gen";
+import type { GenerateWalkRequest } from "@/lib/api/generated/types.gen";
+import type { Coordinates } from "@/lib/geo/coordinates";
+import { showProblem } from "@/pages/route/draft/stop-rules";
+import { TooFewMurals } from "@/pages/route/screens/walk-planner-screen/TooFewMurals";
+import {
+  DEFAULT_OPTIONS,
+  WalkOptionsForm,
+} from "@/pages/route/screens/walk-planner-screen/WalkOptionsForm";
+import { WalkPlan } from "@/pages/route/screens/walk-planner-screen/WalkPlan";
+import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
+
+/** Asks for the options, then shows the walk that the server made from `origin`. */
+export const WalkPlannerScreen = ({ origin }: { origin: Coordinates }) => {
+  const isFocused = useIsFocused();
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const { data, variables, mutate, reset, isPending } = useMutation({
+    mutationFn: async (body: GenerateWalkRequest) => (await generateWalk({ body })).data,
+    onError: (error) => showProblem(getErrorMessage(error)),
+  });
+  const generateFrom = ({ lat, lng }: Coordinates) => mutate({ ...options, lat, lng });
+  useAndroidBack(reset, isFocused && data !== undefined);
+
+  if (!data) {
+    return (
+      <WalkOptionsForm
+        options={options}
+        isGenerating={isPending}
+        onChange={setOptions}
+        onSubmit={() => generateFrom(origin)}
+      />
+    );
+  }
+  if (data.stops.length === 0) {
+    return <TooFewMurals area={data.nearest_area} onChooseArea={generateFrom} onBack={reset} />;
+  }
+  return <WalkPlan generatedWalk={data} request={variables} onBack={reset} />;
+};
