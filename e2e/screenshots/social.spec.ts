@@ -26,13 +26,36 @@ const pressButton = (page: Page, name: string) =>
 defineScreenshots("feed", async ({ openApp, t, capture }) => {
   const account = await startSession("marta@example.com");
   const page = await openApp("/feed", { account, position: POBLENOU });
+  await page.waitForLoadState("networkidle");
   await capture(page, "feed");
+
+  await page.context().setOffline(true);
+  await page.mouse.move(100, 300);
+  await page.mouse.wheel(0, 260);
+  await capture(page, "feed-offline");
+  await page.context().setOffline(false);
 
   await pressButton(page, t("notification.title"));
   await capture(page, "notifications");
 
   await capture(await openApp("/feed"), "feed-guest");
   await capture(await openApp("/feed", { account: await createAccount() }), "feed-empty");
+});
+
+defineScreenshots("loading and failure", async ({ openApp, capture }) => {
+  const page = await openApp(`${API_URL}/health`, { account: await createAccount() });
+  for (const [path, endpoint, name] of [
+    ["/feed", "/feed", "feed"],
+    ["/u/lluna", "/users/lluna", "profile"],
+  ] as const) {
+    await page.route(API_URL + endpoint, () => undefined);
+    await page.goto(path);
+    await capture(page, `${name}-loading`);
+  }
+
+  await page.route(`${API_URL}/feed`, (route) => route.fulfill({ status: 400, json: {} }));
+  await page.goto("/feed");
+  await capture(page, "feed-error");
 });
 
 defineScreenshots("artist profile", async ({ openApp, t, capture }) => {
@@ -52,6 +75,7 @@ defineScreenshots("artist profile", async ({ openApp, t, capture }) => {
 
 defineScreenshots("own profile", async ({ openApp, t, capture }) => {
   const page = await openApp("/profile", { account: await startSession("marta@example.com") });
+  await page.waitForLoadState("networkidle");
   await capture(page, "profile-own");
 
   await openTab(page, t("profile.tabs.routes"));
@@ -63,7 +87,7 @@ defineScreenshots("own profile", async ({ openApp, t, capture }) => {
     ["/favourites", "favourites"],
     ["/my-content", "my-content"],
   ] as const) {
-    await page.goto(path);
+    await page.goto(path, { waitUntil: "networkidle" });
     await capture(page, name);
   }
 });
