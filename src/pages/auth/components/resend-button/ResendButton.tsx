@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { useSignInLinkRequest } from "@/pages/auth/hooks/useSignInLinkRequest";
 import { Button } from "@/shared/ui/button/Button";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 const COOLDOWN_S = 30;
@@ -31,7 +31,7 @@ export const ResendButton = ({ email, onResent }: { email: string; onResent: () 
         showToast(t("auth.code.resent"), { tone: "success" });
         onResent();
       },
-      onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
+      onError: showErrorToast,
     });
 
   return (

@@ -8,10 +8,10 @@ import { shareDataExport } from "@/lib/api/data-export";
 import type { Me } from "@/lib/api/generated/types.gen";
 import { useUnsentCount } from "@/lib/outbox/usePendingWrites";
 import { confirmSignOut } from "@/pages/settings/end-session";
-import { showErrorToast } from "@/pages/settings/error-toast";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
 import { Section } from "@/shared/ui/section/Section";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { useTheme } from "@/theme/useTheme";
 
 /** Signing out works while `me` has not loaded. */

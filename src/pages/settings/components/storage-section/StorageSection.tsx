@@ -5,12 +5,12 @@ import { PHOTO_CACHE_LIMIT_BYTES } from "@/lib/cache/photo-cache";
 import { useCacheSize } from "@/lib/cache/useCacheSize";
 import { useFormatters } from "@/lib/i18n/formatters";
 import { useUnsentCount } from "@/lib/outbox/usePendingWrites";
-import { showErrorToast } from "@/pages/settings/error-toast";
 import { Button } from "@/shared/ui/button/Button";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
 import { ProgressBar } from "@/shared/ui/progress-bar/ProgressBar";
 import { Section } from "@/shared/ui/section/Section";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 export const StorageSection = () => {

@@ -9,7 +9,6 @@ import { HomeCityRow } from "@/pages/settings/components/home-city-row/HomeCityR
 import { NotificationSection } from "@/pages/settings/components/notification-section/NotificationSection";
 import { PrivacySection } from "@/pages/settings/components/privacy-section/PrivacySection";
 import { StorageSection } from "@/pages/settings/components/storage-section/StorageSection";
-import { showErrorToast } from "@/pages/settings/error-toast";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { Button } from "@/shared/ui/button/Button";
 import { Header } from "@/shared/ui/header/Header";
@@ -18,6 +17,7 @@ import { QueryPlaceholder } from "@/shared/ui/query-state/QueryPlaceholder";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { Section } from "@/shared/ui/section/Section";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
