@@ -7,6 +7,7 @@ import { removeCreditAction } from "@/lib/outbox/actions/remove-credit-action";
 import { enqueueAndReport } from "@/lib/outbox/outbox";
 import { usePendingPayload } from "@/lib/outbox/usePendingWrites";
 import { RequestButtons } from "@/pages/notification/components/request-buttons/RequestButtons";
+import { TEXT_INSET } from "@/pages/notification/row-layout";
 import { FollowButton } from "@/shared/relationships/follow-button/FollowButton";
 import { Avatar } from "@/shared/ui/avatar/Avatar";
 import { Button } from "@/shared/ui/button/Button";
@@ -18,8 +19,6 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
-
-const AVATAR_SIZE = 40;
 
 const getTargetPath = ({ type, target_type, target_id, actor }: Notification) => {
   if (target_type === "user") return `/u/${actor.handle}`;
@@ -89,5 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceRaised,
   },
-  actions: { marginTop: spacing.sm, marginLeft: AVATAR_SIZE + spacing.md },
+  actions: { marginTop: spacing.sm, marginLeft: TEXT_INSET },
 }));

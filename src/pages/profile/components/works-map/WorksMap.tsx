@@ -24,7 +24,8 @@ const openMurals = (pins: MuralPin[]) => {
 };
 
 export const WorksMap = ({ murals, query }: WorksMapProps) => {
-  const { height } = useWindowDimensions();
+  // The list cell has a grid column's width for one layout pass, which would skew the camera fit.
+  const { width, height } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState<MapRegion>();
   const { fetchNextPage } = query;
@@ -41,7 +42,7 @@ export const WorksMap = ({ murals, query }: WorksMapProps) => {
       ref={mapRef}
       camera={fitCamera(murals, { top: 72 })}
       onRegionChange={setRegion}
-      style={{ height: height * HEIGHT_FRACTION }}
+      style={{ width, height: height * HEIGHT_FRACTION }}
     >
       <MuralPins
         pins={murals}
