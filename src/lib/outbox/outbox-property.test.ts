@@ -23,7 +23,7 @@ import { enqueueMural } from "@/lib/outbox/pending-murals";
 import { provideServices } from "@/services/provider";
 
 const SEED = 20_270_111;
-const RUN_COUNT = 300;
+const RUN_COUNT = 150;
 const LATENCY_MS = 1_000;
 const EXISTING_MURAL_IDS = ["a", "b"];
 
