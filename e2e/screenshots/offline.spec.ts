@@ -15,7 +15,9 @@ defineScreenshots("unsent writes", async ({ openApp, t, capture }) => {
   await expect(page.getByRole("heading", { name: mural.title })).toBeVisible();
   await goOffline(page);
   await pressButton(page, t("mural.like", { count: 0 }));
-  await expect(page.getByText(t("offline.banner.unsent", { count: 1 }))).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: t("offline.banner.unsent", { count: 1 }) }),
+  ).toBeVisible();
 
   await page.goto("/upload");
   await choosePhotos(page, t("upload.photos.gallery"), 3);
@@ -27,7 +29,7 @@ defineScreenshots("unsent writes", async ({ openApp, t, capture }) => {
   await expect(page.getByText(t("mural.notices.unpublished"))).toBeVisible();
 
   await page.goto("/");
-  const banner = page.getByText(t("offline.banner.unsent", { count: 2 }));
+  const banner = page.getByRole("button", { name: t("offline.banner.unsent", { count: 2 }) });
   await expect(banner).toBeVisible();
   await capture(page, "offline-map-pending");
 

@@ -4,6 +4,8 @@ import { APP_URL } from "./environment";
 /** Cuts the network. The app's own files still load, because a phone has them installed. */
 export const goOffline = async (page: Page) => {
   const context = page.context();
+  // Chromium treats a fulfilled page as a public site, which needs this to call localhost.
+  await context.grantPermissions(["local-network-access"]);
   await context.route(`${APP_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );

@@ -34,7 +34,7 @@ test("acceptance check 8: an opened route can be walked in airplane mode", async
 
   await expect(page.getByRole("progressbar", { name: "1 of 2" })).toBeVisible();
   await pressButton(page, "All stops");
-  const stopList = page.getByRole("dialog", { name: "All stops" });
+  const stopList = page.getByRole("dialog", { name: route.title });
   for (const { title } of stops) await expect(stopList.getByText(title)).toBeVisible();
   await expect(stopList.locator("img[src^='blob:']:not([style*='blur'])")).toHaveCount(2);
 });
@@ -51,9 +51,9 @@ test("acceptance check 9: a like made offline syncs once", async ({ openApp }) =
 
   await goOffline(page);
   await pressButton(page, "Like, 0 likes");
-  await expect(page.getByText("1 to send")).toBeVisible();
+  await expect(page.getByRole("button", { name: "1 to send" })).toBeVisible();
   await page.reload();
-  await expect(page.getByText("1 to send")).toBeVisible();
+  await expect(page.getByRole("button", { name: "1 to send" })).toBeVisible();
   await goOnline(page);
 
   const options = { client: account.client, path: { mural_id: mural.id } };

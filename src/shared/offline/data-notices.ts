@@ -9,7 +9,7 @@ import { showToast } from "@/shared/ui/toast/toast-store";
 const showRejection = ({ definition, payload, failure }: Rejection): void => {
   const { label } = definition.describe(payload, i18n.t);
   const isKept = failure.isRefusal && definition.kind !== "toggle";
-  const review = { label: i18n.t("offline.review"), onPress: () => router.push("/outbox") };
+  const review = { label: i18n.t("offline.review"), onPress: () => router.navigate("/outbox") };
   showToast(i18n.t("offline.rejected", { label, reason: getFailureMessage(failure) }), {
     tone: "error",
     action: isKept ? review : undefined,

@@ -6,7 +6,6 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useIsOnline } from "@/lib/network/connection-store";
 import { useFailedCount, useUnsentCount } from "@/lib/outbox/usePendingWrites";
 import { Icon } from "@/shared/ui/icon/Icon";
-import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { borderWidth, minimumTouchSize, radius, screenMargin, spacing } from "@/theme/scales";
@@ -32,7 +31,7 @@ export const OfflineBanner = ({ message, style }: OfflineBannerProps) => {
   const content = (
     <>
       <Icon icon={isOnline ? TriangleAlert : WifiOff} size="sm" color="warning" />
-      <Row shouldWrap style={styles.text}>
+      <View style={styles.text}>
         <Text variant="bodyStrong" color="warning" style={styles.label}>
           {isOnline
             ? t("offline.banner.failed", { count: failedCount })
@@ -43,7 +42,7 @@ export const OfflineBanner = ({ message, style }: OfflineBannerProps) => {
             {message ?? t("offline.banner.message")}
           </Text>
         )}
-      </Row>
+      </View>
       {unsentCount > 0 && (
         <Text variant="mono" color="warning" style={styles.count}>
           {isOnline ? t("offline.review") : t("offline.banner.unsent", { count: unsentCount })}
@@ -77,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.warningBackground,
   },
   margins: { marginHorizontal: screenMargin, marginBottom: spacing.sm },
-  text: { flex: 1, rowGap: 0 },
+  text: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   label: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
   count: { maxWidth: "35%", textAlign: "right" },
 }));

@@ -9,8 +9,8 @@ export const offline: typeof english = {
     "La sessió ha caducat. Torna a iniciar-la: el que quedi per enviar continua al mòbil.",
   banner: {
     title: "Sense connexió",
-    message: "Veus contingut desat",
-    pins: "Veus marcadors desats",
+    message: "Contingut desat",
+    pins: "Murals desats",
     unsent_one: "{{count}} per enviar",
     unsent_other: "{{count}} per enviar",
     failed_one: "{{count}} canvi no s’ha enviat",

@@ -9,8 +9,8 @@ export const offline: typeof english = {
     "Tu sesión ha caducado. Vuelve a iniciarla: lo que quede por enviar sigue en tu móvil.",
   banner: {
     title: "Sin conexión",
-    message: "Ves contenido guardado",
-    pins: "Ves marcadores guardados",
+    message: "Contenido guardado",
+    pins: "Murales guardados",
     unsent_one: "{{count}} por enviar",
     unsent_other: "{{count}} por enviar",
     failed_one: "{{count}} cambio no se ha enviado",

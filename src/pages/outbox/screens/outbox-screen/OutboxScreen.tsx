@@ -1,11 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import CheckCheck from "lucide-react-native/icons/check-check";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "@/lib/network/connection-store";
 import { resendWrites } from "@/lib/outbox/outbox";
 import { useOutboxStore } from "@/lib/outbox/outbox-store";
+import { useFailedCount } from "@/lib/outbox/usePendingWrites";
 import { WriteRow } from "@/pages/outbox/components/write-row/WriteRow";
 import { Button } from "@/shared/ui/button/Button";
 import { Divider } from "@/shared/ui/divider/Divider";
@@ -15,6 +17,7 @@ import { Header } from "@/shared/ui/header/Header";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
 import { Text } from "@/shared/ui/text/Text";
+import { hideToast } from "@/shared/ui/toast/toast-store";
 import { screenMargin, spacing } from "@/theme/scales";
 
 export const OutboxScreen = () => {
@@ -25,6 +28,12 @@ export const OutboxScreen = () => {
   const hasStalledWrite = writes.some(
     ({ isWaitingToRetry, failure }) => isWaitingToRetry || (failure && !failure.isRefusal),
   );
+  const failedCount = useFailedCount();
+
+  // The row shows the failure, and the toast would cover its buttons.
+  useEffect(() => {
+    if (failedCount > 0) hideToast();
+  }, [failedCount]);
 
   return (
     <Screen>
