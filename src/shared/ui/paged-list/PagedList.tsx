@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { onlineManager } from "@tanstack/react-query";
-import { type ReactElement, type Ref, useState } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useRefreshControl } from "@/shared/hooks/useRefreshControl";
 import { NextPageFooter } from "@/shared/ui/paged-list/NextPageFooter";
 import {
   QueryPlaceholder,
@@ -10,7 +10,6 @@ import {
   type QueryStatus,
 } from "@/shared/ui/query-state/QueryPlaceholder";
 import { spacing } from "@/theme/scales";
-import { useTheme } from "@/theme/useTheme";
 
 /** The part of a `useInfiniteQuery` result that the list reads. */
 export type PagedQuery<Item> = QueryStatus & {
@@ -35,17 +34,10 @@ export type PagedListProps<Item> = Omit<FlashListProps<Item>, "data"> &
 /** A FlashList over a cursor-paged query, with every state and pull to refresh. */
 export const PagedList = <Item,>(props: PagedListProps<Item>) => {
   const { query, items, empty, skeleton, errorTitle, contentContainerStyle, ...listProps } = props;
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(query.refetch);
   const rows = props.items ? props.items : props.query.data?.pages.flatMap((page) => page.results);
 
-  const refreshRows = async () => {
-    if (!onlineManager.isOnline()) return;
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  };
   const loadNextPage = () => {
     const isIdle = query.fetchStatus === "idle" && !query.isFetchNextPageError;
     if (query.hasNextPage && isIdle) query.fetchNextPage();
@@ -59,15 +51,7 @@ export const PagedList = <Item,>(props: PagedListProps<Item>) => {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshRows}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
       ListEmptyComponent={
         query.data ? (
           empty

@@ -3,6 +3,7 @@ import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionRow } from "@/pages/mural/components/action-row/ActionRow";
 import { ArtistRow } from "@/pages/mural/components/artist-row/ArtistRow";
 import { CollapsingHeader } from "@/pages/mural/components/collapsing-header/CollapsingHeader";
@@ -19,6 +20,7 @@ import { RelatedMurals } from "@/pages/mural/components/related-murals/RelatedMu
 import { useHeroHeight } from "@/pages/mural/hooks/useHeroHeight";
 import type { MuralState } from "@/pages/mural/hooks/useMural";
 import { getIsShareable, shareMural, showMuralMenu } from "@/pages/mural/mural-menu";
+import { useRefreshControl } from "@/shared/hooks/useRefreshControl";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { Column } from "@/shared/ui/column/Column";
 import type { QueryStatus } from "@/shared/ui/query-state/QueryPlaceholder";
@@ -33,6 +35,7 @@ export const MuralView = ({ mural, source, writes, query }: MuralViewProps) => {
   const heroHeight = useHeroHeight();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const refreshControl = useRefreshControl(query.refetch, useSafeAreaInsets().top);
   const isComplete = source === "detail";
 
   return (
@@ -54,7 +57,12 @@ export const MuralView = ({ mural, source, writes, query }: MuralViewProps) => {
           },
         ]}
       />
-      <ScrollBody isFullBleed onScroll={handleScroll} scrollEventThrottle={16}>
+      <ScrollBody
+        isFullBleed
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        refreshControl={refreshControl}
+      >
         <PhotoCarousel mural={mural} height={heroHeight} />
         <Column gap="lg" style={styles.content}>
           <OfflineBanner style={styles.banner} />

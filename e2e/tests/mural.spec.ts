@@ -1,0 +1,90 @@
+import { randomUUID } from "node:crypto";
+import { expect, type Page } from "@playwright/test";
+import { createComment, setSighting } from "@/lib/api/generated/sdk.gen";
+import { createAccount } from "../support/accounts";
+import { createEmptyArea, publishMural } from "../support/content";
+import { test } from "../support/fixtures";
+import { dragFingers, swipeHorizontally } from "../support/gestures";
+import { findSampleMural } from "../support/sample-content";
+
+const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+
+test("a mural goes gone after two reports, and returns when its owner sees it", async ({
+  openApp,
+}) => {
+  const [owner, position] = [await createAccount(), createEmptyArea()];
+  const mural = await publishMural(owner, position);
+  await setSighting({
+    client: (await createAccount()).client,
+    path: { mural_id: mural.id },
+    body: { id: randomUUID(), state: "gone" },
+  });
+  const page = await openApp("/", { account: await createAccount(), position });
+  const pin = getButton(page, `Pin: ${mural.title}`);
+  await pin.click();
+  await getButton(page, "View mural").click();
+
+  await getButton(page, "It’s gone").click();
+  await getButton(page, "Yes, it’s gone").click();
+
+  await expect(page.getByText("From the archive")).toBeVisible();
+  await getButton(page, "Show on the map").click();
+  await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
+  await expect(pin).toBeHidden();
+
+  const ownerPage = await openApp(`/m/${mural.id}`, { account: owner });
+  await getButton(ownerPage, "I’ve seen it").click();
+
+  await expect(ownerPage.getByText("Still there · confirmed just now")).toBeVisible();
+  await expect(ownerPage.getByText("From the archive")).toBeHidden();
+  await getButton(ownerPage, "Show on the map").click();
+  await expect(getButton(ownerPage, `Pin: ${mural.title}`)).toBeVisible();
+});
+
+test("a comment of another user arrives over the socket, without a reload", async ({ openApp }) => {
+  const owner = await createAccount();
+  const mural = await publishMural(owner);
+  const page = await openApp(`/m/${mural.id}`, { account: await createAccount() });
+  await getButton(page, "0 comments").click();
+  await page.getByRole("textbox", { name: "Add a comment" }).fill("Who painted this?");
+  await getButton(page, "Send comment").click();
+  await expect(page.getByText("Sending…")).toHaveCount(0);
+
+  const body = { id: randomUUID(), body: "A neighbour did." };
+  await createComment({ client: owner.client, path: { mural_id: mural.id }, body });
+
+  await expect(page.getByText("A neighbour did.").last()).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(getButton(page, "2 comments")).toBeVisible();
+});
+
+test("the photos swipe, open full screen, and zoom by pinch and double tap", async ({
+  openApp,
+}) => {
+  const mural = await findSampleMural();
+  const page = await openApp(`/m/${mural.id}`);
+  await expect(getButton(page, `Photo 2 of ${mural.photo_count}`)).toBeAttached();
+
+  await swipeHorizontally(page, 200, 340, 40);
+  await expect(page.getByText(`2 / ${mural.photo_count}`)).toBeVisible();
+  await page.touchscreen.tap(195, 200);
+  await expect(page).toHaveURL(/photos\?index=1/);
+
+  const photo = page.getByRole("img", { name: mural.title }).last();
+  const measureWidth = async () => Math.round((await photo.boundingBox())?.width ?? 0);
+  await expect.poll(measureWidth).toBe(390);
+  await dragFingers(
+    page,
+    [
+      { x: 160, y: 420 },
+      { x: 40, y: 420 },
+    ],
+    [
+      { x: 230, y: 420 },
+      { x: 350, y: 420 },
+    ],
+  );
+  await expect.poll(measureWidth).toBeGreaterThan(600);
+  await page.mouse.dblclick(195, 420);
+  await expect.poll(measureWidth).toBe(390);
+});
