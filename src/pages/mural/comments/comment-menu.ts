@@ -49,7 +49,7 @@ export const showCommentMenu = (
         label: i18n.t("common.delete"),
         icon: Trash2,
         isDestructive: true,
-        onPress: () => confirmDeletion(mural, comment),
+        onPress: () => (isUnsent ? confirmDiscard(write.id) : confirmDeletion(mural, comment)),
       },
     ],
   });
