@@ -29,6 +29,9 @@ const createProject = (platform) => {
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@assets/(.*)$": "<rootDir>/assets/$1",
       "^@dev/(.*)$": "<rootDir>/dev/$1",
+      // Metro bundles this source too. The CommonJS build loses some of its worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
       // expo-router's test library installs this mock, which lacks APIs that our libraries call.
       "^react-native-reanimated/mock$": "<rootDir>/node_modules/react-native-reanimated/src",
     },

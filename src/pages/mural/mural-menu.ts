@@ -5,7 +5,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import UserX from "lucide-react-native/icons/user-x";
 import { getApiUrl } from "@/lib/api/api-url";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { i18n } from "@/lib/i18n/i18n";
 import { removeCreditAction } from "@/lib/outbox/actions/remove-credit-action";
@@ -16,6 +15,7 @@ import { showActionMenu } from "@/shared/ui/dialog/action-menu";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { goBack } from "@/shared/ui/header/go-back";
 import { copyLink, showShareMenu } from "@/shared/ui/share-menu/share-menu";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 const getMuralUrl = (mural: MuralDetail) => getApiUrl(`/m/${mural.id}`);
@@ -40,7 +40,7 @@ const confirmDeletion = async (mural: MuralDetail) => {
     goBack();
     showToast(i18n.t("mural.deletion.done"));
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: "error" });
+    showErrorToast(error);
   }
 };
 

@@ -8,6 +8,7 @@ import { createCommentAction, deleteCommentAction } from "@/lib/outbox/actions/c
 import { enqueueAndReport } from "@/lib/outbox/outbox";
 import { getIsEditable } from "@/pages/mural/comments/comment-rules";
 import type { CommentEntry } from "@/pages/mural/comments/useComments";
+import { confirmDiscard } from "@/shared/offline/confirm-discard";
 import { openReport } from "@/shared/reports/open-report";
 import { showActionMenu } from "@/shared/ui/dialog/action-menu";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";

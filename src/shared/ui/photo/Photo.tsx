@@ -50,7 +50,8 @@ export const Photo = ({
       recyclingKey={photo?.url}
       // The file is already on disk, in the cache that the app can measure and trim.
       cachePolicy="memory"
-      transition={FADE_DURATION_MS}
+      // A second fade that starts during the thumbnail's can leave neither image visible.
+      transition={fullSizeUri ? 0 : FADE_DURATION_MS}
     />
   );
 };

@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { isNotFoundError } from "@/lib/api/errors";
 import { listReportedItemsInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import { dismissReports, hideReportedItem } from "@/lib/api/generated/sdk.gen";
@@ -10,6 +9,7 @@ import { queryClient } from "@/lib/cache/query-client";
 import { i18n } from "@/lib/i18n/i18n";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 export type Decision = "hide" | "dismiss";
@@ -48,7 +48,7 @@ export const useDecision = ({ target_type, target_id, user }: QueueItem) => {
     },
     onError: (error) => {
       if (isNotFoundError(error)) removeFromCachedQueue(target_id);
-      showToast(getErrorMessage(error), { tone: "error" });
+      showErrorToast(error);
     },
   });
 

@@ -9,11 +9,13 @@ import {
   validateNote,
 } from "@/pages/moderation/form/report-form";
 import { Button } from "@/shared/ui/button/Button";
+import { Column } from "@/shared/ui/column/Column";
 import { Field } from "@/shared/ui/field/Field";
 import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 import { RadioRow } from "@/shared/ui/radio-row/RadioRow";
 import { SheetScreen } from "@/shared/ui/sheet-screen/SheetScreen";
 import { Text } from "@/shared/ui/text/Text";
+import { controlHeight, spacing } from "@/theme/scales";
 
 export const ReportSheet = ({ target }: { target: ReportTargetRequest }) => {
   const { t } = useTranslation();
@@ -24,20 +26,37 @@ export const ReportSheet = ({ target }: { target: ReportTargetRequest }) => {
     rules: { required: t("moderation.report.reasonError"), deps: "note" },
   });
 
+  const noteLabel = t(
+    `moderation.report.${field.value === "other" ? "noteLabel" : "optionalNoteLabel"}`,
+  );
+
+  // The note and every error are in the footer, which stays above the keyboard.
+  const footer = (
+    <Field error={fieldState.error?.message}>
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        rules={{ validate: validateNote }}
+        label={noteLabel}
+        placeholder={t("moderation.report.notePlaceholder")}
+        maxLength={MAX_NOTE_LENGTH}
+        onChangeText={setDraft}
+        style={styles.note}
+      />
+      <Button
+        variant="primary"
+        label={t("moderation.report.send")}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </Field>
+  );
+
   return (
-    <SheetScreen
-      title={t(`moderation.report.titles.${target.target_type}`)}
-      footer={
-        <Button
-          variant="primary"
-          label={t("moderation.report.send")}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
-      <Text color="textSecondary">{t("moderation.report.message")}</Text>
-      <Field label={t("moderation.report.reasonLabel")} error={fieldState.error?.message}>
+    <SheetScreen title={t(`moderation.report.titles.${target.target_type}`)} footer={footer}>
+      <Column gap="xs" style={styles.reasons}>
+        <Text variant="caption">{t("moderation.report.message")}</Text>
         <View role="radiogroup" aria-label={t("moderation.report.reasonLabel")}>
           {REASONS_BY_TARGET_TYPE[target.target_type].map((reason) => (
             <RadioRow
@@ -48,22 +67,13 @@ export const ReportSheet = ({ target }: { target: ReportTargetRequest }) => {
             />
           ))}
         </View>
-      </Field>
-      <FormTextField
-        multiline
-        control={control}
-        name="note"
-        rules={{ validate: validateNote }}
-        label={t(
-          `moderation.report.${field.value === "other" ? "noteLabel" : "optionalNoteLabel"}`,
-        )}
-        placeholder={t("moderation.report.notePlaceholder")}
-        maxLength={MAX_NOTE_LENGTH}
-        onChangeText={setDraft}
-        style={styles.note}
-      />
+      </Column>
     </SheetScreen>
   );
 };
 
-const styles = StyleSheet.create({ note: { minHeight: 72, maxHeight: 128 } });
+const styles = StyleSheet.create({
+  // The last row's border coincides with the footer's.
+  reasons: { marginTop: -spacing.sm, marginBottom: -spacing.lg - 1 },
+  note: { minHeight: controlHeight.regular, maxHeight: 112 },
+});

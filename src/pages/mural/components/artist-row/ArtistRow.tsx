@@ -22,7 +22,8 @@ export const ArtistRow = ({ mural, canFollow }: ArtistRowProps) => {
   const styles = useStyles();
   const { formatCalendarDate } = useFormatters();
   const { artist, artist_name, created_date } = mural;
-  const date = created_date && formatCalendarDate(created_date, { month: "long", year: "numeric" });
+  const date =
+    created_date && formatCalendarDate(created_date, { month: "short", year: "numeric" });
   const detail = joinDetails(
     (artist || artist_name) && t("common.artist"),
     date && t("mural.painted", { date }),

@@ -2,12 +2,14 @@ import { router } from "expo-router";
 import Navigation from "lucide-react-native/icons/navigation";
 import Route from "lucide-react-native/icons/route";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { requireAccount } from "@/lib/auth/guest-prompt";
 import { openDirections } from "@/lib/geo/directions";
 import { Button } from "@/shared/ui/button/Button";
 import { Footer } from "@/shared/ui/footer/Footer";
 import { Row } from "@/shared/ui/row/Row";
+import { spacing } from "@/theme/scales";
 
 export const MuralFooter = ({ mural }: { mural: MuralDetail }) => {
   const { t } = useTranslation();
@@ -19,7 +21,13 @@ export const MuralFooter = ({ mural }: { mural: MuralDetail }) => {
     <Footer>
       <Row align="stretch">
         {canAddToRoute && (
-          <Button isFlexible icon={Route} label={t("mural.addToRoute")} onPress={addToRoute} />
+          <Button
+            isFlexible
+            icon={Route}
+            label={t("mural.addToRoute")}
+            onPress={addToRoute}
+            style={styles.button}
+          />
         )}
         <Button
           isFlexible
@@ -27,8 +35,11 @@ export const MuralFooter = ({ mural }: { mural: MuralDetail }) => {
           icon={Navigation}
           label={t("common.directions")}
           onPress={() => openDirections(mural)}
+          style={styles.button}
         />
       </Row>
     </Footer>
   );
 };
+
+const styles = StyleSheet.create({ button: { gap: 6, paddingHorizontal: spacing.xs } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { useDistanceText } from "@/shared/cards/mural-text";
+import { useUserLocation } from "@/shared/hooks/useUserLocation";
 import { Column } from "@/shared/ui/column/Column";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Row } from "@/shared/ui/row/Row";
@@ -11,6 +12,8 @@ import { Text } from "@/shared/ui/text/Text";
 const LONG_TITLE_LENGTH = 32;
 
 export const MuralHeading = ({ mural }: { mural: MuralDetail }) => {
+  // Loads the position for the distance, which a deep link has not done yet.
+  useUserLocation();
   const location = joinDetails(mural.address || mural.neighbourhood, useDistanceText(mural));
 
   return (

@@ -1,4 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,15 +15,16 @@ import { CommentRow } from "@/pages/mural/components/comment-row/CommentRow";
 import { useMural } from "@/pages/mural/hooks/useMural";
 import { MuralRow } from "@/shared/cards/mural-row/MuralRow";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
+import { Column } from "@/shared/ui/column/Column";
+import { Divider } from "@/shared/ui/divider/Divider";
 import { Footer } from "@/shared/ui/footer/Footer";
-import { goBack } from "@/shared/ui/header/go-back";
 import { Header } from "@/shared/ui/header/Header";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { RowsSkeleton } from "@/shared/ui/skeleton/RowsSkeleton";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
 import { NotAvailableState } from "@/shared/ui/states/NotAvailableState";
-import { screenMargin } from "@/theme/scales";
+import { screenMargin, spacing } from "@/theme/scales";
 
 export const CommentsScreen = ({ muralId }: { muralId: string }) => {
   const { t } = useTranslation();
@@ -58,7 +60,14 @@ export const CommentsScreen = ({ muralId }: { muralId: string }) => {
                 <CommentRow mural={mural} entry={item} onEdit={setEditedComment} />
               </View>
             )}
-            ListHeaderComponent={detail && <MuralRow mural={detail} onPress={goBack} />}
+            ListHeaderComponent={
+              detail && (
+                <Column gap="sm" style={styles.header}>
+                  <MuralRow mural={detail} onPress={() => router.dismissTo(`/m/${muralId}`)} />
+                  <Divider />
+                </Column>
+              )
+            }
             skeleton={<RowsSkeleton hasAvatar />}
             errorTitle={t("mural.comments.loadError")}
             empty={
@@ -85,4 +94,7 @@ export const CommentsScreen = ({ muralId }: { muralId: string }) => {
   );
 };
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: screenMargin } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  row: { paddingHorizontal: screenMargin },
+});
