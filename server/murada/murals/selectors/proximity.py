@@ -25,10 +25,10 @@ MIN_TITLE_SIMILARITY = 0.75
 def list_nearby_murals(*, mural: Mural, viewer: User | None) -> list[Mural]:
     origin = mural.public_position
     murals = Mural.objects.filter_listed(viewer).filter(gone_at__isnull=True).exclude(id=mural.id)
-    # The index orders by degrees, which overstate east-west distances, so fetch extra rows.
-    rows = _order_by_proximity(murals, origin, NEARBY_RADIUS_M).values_list(
-        "id", "public_lat", "public_lng"
-    )[: NEARBY_COUNT * 4]
+    # A radius filter here would make PostgreSQL sort every mural in it instead of walking the
+    # index. The index orders by degrees, which overstate east-west distances: fetch extra rows.
+    murals = murals.order_by(GeometryDistance("public_location", origin.to_point()))
+    rows = murals.values_list("id", "public_lat", "public_lng")[: NEARBY_COUNT * 4]
     distances = [(compute_haversine_m(origin, Position(lat, lng)), pk) for pk, lat, lng in rows]
     return _load_summaries(distances, viewer, radius_m=NEARBY_RADIUS_M, limit=NEARBY_COUNT)
 
