@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import { type FieldErrors, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { enqueueMuralEdit } from "@/lib/outbox/mural-edits";
 import type { MuralFormValues } from "@/pages/upload/form/mural-form";
 import { toMuralChanges } from "@/pages/upload/form/mural-request";
@@ -10,6 +9,7 @@ import { toLocalPhoto } from "@/pages/upload/photos/prepare-photo";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { goBack } from "@/shared/ui/header/go-back";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 const getHasChanges = (initial: MuralFormValues, edited: MuralFormValues) =>
@@ -52,8 +52,5 @@ export const useEditSubmission = () => {
     if (errors.photos) showToast(t("upload.photos.required"), { tone: "error" });
   };
 
-  return () =>
-    handleSubmit(saveEdit, reportInvalidField)().catch((error) =>
-      showToast(getErrorMessage(error), { tone: "error" }),
-    );
+  return () => handleSubmit(saveEdit, reportInvalidField)().catch(showErrorToast);
 };

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { getIsOnline } from "@/lib/network/connection-store";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
 import { useDraft } from "@/pages/upload/draft/draft-context";
@@ -12,6 +11,7 @@ import { useMuralForm } from "@/pages/upload/hooks/useMuralForm";
 import { toLocalPhoto } from "@/pages/upload/photos/prepare-photo";
 import { askAboutDuplicates } from "@/pages/upload/screens/review-screen/duplicate-check";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 /** Where the user goes once the mural is in the outbox. */
@@ -68,9 +68,7 @@ export const usePublish = () => {
     if (isPublishingRef.current) return;
     isPublishingRef.current = true;
     setActiveDestination(destination);
-    await publishDraft(destination).catch((error) =>
-      showToast(getErrorMessage(error), { tone: "error" }),
-    );
+    await publishDraft(destination).catch(showErrorToast);
     isPublishingRef.current = false;
     setActiveDestination(null);
   };
