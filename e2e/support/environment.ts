@@ -7,5 +7,4 @@ export const APP_URL = `http://localhost:${APP_PORT}`;
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "e2e/output");
-export const APP_BUILD_DIRECTORY = path.join(OUTPUT_DIRECTORY, "app");
 export const MAIL_DIRECTORY = path.join(ROOT_DIRECTORY, "server/var/e2e/mail");
