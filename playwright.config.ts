@@ -21,7 +21,7 @@ export default defineConfig({
   reporter: "list",
   projects: [
     { name: "tests", testDir: "e2e/tests" },
-    { name: "screenshots", testDir: "e2e/screenshots" },
+    { name: "screenshots", testDir: "e2e/screenshots", timeout: 600_000 },
   ],
   use: {
     baseURL: APP_URL,

@@ -12,8 +12,10 @@ const DEVICES = [
   { language: "ca", viewport: { width: 320, height: 568 } },
 ];
 const COLOR_SCHEMES = ["dark", "light"] as const;
-// Long enough for a theme's map tiles and photos to load and fade in.
-const RENDER_DELAY_MS = 1200;
+const FRAME_INTERVAL_MS = 600;
+// A spinner never settles, so the comparison of frames is bounded.
+const MAX_FRAME_COUNT = 12;
+const MEDIA_URL_PATTERN = /\/map\/|\.jpg$/;
 
 type Scene = {
   openApp: OpenApp;
@@ -30,6 +32,25 @@ const listSeriousViolations = async (page: Page) => {
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
 };
 
+const isLoadingMedia = async (page: Page) =>
+  (await page.requests()).some(
+    (request) =>
+      MEDIA_URL_PATTERN.test(request.url()) &&
+      request.timing().responseEnd === -1 &&
+      !request.failure(),
+  );
+
+/** Saves the page once its tiles and photos have arrived and two frames in a row are equal. */
+const saveSettledFrame = async (page: Page, filePath: string) => {
+  let previousFrame: Buffer | undefined;
+  for (let index = 0; index < MAX_FRAME_COUNT; index += 1) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const frame = await page.screenshot({ path: filePath });
+    if (previousFrame?.equals(frame) && !(await isLoadingMedia(page))) return;
+    previousFrame = frame;
+  }
+};
+
 /** Runs `script` once on each device. Pictures go to e2e/output/screenshots. */
 export const defineScreenshots = (title: string, script: (scene: Scene) => Promise<void>) => {
   for (const { language, viewport } of DEVICES) {
@@ -44,9 +65,8 @@ export const defineScreenshots = (title: string, script: (scene: Scene) => Promi
         capture: async (page, name) => {
           for (const colorScheme of COLOR_SCHEMES) {
             await page.emulateMedia({ colorScheme });
-            await page.waitForTimeout(RENDER_DELAY_MS);
             const fileName = `${name}.${language}.${colorScheme}.png`;
-            await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, "screenshots", fileName) });
+            await saveSettledFrame(page, path.join(OUTPUT_DIRECTORY, "screenshots", fileName));
           }
           expect.soft(await listSeriousViolations(page), `axe on ${name}`).toEqual([]);
         },
