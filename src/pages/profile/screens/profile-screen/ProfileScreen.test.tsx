@@ -25,7 +25,8 @@ const openProfile = (profile: Profile, murals: MuralSummary[] = []) => {
 };
 
 const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => void fireEvent.press(button));
 };
 
 const pressTab = async (name: string) => fireEvent.press(await screen.findByRole("tab", { name }));
