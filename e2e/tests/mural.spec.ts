@@ -28,7 +28,7 @@ test("a mural goes gone after two reports, and returns when its owner sees it", 
   await getButton(page, "Yes, it’s gone").click();
 
   await expect(page.getByText("From the archive")).toBeVisible();
-  await getButton(page, "Show on the map").click();
+  await getButton(page, "Back").click();
   await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
   await expect(pin).toBeHidden();
 
@@ -38,7 +38,7 @@ test("a mural goes gone after two reports, and returns when its owner sees it", 
   await expect(ownerPage.getByText("Still there · confirmed just now")).toBeVisible();
   await expect(ownerPage.getByText("From the archive")).toBeHidden();
   await getButton(ownerPage, "Show on the map").click();
-  await expect(getButton(ownerPage, `Pin: ${mural.title}`)).toBeVisible();
+  await expect(ownerPage.getByRole("button", { name: `Pin: ${mural.title}` })).toBeVisible();
 });
 
 test("a comment of another user arrives over the socket, without a reload", async ({ openApp }) => {
@@ -58,12 +58,23 @@ test("a comment of another user arrives over the socket, without a reload", asyn
   await expect(getButton(page, "2 comments")).toBeVisible();
 });
 
+test("the header takes the title once the photos have scrolled away", async ({ openApp }) => {
+  const mural = await findSampleMural();
+  const page = await openApp(`/m/${mural.id}`);
+  const headerTitle = page.getByText(mural.title).first().locator("..");
+  await expect(headerTitle).toHaveCSS("opacity", "0");
+
+  await page.getByRole("heading", { name: "Nearby" }).scrollIntoViewIfNeeded();
+
+  await expect(headerTitle).toHaveCSS("opacity", "1");
+});
+
 test("the photos swipe, open full screen, and zoom by pinch and double tap", async ({
   openApp,
 }) => {
   const mural = await findSampleMural();
   const page = await openApp(`/m/${mural.id}`);
-  await expect(getButton(page, `Photo 2 of ${mural.photo_count}`)).toBeAttached();
+  await expect(getButton(page, `Photo 1 of ${mural.photo_count}`)).toBeVisible();
 
   await swipeHorizontally(page, 200, 340, 40);
   await expect(page.getByText(`2 / ${mural.photo_count}`)).toBeVisible();

@@ -23,26 +23,26 @@ type CollapsingHeaderProps = {
   actions?: (HeaderAction | false)[];
 };
 
+const measureFade = (offset: number | undefined, startOffset: number) => {
+  "worklet";
+  return interpolate(offset ?? 0, [startOffset, startOffset + FADE_DISTANCE], [0, 1], "clamp");
+};
+
 /** Buttons over the photo, which become a bar with the title once the photo has scrolled away. */
 export const CollapsingHeader = ({ title, scrollOffset, actions = [] }: CollapsingHeaderProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const collapsedOffset = useHeroHeight() - top - BAR_HEIGHT;
+  const barOffset = useHeroHeight() - top - BAR_HEIGHT - FADE_DISTANCE;
 
-  const measureProgress = (startOffset: number) => {
-    "worklet";
-    const range = [startOffset, startOffset + FADE_DISTANCE];
-    return interpolate(scrollOffset?.get() ?? 0, range, [0, 1], "clamp");
-  };
   const barStyle = useAnimatedStyle(() => ({
-    opacity: measureProgress(collapsedOffset - FADE_DISTANCE),
+    opacity: measureFade(scrollOffset?.get(), barOffset),
   }));
   const buttonFrameStyle = useAnimatedStyle(() => ({
-    opacity: 1 - measureProgress(collapsedOffset - FADE_DISTANCE),
+    opacity: 1 - measureFade(scrollOffset?.get(), barOffset),
   }));
   const titleStyle = useAnimatedStyle(() => {
-    const progress = measureProgress(collapsedOffset);
+    const progress = measureFade(scrollOffset?.get(), barOffset + FADE_DISTANCE);
     return { opacity: progress, transform: [{ translateY: (1 - progress) * spacing.sm }] };
   });
 

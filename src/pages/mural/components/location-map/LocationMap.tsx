@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
+import { updateFilters } from "@/shared/filters/filter-store";
 import { ZOOM } from "@/shared/map/camera";
 import { MapView } from "@/shared/map/map-view/MapView";
 import { PhotoPin } from "@/shared/map/photo-pin/PhotoPin";
@@ -16,6 +17,12 @@ export const LocationMap = ({ mural }: { mural: MuralDetail }) => {
   const { t } = useTranslation();
   const { lat, lng } = mural;
   const position = { lat, lng };
+
+  const openMap = () => {
+    // The map would otherwise open on a spot without a pin.
+    if (mural.is_gone) updateFilters({ shouldIncludeGone: true });
+    router.dismissTo(`/?lat=${lat}&lng=${lng}&zoom=${ZOOM.building}`);
+  };
 
   return (
     <Column gap="sm">
@@ -36,7 +43,7 @@ export const LocationMap = ({ mural }: { mural: MuralDetail }) => {
         </View>
         <Touchable
           aria-label={t("mural.showOnMap")}
-          onPress={() => router.dismissTo(`/?lat=${lat}&lng=${lng}&zoom=${ZOOM.building}`)}
+          onPress={openMap}
           style={StyleSheet.absoluteFill}
         />
       </View>

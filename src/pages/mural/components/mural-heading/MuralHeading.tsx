@@ -14,7 +14,9 @@ const LONG_TITLE_LENGTH = 32;
 export const MuralHeading = ({ mural }: { mural: MuralDetail }) => {
   // Loads the position for the distance, which a deep link has not done yet.
   useUserLocation();
-  const location = joinDetails(mural.address || mural.neighbourhood, useDistanceText(mural));
+  // Without `distance_m`, which a cached list measured from its own origin.
+  const { lat, lng } = mural;
+  const location = joinDetails(mural.address || mural.neighbourhood, useDistanceText({ lat, lng }));
 
   return (
     <Column gap="xs">

@@ -48,7 +48,11 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
             onPress={() => router.push(`/m/${mural.id}/photos?index=${index}`)}
             style={styles.photo}
           >
-            <Photo photo={item} size="large" style={styles.photo} />
+            <Photo
+              photo={item}
+              size={index <= currentIndex + 1 ? "large" : "thumbnail"}
+              style={styles.photo}
+            />
           </Pressable>
         )}
       />

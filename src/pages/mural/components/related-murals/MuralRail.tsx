@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { MuralTile } from "@/shared/cards/mural-tile/MuralTile";
 import { Section } from "@/shared/ui/section/Section";
@@ -17,21 +17,19 @@ export const MuralRail = ({ murals, formatDetail, ...sectionProps }: MuralRailPr
 
   return (
     <Section {...sectionProps}>
-      <ScrollView
+      <FlatList
         horizontal
+        data={murals}
+        renderItem={({ item }) => (
+          <MuralTile mural={item} detail={formatDetail(item)} style={styles.tile} />
+        )}
+        // Thumbnails far off screen would delay the mural's own photos.
+        initialNumToRender={3}
+        windowSize={2}
         showsHorizontalScrollIndicator={false}
         style={styles.rail}
         contentContainerStyle={styles.tiles}
-      >
-        {murals.map((mural) => (
-          <MuralTile
-            key={mural.id}
-            mural={mural}
-            detail={formatDetail(mural)}
-            style={styles.tile}
-          />
-        ))}
-      </ScrollView>
+      />
     </Section>
   );
 };
