@@ -1,10 +1,19 @@
+import { StyleSheet, View } from "react-native";
 import { MapMarker, type MapMarkerProps } from "@/shared/map/map-marker/MapMarker";
 import { StopBadge, type StopBadgeProps } from "@/shared/map/stop-badge/StopBadge";
 
-type StopMarkerProps = Pick<MapMarkerProps, "position" | "label" | "onPress"> & StopBadgeProps;
+type StopMarkerProps = Pick<MapMarkerProps, "position" | "label" | "onPress"> &
+  StopBadgeProps & {
+    /** A smaller badge in the same touch target, for a crowded map. */
+    isCompact?: boolean;
+  };
 
-export const StopMarker = ({ number, isVisited, ...markerProps }: StopMarkerProps) => (
+export const StopMarker = ({ number, isVisited, isCompact, ...markerProps }: StopMarkerProps) => (
   <MapMarker {...markerProps} zIndex={isVisited ? 1 : 2}>
-    <StopBadge number={number} isVisited={isVisited} />
+    <View style={isCompact && styles.compact}>
+      <StopBadge number={number} isVisited={isVisited} />
+    </View>
   </MapMarker>
 );
+
+const styles = StyleSheet.create({ compact: { transform: [{ scale: 0.76 }] } });

@@ -3,7 +3,7 @@ import type { route as english } from "@/lib/i18n/locales/en/route";
 export const route: typeof english = {
   label: "Ruta",
   approximate: "Aproximada",
-  approximateNote: "Aproximada: són línies rectes, així que el camí real pot ser més llarg.",
+  approximateNote: "Aproximada: mesurada en línia recta.",
   changed: "Ha canviat",
   incomplete: "Incompleta",
   startDistance: "Comença a {{distance}}",

@@ -1,7 +1,7 @@
 export const route = {
   label: "Route",
   approximate: "Approximate",
-  approximateNote: "Approximate: straight lines, so the real walk may be longer.",
+  approximateNote: "Approximate: measured in straight lines.",
   changed: "Changed",
   incomplete: "Incomplete",
   startDistance: "Starts {{distance}} away",

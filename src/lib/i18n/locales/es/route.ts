@@ -3,7 +3,7 @@ import type { route as english } from "@/lib/i18n/locales/en/route";
 export const route: typeof english = {
   label: "Ruta",
   approximate: "Aproximada",
-  approximateNote: "Aproximada: son líneas rectas, así que el camino real puede ser más largo.",
+  approximateNote: "Aproximada: medida en línea recta.",
   changed: "Ha cambiado",
   incomplete: "Incompleta",
   startDistance: "Empieza a {{distance}}",

@@ -23,6 +23,7 @@ type RouteMapProps = {
 };
 
 const MARKER_CLEARANCE = 28;
+const CROWDED_STOP_COUNT = 7;
 
 /** A whole route: its line and numbered stops. */
 export const RouteMap = ({
@@ -42,6 +43,7 @@ export const RouteMap = ({
       <UserMarker />
       {origin && <OriginMarker position={origin} />}
       <StopMarkers
+        isCompact={stops.length >= CROWDED_STOP_COUNT}
         stops={stops}
         onPress={canOpenStops ? ({ id }) => router.push(`/m/${id}`) : undefined}
       />

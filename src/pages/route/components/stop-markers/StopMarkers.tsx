@@ -5,10 +5,11 @@ import { StopMarker } from "@/shared/map/stop-marker/StopMarker";
 type StopMarkersProps = {
   stops: MuralSummary[];
   visitedStops?: MuralSummary[];
+  isCompact?: boolean;
   onPress?: (stop: MuralSummary) => void;
 };
 
-export const StopMarkers = ({ stops, visitedStops = [], onPress }: StopMarkersProps) => {
+export const StopMarkers = ({ stops, visitedStops = [], isCompact, onPress }: StopMarkersProps) => {
   const { t } = useTranslation();
 
   return stops.map((stop, index) => (
@@ -16,6 +17,7 @@ export const StopMarkers = ({ stops, visitedStops = [], onPress }: StopMarkersPr
       key={stop.id}
       position={stop}
       number={index + 1}
+      isCompact={isCompact}
       isVisited={visitedStops.includes(stop)}
       label={t("route.stop", { number: index + 1, title: stop.title })}
       onPress={onPress && (() => onPress(stop))}

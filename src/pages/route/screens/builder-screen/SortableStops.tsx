@@ -10,8 +10,8 @@ import { screenMargin, spacing } from "@/theme/scales";
 
 type SortableStopsProps = { stops: MuralSummary[]; header: ReactNode };
 
-/** Only the handle drags, so a drag needs no long press to tell it from a scroll. */
-const DRAG_DELAY_MS = 0;
+/** Only the handle drags, so a drag needs no long press, and a quick start does not cancel it. */
+const DRAG_ACTIVATION = { dragActivationDelay: 0, dragActivationFailOffset: 200 };
 
 export const SortableStops = ({ stops, header }: SortableStopsProps) => {
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
@@ -31,7 +31,7 @@ export const SortableStops = ({ stops, header }: SortableStopsProps) => {
           <SortableStopRow stop={item} index={index} stopCount={stops.length} />
         )}
         scrollableRef={scrollableRef}
-        dragActivationDelay={DRAG_DELAY_MS}
+        {...DRAG_ACTIVATION}
         activeItemScale={1}
         activeItemShadowOpacity={0}
         inactiveItemOpacity={1}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { RouteDetail } from "@/lib/api/generated/types.gen";
 import { joinDetails } from "@/lib/i18n/formatters";
@@ -9,9 +8,7 @@ import { RouteNotices } from "@/pages/route/screens/route-screen/RouteNotices";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { OfflineRouteBadge } from "@/shared/offline/offline-route-badge/OfflineRouteBadge";
 import { WriteStatus } from "@/shared/offline/write-status/WriteStatus";
-import { Chip } from "@/shared/ui/chip/Chip";
 import { Column } from "@/shared/ui/column/Column";
-import { Row } from "@/shared/ui/row/Row";
 import { Stat } from "@/shared/ui/stat/Stat";
 import { Text } from "@/shared/ui/text/Text";
 import { screenMargin, spacing } from "@/theme/scales";
@@ -47,16 +44,7 @@ export const RouteOverview = ({ route, writes: [nextWrite] }: RouteOverviewProps
       </LineStats>
       <RouteNotices route={route} />
       {route.description !== "" && <Text color="textSecondary">{route.description}</Text>}
-      <Row shouldWrap>
-        {route.tags.map(({ name }) => (
-          <Chip
-            key={name}
-            label={`#${name}`}
-            onPress={() => router.push(`/works?tag=${encodeURIComponent(name)}`)}
-          />
-        ))}
-        {!nextWrite && !route.is_incomplete && <OfflineRouteBadge route={route} />}
-      </Row>
+      {!nextWrite && !route.is_incomplete && <OfflineRouteBadge route={route} />}
     </Column>
   );
 };

@@ -22,7 +22,6 @@ export const TooFewMurals = ({ area, onChooseArea, onBack }: TooFewMuralsProps) 
     ? {
         message: t(area.name ? "walk.plan.namedArea" : "walk.plan.unnamedArea", {
           area: area.name,
-          total: area.mural_count,
           distance: formatDistance(area.distance_m),
         }),
         action: { label: t("walk.plan.walkThere"), onPress: () => onChooseArea(area) },

@@ -1,0 +1,102 @@
+import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
+import { buildMuralSummary, buildRoute } from "@dev/testing/factories";
+import { replyWithError } from "@dev/testing/fake-api";
+import { getSourceData, loadMaps } from "@dev/testing/map";
+import { buildStops, openPath, pressButton } from "@dev/testing/routes";
+import { screen } from "@testing-library/react-native";
+import type { RouteDetail } from "@/lib/api/generated/types.gen";
+import { getServices } from "@/services/provider";
+
+const OWN_ROUTE = { can_edit: true, can_follow: false, can_report: false };
+
+const openRoute = async (overrides: Partial<RouteDetail> = {}) => {
+  const route = buildRoute({ stops: buildStops("Koi", "Fox"), ...overrides });
+  fakeApi.on("GET /routes/:id", route);
+  const app = await openPath(`/r/${route.id}`);
+  return { route, app };
+};
+
+it("shows the line, the numbered stops and the length of each leg", async () => {
+  await openRoute();
+  await loadMaps();
+
+  expect(getSourceData<GeoJSON.LineString>("route").coordinates).toHaveLength(2);
+  expect(screen.getByLabelText("Stop 2: Fox")).toBeOnTheScreen();
+  expect(screen.getByText("300 m")).toBeOnTheScreen();
+});
+
+it("counts a follow at once, also offline", async () => {
+  await signIn();
+  await openRoute({ follower_count: 4 });
+  await setConnection({ isOnline: false });
+
+  await pressButton("Follow");
+
+  expect(screen.getByText("5 followers")).toBeOnTheScreen();
+});
+
+it("tells a follower that the route has changed and that a mural is gone", async () => {
+  const stops = [buildMuralSummary({ is_gone: true }), buildMuralSummary()];
+  await openRoute({ stops, is_following: true, has_changed: true });
+
+  expect(screen.getByText(/^Changed since you followed it/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 mural on this route is no longer/)).toBeOnTheScreen();
+});
+
+it("leads the owner of an incomplete route to the builder", async () => {
+  await signIn();
+  const { app } = await openRoute({ ...OWN_ROUTE, stops: buildStops("Koi"), is_incomplete: true });
+  expect(screen.queryByRole("button", { name: "Start walk" })).toBeNull();
+
+  await pressButton("Add stops");
+
+  expect(app.getPathname()).toBe("/route-builder");
+  expect(screen.getByRole("button", { name: "Reorder Koi" })).toBeOnTheScreen();
+});
+
+it("opens an incomplete route that has no stops left", async () => {
+  await openRoute({ stops: [], is_incomplete: true });
+
+  expect(screen.getByText(/^Incomplete: fewer than 2 stops/)).toBeOnTheScreen();
+});
+
+it("offers no link to a private route", async () => {
+  await openRoute({ ...OWN_ROUTE, visibility: "private" });
+
+  expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
+});
+
+it("exports GPX under a file name without separators or accents", async () => {
+  await openRoute({ title: "Gràcia / Tom & Jerry <3" });
+  fakeApi.on("GET /routes/:id/gpx", () => "<gpx/>");
+
+  await pressButton("More options");
+  await pressButton(/^Export as GPX/);
+
+  expect(getServices().shareSheet.shareFile).toHaveBeenCalledWith({
+    name: "gracia-tom-jerry-3.gpx",
+    mimeType: "application/gpx+xml",
+    content: "<gpx/>",
+  });
+});
+
+it("deletes an own route after confirmation", async () => {
+  await signIn();
+  const { route, app } = await openRoute(OWN_ROUTE);
+  fakeApi.on("DELETE /routes/:id", {});
+
+  await pressButton("More options");
+  await pressButton("Delete route");
+  await pressButton("Delete route");
+
+  expect(fakeApi.getRequests(`DELETE /routes/${route.id}`)).toHaveLength(1);
+  expect(app.getPathname()).toBe("/");
+});
+
+it("shows a removed route as not available", async () => {
+  fakeApi.on("GET /routes/:id", replyWithError(404, "not_found"));
+
+  await openPath("/r/removed");
+
+  expect(await screen.findByText("Not available")).toBeOnTheScreen();
+});
