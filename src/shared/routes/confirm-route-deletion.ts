@@ -1,8 +1,8 @@
-import { getErrorMessage } from "@/lib/api/error-messages";
 import type { RouteSummary } from "@/lib/api/generated/types.gen";
 import { i18n } from "@/lib/i18n/i18n";
 import { enqueueRouteDeletion } from "@/lib/outbox/route-writes";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 /** Asks, then deletes the route through the outbox. Resolves to whether it did. */
@@ -19,7 +19,7 @@ export const confirmRouteDeletion = async (
   try {
     await enqueueRouteDeletion(route);
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: "error" });
+    showErrorToast(error);
     return false;
   }
   showToast(i18n.t("route.deletion.done"));

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { getRouteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { MuralSummary, RouteSummary } from "@/lib/api/generated/types.gen";
 import { queryClient } from "@/lib/cache/query-client";
@@ -17,6 +16,7 @@ import {
 } from "@/pages/route/draft/stop-rules";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { goBack } from "@/shared/ui/header/go-back";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 /** Offline, a route that is not cached has no known stops, and the server checks the addition. */
@@ -37,7 +37,7 @@ export const addToRoute = async (route: RouteSummary, stop: MuralSummary): Promi
   try {
     await enqueueWrite(addRouteStopAction, { routeId: id, title, stop });
   } catch (error) {
-    return showProblem(getErrorMessage(error));
+    return showErrorToast(error);
   }
   playHaptic("success");
   goBack();

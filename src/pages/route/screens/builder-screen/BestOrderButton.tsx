@@ -3,17 +3,16 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { previewRoute } from "@/lib/api/generated/sdk.gen";
 import type { MuralSummary, RoutePreview } from "@/lib/api/generated/types.gen";
 import { queryClient } from "@/lib/cache/query-client";
 import type { WalkingLine } from "@/lib/geo/walking-line";
 import { useFormatters } from "@/lib/i18n/formatters";
 import { sortStops } from "@/pages/route/draft/draft-store";
-import { showProblem } from "@/pages/route/draft/stop-rules";
 import { getLineOptions, toPoints } from "@/pages/route/hooks/useWalkingLine";
 import { Button } from "@/shared/ui/button/Button";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 type BestOrderButtonProps = { stops: MuralSummary[]; line: WalkingLine };
@@ -48,7 +47,7 @@ export const BestOrderButton = ({ stops, line }: BestOrderButtonProps) => {
   const requestOrder = () =>
     mutate(stops, {
       onSuccess: applyOrder,
-      onError: (error) => showProblem(getErrorMessage(error)),
+      onError: showErrorToast,
     });
 
   return lastSort?.sortedIds.join() === listIds(stops).join() ? (

@@ -55,7 +55,7 @@ describe("stops", () => {
   it("adds a pressed pin, and loads the rest of its mural", async () => {
     const features = [buildPinFeature(KOI, { id: KOI.id, title: "Koi" })];
     fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
-    fakeApi.on("GET /murals/:id", buildMural({ ...KOI, visibility: "private" }));
+    fakeApi.on(`GET /murals/${KOI.id}`, buildMural({ ...KOI, visibility: "private" }));
     await openBuilder([]);
     await pressButton("From map");
     await loadMaps();

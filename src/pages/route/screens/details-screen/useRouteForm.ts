@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { type FieldErrors, useForm, useFormState } from "react-hook-form";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import type { WalkingLine } from "@/lib/geo/walking-line";
 import { enqueueRouteSave } from "@/lib/outbox/route-writes";
 import { appendTags } from "@/lib/tags/tags";
@@ -9,6 +8,7 @@ import { type DraftSession, openDraft, updateDraft } from "@/pages/route/draft/d
 import { draftRecord, type RouteFormValues, resolveTags } from "@/pages/route/draft/route-draft";
 import { showProblem } from "@/pages/route/draft/stop-rules";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 
 /** An edit returns to where it began. A new route takes the place of the builder's screens. */
 const leaveBuilder = ({ mode, draft }: DraftSession): void => {
@@ -49,7 +49,7 @@ export const useRouteForm = (session: DraftSession, line: WalkingLine) => {
         mode !== "edit",
       );
     } catch (error) {
-      return showProblem(getErrorMessage(error));
+      return showErrorToast(error);
     }
     // From here on the draft is the saved route: clean, and no longer stored.
     openDraft(draft, "edit");

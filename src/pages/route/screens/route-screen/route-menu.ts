@@ -4,7 +4,6 @@ import Flag from "lucide-react-native/icons/flag";
 import Navigation from "lucide-react-native/icons/navigation";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { exportRouteGpx } from "@/lib/api/generated/sdk.gen";
 import type { RouteDetail } from "@/lib/api/generated/types.gen";
 import { openDirections } from "@/lib/geo/directions";
@@ -14,7 +13,7 @@ import { openReport } from "@/shared/reports/open-report";
 import { confirmRouteDeletion } from "@/shared/routes/confirm-route-deletion";
 import { showActionMenu } from "@/shared/ui/dialog/action-menu";
 import { goBack } from "@/shared/ui/header/go-back";
-import { showToast } from "@/shared/ui/toast/toast-store";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 
 /** An ASCII name, which every file system and share target accepts. */
 const getGpxFileName = (title: string): string => {
@@ -31,7 +30,7 @@ const shareGpx = async ({ id, title }: RouteDetail): Promise<void> => {
     const file = { name: getGpxFileName(title), mimeType: "application/gpx+xml", content: data };
     await getServices().shareSheet.shareFile(file);
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: "error" });
+    showErrorToast(error);
   }
 };
 

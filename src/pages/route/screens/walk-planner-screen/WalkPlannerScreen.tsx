@@ -1,11 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import { getErrorMessage } from "@/lib/api/error-messages";
 import { generateWalk } from "@/lib/api/generated/sdk.gen";
 import type { GenerateWalkRequest } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
-import { showProblem } from "@/pages/route/draft/stop-rules";
 import { TooFewMurals } from "@/pages/route/screens/walk-planner-screen/TooFewMurals";
 import {
   DEFAULT_OPTIONS,
@@ -13,6 +11,7 @@ import {
 } from "@/pages/route/screens/walk-planner-screen/WalkOptionsForm";
 import { WalkPlan } from "@/pages/route/screens/walk-planner-screen/WalkPlan";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
+import { showErrorToast } from "@/shared/ui/toast/error-toast";
 
 /** Asks for the options, then shows the walk that the server made from `origin`. */
 export const WalkPlannerScreen = ({ origin }: { origin: Coordinates }) => {
@@ -20,7 +19,7 @@ export const WalkPlannerScreen = ({ origin }: { origin: Coordinates }) => {
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const { data, variables, mutate, reset, isPending } = useMutation({
     mutationFn: async (body: GenerateWalkRequest) => (await generateWalk({ body })).data,
-    onError: (error) => showProblem(getErrorMessage(error)),
+    onError: showErrorToast,
   });
   const generateFrom = ({ lat, lng }: Coordinates) => mutate({ ...options, lat, lng });
   useAndroidBack(reset, isFocused && data !== undefined);
