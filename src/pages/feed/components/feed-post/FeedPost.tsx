@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { FeedItem } from "@/lib/api/generated/types.gen";
@@ -11,7 +12,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { screenMargin, spacing } from "@/theme/scales";
 
-export const FeedPost = ({ item, isViewed }: { item: FeedItem; isViewed: boolean }) => {
+export const FeedPost = memo(({ item, isViewed }: { item: FeedItem; isViewed: boolean }) => {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const { mural, route } = item;
@@ -36,7 +37,7 @@ export const FeedPost = ({ item, isViewed }: { item: FeedItem; isViewed: boolean
       {route && <RouteCard route={route} style={styles.route} />}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   author: {
