@@ -6,18 +6,14 @@ from typing import NamedTuple, cast
 
 from django.contrib.gis.db.models.functions import GeometryDistance
 from django.contrib.gis.geos import GEOSGeometry, Point
-from django.db.models import Exists, OuterRef
 
 from murada.common.text import normalize_search_text
 from murada.geo.importing.tags import NAME_KEYS
-from murada.geo.models import City, MapFeature, Place, PlaceKind, Street
-from murada.geo.projection import scale_distance
+from murada.geo.models import City, MapFeature, Place, PlaceKind
 from murada.geo.selectors.addresses import list_localities
 from murada.geo.sql import fetch_rows
 
 PLACE_ZOOMS = {PlaceKind.CITY: 12, PlaceKind.NEIGHBOURHOOD: 14, PlaceKind.STREET: 16}
-NEIGHBOURHOOD_LABEL_MIN_ZOOM = 12
-MAX_DISTANCE_FROM_STREETS_M = 100
 
 
 class StagedPlace(NamedTuple):
@@ -51,7 +47,7 @@ def import_places(city: City) -> None:
         [(centre,)] = fetch_rows("select_street_centre")
         towns.append(StagedPlace({"name": city.name}, _parse_point(centre)))
     _create_places(city, PlaceKind.CITY, towns)
-    _create_places(city, PlaceKind.NEIGHBOURHOOD, neighbourhoods or _list_world_districts(city))
+    _create_places(city, PlaceKind.NEIGHBOURHOOD, neighbourhoods)
     _create_places(city, PlaceKind.STREET, _list_staged_streets())
 
 
@@ -68,26 +64,6 @@ def _list_staged_streets() -> list[StagedPlace]:
     return [
         StagedPlace(json.loads(names), _parse_point(point), importance=length_m)
         for names, length_m, point in fetch_rows("select_staged_streets")
-    ]
-
-
-def _list_world_districts(city: City) -> list[StagedPlace]:
-    """GeoNames lists the districts of large cities, which stand in when the extract has none."""
-    max_distance = scale_distance(MAX_DISTANCE_FROM_STREETS_M, at=city.bounds.centroid)
-    nearby_streets = Street.objects.filter(
-        city=city, geometry__dwithin=(OuterRef("location"), max_distance)
-    )
-    world_places = Place.objects.filter(
-        Exists(nearby_streets), city=None, location__within=city.bounds
-    )
-    return [
-        StagedPlace(
-            {"kind": "neighbourhood", "name": place.name},
-            place.location,
-            NEIGHBOURHOOD_LABEL_MIN_ZOOM,
-        )
-        # The most populous one is the city itself.
-        for place in world_places.order_by("-importance")[1:]
     ]
 
 

@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from babel import Locale
 from django.contrib.gis.db.models.functions import GeometryDistance
 from django.contrib.gis.geos import Point
-from django.contrib.postgres.search import TrigramWordSimilarity
+from django.contrib.postgres.search import TrigramSimilarity, TrigramWordSimilarity
 from django.db.models import Case, Expression, F, Q, QuerySet, When
 
-from murada.common.text import normalize_search_text
+from murada.common.text import STOP_WORDS, normalize_search_text
 from murada.geo.models import Place, PlaceKind
 from murada.geo.projection import scale_distance, unproject_point
 
@@ -15,7 +15,12 @@ MAX_RESULT_COUNT = 10
 CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT
 MIN_MAJOR_CITY_POPULATION = 200_000
 MIN_TYPO_QUERY_LENGTH = 4
+MIN_WORLD_CITY_SIMILARITY = 0.5
 DUPLICATE_DISTANCE_M = 10_000
+LEADING_ARTICLE_PATTERN = f"^(({'|'.join(sorted(STOP_WORDS))}) )?"
+
+IS_IMPORTED = Q(city__isnull=False)
+IS_MAJOR_CITY = Q(importance__gte=MIN_MAJOR_CITY_POPULATION)
 
 
 @dataclass(frozen=True)
@@ -52,7 +57,7 @@ def _match_prefixes(places: QuerySet[Place], words: list[str], near: Point | Non
     if not words:
         return []
     # Later words can name the context, as in "Pallars Barcelona" or "Valencia Venezuela".
-    condition = Q(search_aliases__contains=f" {words[0]}")
+    condition = _match_first_word(words[0])
     for word in words[1:]:
         condition &= Q(search_aliases__contains=f" {word}") | Q(search_context__contains=f" {word}")
     ordering: list[Expression] = [_rank_relevance(" ".join(words))]
@@ -62,24 +67,38 @@ def _match_prefixes(places: QuerySet[Place], words: list[str], near: Point | Non
     return list(places.filter(condition).order_by(*ordering, "-importance")[:CANDIDATE_COUNT])
 
 
+def _match_first_word(word: str) -> Q:
+    """World cities have so many aliases that an ordinary word occurs inside one of them."""
+    return Q(search_aliases__contains=f" {word}") & (
+        IS_IMPORTED
+        | Q(search_name__startswith=word)
+        | Q(search_name__contains=f" {word}")
+        | Q(search_aliases__contains=f"| {word} ")
+        | (IS_MAJOR_CITY & Q(search_aliases__contains=f"| {word}"))
+    )
+
+
 def _rank_relevance(text: str) -> Case:
     """Rank whole names before whole words before prefixes, and imported places first in each."""
-    is_imported = Q(city__isnull=False)
-    is_imported_area = is_imported & ~Q(kind=PlaceKind.STREET)
-    is_major_city = Q(importance__gte=MIN_MAJOR_CITY_POPULATION)
-    has_whole_name = Q(search_aliases__contains=f"| {text} |")
+    is_imported_area = IS_IMPORTED & ~Q(kind=PlaceKind.STREET)
+    # text holds only letters, digits and spaces, so it is literal in a pattern.
+    name_pattern = f"{LEADING_ARTICLE_PATTERN}{text}"
+    has_whole_name = Q(search_aliases__contains=f"| {text} |") | Q(
+        search_name__regex=f"{name_pattern}$"
+    )
     has_whole_words = Q(search_aliases__contains=f" {text} ")
-    has_prefix = Q(search_name__startswith=text)
+    has_prefix = Q(search_name__regex=name_pattern)
     conditions = [
-        has_whole_name & is_imported,
-        has_whole_name & is_major_city,
-        has_prefix & is_imported & Q(kind=PlaceKind.CITY),
+        has_whole_name & IS_IMPORTED,
+        has_whole_name & IS_MAJOR_CITY,
+        has_prefix & IS_IMPORTED & Q(kind=PlaceKind.CITY),
         has_whole_words & is_imported_area,
-        has_whole_words & is_imported,
+        has_prefix & is_imported_area,
+        has_whole_words & IS_IMPORTED,
         Q(search_name=text),
         is_imported_area,
-        has_prefix & is_major_city,
-        is_imported,
+        has_prefix & IS_MAJOR_CITY,
+        IS_IMPORTED,
         Q(search_name__contains=text),
     ]
     ranks = [When(condition, then=rank) for rank, condition in enumerate(conditions)]
@@ -89,8 +108,12 @@ def _rank_relevance(text: str) -> Case:
 def _match_similar(places: QuerySet[Place], text: str) -> list[Place]:
     if len(text) < MIN_TYPO_QUERY_LENGTH:
         return []
-    similar_places = places.filter(search_name__trigram_word_similar=text).order_by(
-        TrigramWordSimilarity(text, "search_name").desc(), "-importance"
+    # Among the world's cities, some part of some name resembles almost any word.
+    is_plausible = IS_IMPORTED | (IS_MAJOR_CITY & Q(similarity__gte=MIN_WORLD_CITY_SIMILARITY))
+    similar_places = (
+        places.alias(similarity=TrigramSimilarity("search_name", text))
+        .filter(is_plausible, search_name__trigram_word_similar=text)
+        .order_by(TrigramWordSimilarity(text, "search_name").desc(), "-importance")
     )
     return list(similar_places[:CANDIDATE_COUNT])
 

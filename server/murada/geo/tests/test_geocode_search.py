@@ -71,6 +71,28 @@ def test_neighbourhood_precedes_a_street_with_its_name(search):
     assert list_names(search("poblenou")) == ["el Poblenou", "Rambla del Poblenou"]
 
 
+@pytest.mark.parametrize("query", ["poble", "poblenou"])
+def test_name_that_starts_with_the_query_after_its_article_ranks_first(search, query):
+    document = build_grid(size=2)
+    name = "el Parc i la Llacuna del Poblenou"
+    document.add_node(get_grid_position(0, 0), {"place": "quarter", "name": name})
+    import_document(document)
+    lat, lng = get_grid_position(0, 0)
+
+    assert list_names(search(query, lat=lat, lng=lng)) == ["el Poblenou", name]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_names"), [("failing", []), ("house", []), ("casablanka", ["Casablanca"])]
+)
+def test_world_city_matches_a_typo_but_no_ordinary_word(search, query, expected_names):
+    create_world_city("King Faisal Military City", lat=18.3, lng=42.7, country_code="SA")
+    create_world_city("Casablanca", lat=33.6, lng=-7.6, country_code="MA", aliases=["White House"])
+    create_world_city("Houston", lat=29.8, lng=-95.4, country_code="US")
+
+    assert list_names(search(query)) == expected_names
+
+
 def test_world_city_is_found_by_an_alias_with_its_country_in_the_language(search):
     create_world_city("London", lat=51.5, lng=-0.1, country_code="GB", aliases=["Londres"])
 
