@@ -1,4 +1,5 @@
 import base64
+from datetime import UTC, datetime
 from typing import Any
 
 import orjson
@@ -46,11 +47,18 @@ def decode_cursor(cursor: str, fields: list[Field]) -> list[Any]:
     try:
         encoded_values = orjson.loads(base64.urlsafe_b64decode(cursor))
         return [
-            field.clean(value, None) for field, value in zip(fields, encoded_values, strict=True)
+            _parse_cursor_value(field, value)
+            for field, value in zip(fields, encoded_values, strict=True)
         ]
     except (OverflowError, TypeError, ValidationError, ValueError) as error:
         message = "cursor is not a next_cursor of this list."
         raise ApiError("invalid_cursor", message, field="cursor") from error
+
+
+def _parse_cursor_value(field: Field, encoded_value: Any) -> Any:
+    value = field.clean(encoded_value, None)
+    # Python accepts UTC offsets that PostgreSQL refuses, such as -23:59.
+    return value.astimezone(UTC) if isinstance(value, datetime) else value
 
 
 def filter_after_cursor(queryset: QuerySet, cursor: str) -> QuerySet:

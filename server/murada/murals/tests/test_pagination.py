@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 from django.utils import timezone
 
@@ -18,7 +20,15 @@ def test_pages_return_tied_rows_exactly_once(user, user_client):
 
 
 @pytest.mark.parametrize(
-    "cursor", ["%%%", "ñ", encode_cursor([1]), encode_cursor([None, None]), encode_cursor([{}, []])]
+    "cursor",
+    [
+        "%%%",
+        "ñ",
+        encode_cursor([1]),
+        encode_cursor([None, None]),
+        encode_cursor([{}, []]),
+        encode_cursor(["9999-12-31T23:59:59-23:59", UUID(int=1)]),
+    ],
 )
 def test_invalid_cursor_gets_400_that_names_it(user_client, cursor):
     response = user_client.get("/me/murals", {"cursor": cursor})
