@@ -15,7 +15,10 @@ _database = development.DATABASES["default"]
 DATABASES = {"default": {**_database, "NAME": f"{_database['NAME']}_e2e"}}
 CACHES = {"default": {**development.CACHES["default"], "KEY_PREFIX": REDIS_KEY_PREFIX}}
 CHANNEL_LAYERS = build_channel_layers(development.REDIS_URL, key_prefix=REDIS_KEY_PREFIX)
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": REDIS_KEY_PREFIX}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **development.CELERY_BROKER_TRANSPORT_OPTIONS,
+    "global_keyprefix": REDIS_KEY_PREFIX,
+}
 
 MEDIA_ROOT = str(STATE_DIRECTORY / "media")
 EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"

@@ -65,6 +65,16 @@ def test_unsafe_value_is_named(load_settings, name, value):
         load_settings(**{name: value})
 
 
+def test_example_file_names_every_variable():
+    variable_names = set()
+    for name in ("base", "production"):
+        source = (settings.BASE_DIR / f"config/settings/{name}.py").read_text()
+        variable_names.update(re.findall(r'env\.\w+\(\s*"(\w+)"', source))
+    example = (settings.BASE_DIR / ".env.example").read_text()
+
+    assert variable_names <= set(re.findall(r"(\w+)=", example))
+
+
 def test_development_code_is_not_installed(load_settings):
     production = load_settings()
 
