@@ -9,7 +9,7 @@ type SightedMural = Pick<MuralDetail, "id" | "title" | "is_seen"> &
 
 /** Needs a session. A `state` of null withdraws the sighting. */
 export const enqueueSighting = ({ id, title }: SightedMural, state: SightingState | null): void =>
-  enqueueAndReport(sightingAction, { muralId: id, title, state });
+  enqueueAndReport(sightingAction, { muralId: id, title, state, reportedAt: Date.now() });
 
 /** The user's sighting of a mural, with any unsent change applied. `setState` prompts a guest. */
 export const useSighting = (mural: SightedMural) => {

@@ -100,3 +100,6 @@ class DuplicateQuerySerializer(PositionSerializer):
 class SetSightingSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="write_id")
     state = serializers.ChoiceField(SightingState.choices)
+    age_s = serializers.IntegerField(
+        min_value=0, required=False, help_text="How long the client held the sighting unsent."
+    )

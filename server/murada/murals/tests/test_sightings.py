@@ -1,11 +1,15 @@
 import uuid
+from datetime import datetime, timedelta
 
 import pytest
+from django.utils import timezone
 
 from murada.accounts.tests.factories import UserFactory
 from murada.murals.tests.factories import MuralFactory
 
 pytestmark = pytest.mark.django_db
+
+DAY_S = 86_400
 
 
 @pytest.fixture
@@ -17,8 +21,8 @@ def mural():
 def report(create_client, mural):
     """Returns a function that reports a state as `user`, or as a new user."""
 
-    def report_state(state, user=None, write_id=None):
-        body = {"id": write_id or uuid.uuid4(), "state": state}
+    def report_state(state, user=None, write_id=None, age_s=0):
+        body = {"id": write_id or uuid.uuid4(), "state": state, "age_s": age_s}
         return create_client(user or UserFactory()).put(f"/murals/{mural.id}/sighting", body).json()
 
     return report_state
@@ -70,6 +74,31 @@ def test_replay_does_not_restore_a_work_marked_gone_since(mural, report):
     report("gone", mural.artist)
 
     assert report("seen", mural.owner, write_id)["is_gone"] is True
+
+
+def test_late_sighting_is_dated_when_it_was_made(report):
+    confirmed_at = datetime.fromisoformat(report("seen", age_s=3 * DAY_S)["confirmed_at"])
+
+    assert (timezone.now() - confirmed_at) // timedelta(days=1) == 3
+
+
+def test_late_sighting_keeps_a_more_recent_confirmation(report):
+    expected_date = report("seen")["confirmed_at"]
+
+    assert report("seen", age_s=DAY_S)["confirmed_at"] == expected_date
+
+
+@pytest.mark.parametrize(("recent_state", "late_state"), [("gone", "seen"), ("seen", "gone")])
+def test_late_sighting_does_not_override_a_recent_decision(mural, report, recent_state, late_state):
+    is_expected_gone = report(recent_state, mural.artist)["is_gone"]
+
+    assert report(late_state, mural.owner, age_s=DAY_S)["is_gone"] is is_expected_gone
+
+
+def test_users_correction_follows_their_previous_sighting_at_any_age(mural, report):
+    report("seen", mural.owner)
+
+    assert report("gone", mural.owner, age_s=10**15)["is_gone"] is True
 
 
 def test_gone_report_keeps_the_seen_mark(user, report):

@@ -4,17 +4,24 @@ import { invalidateOperations, patchCachedEntity } from "@/lib/cache/update-cach
 import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
 /** A `state` of null withdraws the user's sighting. */
-type SightingPayload = { muralId: string; title: string; state: SightingState | null };
+type SightingPayload = {
+  muralId: string;
+  title: string;
+  state: SightingState | null;
+  reportedAt: number;
+};
 
 export const sightingAction: OutboxAction<SightingPayload, MuralPresence> = {
   name: "sighting",
   kind: "toggle",
   getEntityKey: ({ muralId }) => `sighting:${muralId}`,
   getDependencyKeys: ({ muralId }) => [`mural:${muralId}`],
-  send: async ({ muralId, state }, { id }) => {
+  send: async ({ muralId, state, reportedAt }, { id }) => {
     const path = { mural_id: muralId };
-    const request = state ? setSighting({ path, body: { id, state } }) : deleteSighting({ path });
-    return (await request).data;
+    if (!state) return (await deleteSighting({ path })).data;
+    // Unlike a timestamp, an age is right on a device whose clock is wrong.
+    const age_s = Math.max(0, Math.floor((Date.now() - reportedAt) / 1000));
+    return (await setSighting({ path, body: { id, state, age_s } })).data;
   },
   onSuccess: (presence, { muralId }) => {
     patchCachedEntity(muralId, presence);
