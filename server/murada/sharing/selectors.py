@@ -19,7 +19,7 @@ PROFILE_GRID_SIZE = 9
 def get_mural_context(mural_id: UUID) -> dict[str, Any]:
     murals = Mural.objects.filter_listed(None).select_related("artist", "owner", "cover_photo")
     mural = murals.get(id=mural_id)
-    photos = mural.photos.filter(upload_state=UploadState.UPLOADED)
+    photos = mural.photos.filter(upload_state=UploadState.UPLOADED, is_removed=False)
     artist_name = mural.artist.display_name if mural.artist else mural.artist_name
     byline = gettext("By %(name)s") % {"name": artist_name} if artist_name else ""
     return {

@@ -1,7 +1,7 @@
 import pytest
 
 from murada.accounts.tests.factories import UserFactory
-from murada.murals.tests.factories import MuralFactory
+from murada.murals.tests.factories import MuralFactory, PhotoFactory
 from murada.routes.tests.factories import RouteFactory
 
 pytestmark = pytest.mark.django_db
@@ -20,6 +20,15 @@ def test_mural_page_links_to_the_app(client):
     mural = MuralFactory()
 
     assert f'href="murada://m/{mural.id}"' in client.get(f"/m/{mural.id}").text
+
+
+@pytest.mark.parametrize("is_removed", [False, True])
+def test_mural_page_lists_a_photo_unless_an_edit_removed_it(client, is_removed):
+    photo = PhotoFactory(mural=MuralFactory(), position=1, is_removed=is_removed)
+
+    page = client.get(f"/m/{photo.mural_id}").text
+
+    assert (str(photo.id) in page) is not is_removed
 
 
 def test_user_text_is_escaped_and_no_email_address_is_shown(client):
