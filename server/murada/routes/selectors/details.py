@@ -32,7 +32,10 @@ class RouteDetail:
 
 def get_route_detail(*, route_id: UUID, viewer: User | None) -> RouteDetail:
     routes = select_route_summaries(Route.objects.filter_visible(viewer), viewer)
-    route = routes.defer(None).get(id=route_id)
+    return build_route_detail(route=routes.defer(None).get(id=route_id), viewer=viewer)
+
+
+def build_route_detail(*, route: Route, viewer: User | None) -> RouteDetail:
     stops = list_stop_murals(mural_ids=route.list_active_mural_ids(), viewer=viewer)
     positions = [mural.public_position for mural in stops]
     # A block hides a stop from this viewer only, and the stored line would give it away.

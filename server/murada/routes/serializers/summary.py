@@ -5,10 +5,13 @@ from rest_framework import serializers
 
 from murada.accounts.models.content import ContentStatus, Visibility
 from murada.accounts.serializers.summary import UserSummarySerializer
+from murada.accounts.viewer import get_viewer
 from murada.common.serializers import OutputSerializer
 from murada.murals.models import Mural
 from murada.murals.models.categories import Theme
 from murada.murals.serializers.summary import PhotoSerializer
+from murada.routes.models import Route
+from murada.routes.selectors.details import build_route_detail
 
 
 def list_first_murals(route: Any) -> list[Mural]:
@@ -42,6 +45,19 @@ class RouteSummarySerializer(OutputSerializer):
     status = serializers.ChoiceField(ContentStatus.choices)
     published_at = serializers.DateTimeField(allow_null=True)
     updated_at = serializers.DateTimeField()
+
+    def to_representation(self, route: Any) -> dict[str, Any]:
+        row: dict[str, Any] = super().to_representation(route)
+        # The stored measures include a stop that a block hides from this viewer.
+        if isinstance(route, Route) and row["stop_count"] < route.stop_count:
+            detail = build_route_detail(route=route, viewer=get_viewer(self.context["request"]))
+            row.update(
+                distance_m=detail.walk.distance_m,
+                duration_s=detail.walk.duration_s,
+                is_approximate=detail.walk.is_approximate,
+                is_incomplete=detail.is_incomplete,
+            )
+        return row
 
     @extend_schema_field(PhotoSerializer(many=True))
     def get_cover_photos(self, route: Any) -> Any:

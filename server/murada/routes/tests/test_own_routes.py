@@ -27,6 +27,19 @@ def test_summary_omits_a_stop_whose_owner_blocks_the_viewer(user, user_client):
     assert (summary["stop_count"], len(summary["cover_photos"]), summary["lat"]) == (2, 2, 41.2)
 
 
+@pytest.mark.parametrize("stop_count", [2, 3])
+def test_summary_without_a_blocked_stop_has_the_measures_of_the_detail(
+    user, user_client, stop_count
+):
+    murals = [MuralFactory(lat=41.1 + index / 100) for index in range(stop_count)]
+    route = RouteFactory(owner=user, murals=murals)
+    BlockFactory(blocker=murals[0].owner, blocked=user)
+
+    [summary] = user_client.get("/me/routes").json()["results"]
+
+    assert summary.items() <= user_client.get(f"/routes/{route.id}").json().items()
+
+
 def test_lists_an_incomplete_route(user, user_client):
     RouteFactory(owner=user, murals=[])
 
