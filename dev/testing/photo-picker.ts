@@ -1,4 +1,4 @@
-import { ImageManipulator } from "expo-image-manipulator";
+import { ImageManipulator, type SaveOptions } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
 type Size = { width: number; height: number };
@@ -14,8 +14,13 @@ const createContext = (source: string | Size) => {
     release: () => {},
     renderAsync: async () => {
       if (!size.width) throw new Error(`Source ${source} is not an image.`);
-      const uri = `file:///cache/${size.width}x${size.height}.jpg`;
-      return { ...size, release: () => {}, saveAsync: async () => ({ ...size, uri }) };
+      const saveAsync = async ({ format, base64 }: SaveOptions) => ({
+        ...size,
+        uri: `file:///cache/${size.width}x${size.height}.${format === "png" ? "png" : "jpg"}`,
+        // An incompressible RGB pixel takes four base64 characters.
+        ...(base64 && { base64: "AAAA".repeat(size.width * size.height) }),
+      });
+      return { ...size, release: () => {}, saveAsync };
     },
   };
 };

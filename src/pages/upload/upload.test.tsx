@@ -21,7 +21,7 @@ import { getServices } from "@/services/provider";
 jest.mock("expo-image-picker");
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
 const DEVICE_POSITION = { lat: 41.4, lng: 2.19 };
@@ -236,6 +236,16 @@ describe("photo preparation", () => {
     const photo = await preparePhoto(buildAsset({ uri: `file:///${size}.heic` }));
 
     expect(photo).toMatchObject(expectedSize);
+  });
+
+  it.each([
+    ["image/heic", "600x800", "jpg"],
+    ["image/png", "600x800", "png"],
+    ["image/png", "2048x2048", "jpg"],
+  ])("saves an %s of %s as %s", async (mimeType, size, expectedExtension) => {
+    const photo = await preparePhoto(buildAsset({ uri: `file:///${size}`, mimeType }));
+
+    expect(photo.url).toBe(`file:///cache/${size}.${expectedExtension}`);
   });
 
   it.each([

@@ -5,7 +5,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { i18n } from "@/lib/i18n/i18n";
-import { renderImage, saveResizedJpeg } from "@/lib/images/resize-image";
+import { renderImage, saveResizedImage } from "@/lib/images/resize-image";
 import { getServices } from "@/services/provider";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 
@@ -24,7 +24,7 @@ const requestCamera = async (): Promise<boolean> => {
   return false;
 };
 
-/** Resolves to the URI of a small JPEG, or to null if the user cancels or denies the camera. */
+/** Resolves to the URI of a small image, or to null if the user cancels or denies the camera. */
 export const pickAvatar = async (source: "camera" | "library"): Promise<string | null> => {
   if (source === "camera" && !(await requestCamera())) return null;
   const launchPicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
@@ -32,7 +32,7 @@ export const pickAvatar = async (source: "camera" | "library"): Promise<string |
   if (!asset) return null;
   const image = await renderImage(asset.uri);
   try {
-    return (await saveResizedJpeg(image, UPLOAD_EDGE_PX)).uri;
+    return (await saveResizedImage(image, UPLOAD_EDGE_PX, asset.mimeType)).uri;
   } finally {
     image.release();
   }

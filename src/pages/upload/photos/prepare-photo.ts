@@ -1,7 +1,7 @@
 import type { ImagePickerAsset } from "expo-image-picker";
 import { createId } from "@/lib/api/create-id";
 import { resolvePhotoUri } from "@/lib/cache/usePhotoUri";
-import { renderImage, saveResizedJpeg } from "@/lib/images/resize-image";
+import { renderImage, saveResizedImage } from "@/lib/images/resize-image";
 import type { LocalPhoto } from "@/lib/outbox/actions/mural-photos";
 import type { FormPhoto } from "@/pages/upload/form/mural-form";
 import { readExifPosition } from "@/pages/upload/photos/exif-position";
@@ -9,13 +9,13 @@ import { readExifPosition } from "@/pages/upload/photos/exif-position";
 const PHOTO_EDGE_PX = 2048;
 const THUMBNAIL_EDGE_PX = 400;
 
-/** Converts a picked image, HEIC included, to a JPEG and a thumbnail. Neither keeps the EXIF. */
+/** Converts a picked image, HEIC included, to an upload and a thumbnail. Neither keeps the EXIF. */
 export const preparePhoto = async (asset: ImagePickerAsset): Promise<FormPhoto> => {
   // The picker's dimensions can be 0 or ignore the orientation, so the decoded image decides.
   const original = await renderImage(asset.uri);
   try {
-    const { uri, width, height } = await saveResizedJpeg(original, PHOTO_EDGE_PX);
-    const thumbnail = await saveResizedJpeg(original, THUMBNAIL_EDGE_PX);
+    const { uri, width, height } = await saveResizedImage(original, PHOTO_EDGE_PX, asset.mimeType);
+    const thumbnail = await saveResizedImage(original, THUMBNAIL_EDGE_PX, asset.mimeType);
     const position = readExifPosition(asset.exif);
     return { id: createId(), url: uri, thumbnail_url: thumbnail.uri, width, height, position };
   } finally {
