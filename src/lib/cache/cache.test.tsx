@@ -11,6 +11,7 @@ import {
   buildMural,
   buildMuralSummary,
   buildPage,
+  buildPhoto,
   USER_ID,
 } from "@dev/testing/factories";
 import { replyWithError, timeOut } from "@dev/testing/fake-api";
@@ -26,6 +27,7 @@ import type { PinFeature } from "@/lib/api/generated/types.gen";
 import { getUserId } from "@/lib/auth/session-store";
 import { clearCache } from "@/lib/cache/clear-cache";
 import { findMuralPreview } from "@/lib/cache/mural-preview";
+import { addLocalPhoto } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
 import { useStorageProblemStore } from "@/lib/cache/storage-problems";
 import { patchCachedEntity } from "@/lib/cache/update-cache";
@@ -139,6 +141,29 @@ describe("stored reads", () => {
     await restartDataLayer();
 
     expect(findMuralPreview("a")).toBeUndefined();
+  });
+
+  it("lose a listed mural whose first request answers 404", async () => {
+    fakeApi.on("GET /me/murals", buildPage([buildMuralSummary({ id: "a" })]));
+    await queryClient.prefetchQuery(listOwnMuralsOptions());
+    fakeApi.on(MURAL, replyWithError(404, "not_found"));
+
+    await fetchMural("a");
+
+    expect(findMuralPreview("a")).toBeUndefined();
+  });
+
+  it("lose the photo files of a mural that answers 404", async () => {
+    const photo = buildPhoto();
+    fakeApi.on(MURAL, buildMural({ id: "a", photos: [photo] }));
+    await fetchMural("a");
+    await addLocalPhoto(photo.url, "file:///photo.jpg", "full");
+    await addLocalPhoto(photo.thumbnail_url, "file:///thumbnail.jpg", "thumbnail");
+    fakeApi.on(MURAL, replyWithError(404, "not_found"));
+
+    await fetchMural("a");
+
+    expect([...getDataFakes().cacheFiles.paths]).toEqual([]);
   });
 
   it("keep the first five pages of a list", async () => {

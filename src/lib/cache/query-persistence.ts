@@ -1,6 +1,9 @@
 import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryKey } from "@tanstack/react-query";
 import { isNotFoundError } from "@/lib/api/errors";
+import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { getUserId } from "@/lib/auth/session-store";
+import { findMuralPreview } from "@/lib/cache/mural-preview";
+import { evictPhoto } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
 import { createRecordTable, getIsExpired } from "@/lib/cache/record-table";
 import { getOperationName, removeFromCachedLists } from "@/lib/cache/update-cache";
@@ -62,9 +65,26 @@ const storeQuery = (query: Query): void => {
   });
 };
 
-/** Forgets a mural or route that the server no longer shows, in the cached lists too. */
+/** Reads the request, because an item seen only in a list has no earlier response. */
+const findEntityId = ({ queryKey }: Query): string | undefined => {
+  if (!["getMural", "getRoute"].includes(getOperationName(queryKey))) return undefined;
+  const { path } = queryKey[0] as { path: { mural_id?: string; route_id?: string } };
+  return path.mural_id ?? path.route_id;
+};
+
+const evictMuralPhotos = (muralId: string, detail?: MuralDetail): void => {
+  for (const { url, thumbnail_url } of (detail ?? findMuralPreview(muralId))?.photos ?? []) {
+    void evictPhoto(url);
+    void evictPhoto(thumbnail_url);
+  }
+};
+
+/** Forgets an item that the server no longer shows, with its list rows and a mural's photos. */
 const evictMissing = (query: Query): void => {
-  const entityId = (query.state.data as { id?: string } | undefined)?.id;
+  const entityId = findEntityId(query);
+  if (entityId && getOperationName(query.queryKey) === "getMural") {
+    evictMuralPhotos(entityId, query.state.data as MuralDetail | undefined);
+  }
   query.setState({ data: undefined });
   void queryTable.remove(query.queryHash);
   if (entityId) removeFromCachedLists(entityId);
