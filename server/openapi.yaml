@@ -4785,6 +4785,10 @@ components:
           format: uuid
         state:
           $ref: '#/components/schemas/SightingState'
+        age_s:
+          type: integer
+          minimum: 0
+          description: How long the client held the sighting unsent.
       required:
       - id
       - state
