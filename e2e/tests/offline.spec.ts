@@ -16,6 +16,17 @@ import { choosePhotos } from "../support/upload";
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).click();
 
+const uploadPrivateMural = async (page: Page, title: string) => {
+  await choosePhotos(page, "Gallery", 2);
+  await pressButton(page, "Next");
+  await pressButton(page, "Next");
+  await page.getByRole("textbox", { name: "Title" }).fill(title);
+  await pressButton(page, "Next");
+  await pressButton(page, "Only me");
+  await pressButton(page, "Publish");
+  await expect(page.getByText("Not published yet")).toBeVisible();
+};
+
 test("acceptance check 8: an opened route can be walked in airplane mode", async ({ openApp }) => {
   const [account, position] = [await createAccount(), createEmptyArea()];
   const stops = await Promise.all([
@@ -68,14 +79,7 @@ test("a mural drafted offline survives a restart and then gets its address", asy
   const [account, title] = [await createAccount(), createTitle("Offline")];
   const page = await openApp("/upload", { account, position: POBLENOU });
   await goOffline(page);
-  await choosePhotos(page, "Gallery", 2);
-  await pressButton(page, "Next");
-  await pressButton(page, "Next");
-  await page.getByRole("textbox", { name: "Title" }).fill(title);
-  await pressButton(page, "Next");
-  await pressButton(page, "Only me");
-  await pressButton(page, "Publish");
-  await expect(page.getByText("Not published yet")).toBeVisible();
+  await uploadPrivateMural(page, title);
 
   await page.goto("/");
   await expect(page.getByRole("button", { name: `Pin: ${title}` })).toBeVisible();
@@ -86,4 +90,20 @@ test("a mural drafted offline survives a restart and then gets its address", asy
   await expect
     .poll(async () => (await listOwnMurals({ client: account.client })).data.results)
     .toMatchObject([{ title, photo_count: 2, address: expect.stringMatching(/, \d+$/) }]);
+});
+
+test("a refused mural reopens in the form with its text and photos", async ({ openApp }) => {
+  const [account, title] = [await createAccount(), createTitle("Refused")];
+  const page = await openApp("/upload", { account, position: createEmptyArea() });
+  await page.route("**/photos", (route) => route.fulfill({ status: 413 }));
+  await uploadPrivateMural(page, title);
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await page.unrouteAll();
+
+  await page.goto("/outbox");
+  for (const name of ["Edit", "Next", "Next", "Next", "Publish"]) await pressButton(page, name);
+
+  await expect
+    .poll(async () => (await listOwnMurals({ client: account.client })).data.results)
+    .toMatchObject([{ title, photo_count: 2, visibility: "private" }]);
 });

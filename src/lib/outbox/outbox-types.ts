@@ -38,6 +38,8 @@ export type WriteDescription = {
   text?: string;
   /** Names of the photos given to `enqueueWrite`. */
   fileNames?: string[];
+  /** The app URL of a form that corrects the write after a refusal. */
+  editPath?: string;
 };
 
 // Method syntax lets actions with different payloads share the type `OutboxAction`.
@@ -59,5 +61,7 @@ export type OutboxAction<Payload = unknown, Result = unknown> = {
   send(payload: Payload, context: SendContext): Promise<Result>;
   /** Updates the query cache. The item stays pending until this has finished. */
   onSuccess?(result: Result, payload: Payload): unknown;
+  /** Undoes what the completed steps of a discarded write left on the server. */
+  onDiscard?(item: OutboxItem<Payload>): void;
   describe(payload: Payload, t: TFunction): WriteDescription;
 };

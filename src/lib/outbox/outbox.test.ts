@@ -232,6 +232,17 @@ describe("a refusal", () => {
     expect(server.getState().murals).toEqual({ new: 1 });
   });
 
+  it("of a photo, once discarded, deletes the unfinished mural from the server", async () => {
+    server.install();
+    fakeApi.on(PHOTOS, replyWithError(400, "photo_corrupt"));
+    const id = await enqueueNewMural();
+
+    await discardWrite(id);
+    await flushTasks();
+
+    expect(countRequests("DELETE /murals/new")).toBe(1);
+  });
+
   it("can be discarded with its files", async () => {
     const id = await enqueueNewMural();
 

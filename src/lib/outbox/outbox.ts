@@ -94,6 +94,7 @@ export const discardWrite = async (id: string): Promise<void> => {
       ? getWrites().filter((other) => getEntityKey(other) === getEntityKey(write))
       : [write];
   await Promise.all(discarded.map(removeWrite));
+  write.definition.onDiscard?.(write);
   sendReadyWrites();
 };
 

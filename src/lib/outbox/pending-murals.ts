@@ -8,8 +8,8 @@ import {
 } from "@/lib/outbox/actions/create-mural-action";
 import { type LocalPhoto, preparePhotos, toPendingPhoto } from "@/lib/outbox/actions/mural-photos";
 import { enqueueWrite } from "@/lib/outbox/outbox";
-import type { PendingWrite } from "@/lib/outbox/outbox-store";
-import { usePendingWrites } from "@/lib/outbox/usePendingWrites";
+import { getWrites, type PendingWrite } from "@/lib/outbox/outbox-store";
+import { selectWrites, usePendingWrites } from "@/lib/outbox/usePendingWrites";
 
 export type PendingMural = { mural: MuralDetail; write: PendingWrite<CreateMuralPayload> };
 
@@ -72,4 +72,9 @@ export const usePendingMurals = (muralId?: string): PendingMural[] => {
     ({ mural }) => muralId === undefined || mural.id === muralId,
   );
   return writes.map((write) => ({ write, mural: toMuralDetail(write, owner) })).reverse();
+};
+
+export const findRefusedMural = (muralId: string): PendingMural | undefined => {
+  const [write] = selectWrites(getWrites(), createMuralAction, ({ mural }) => mural.id === muralId);
+  return write?.failure?.isRefusal ? { write, mural: toMuralDetail(write, null) } : undefined;
 };

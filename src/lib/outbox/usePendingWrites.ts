@@ -2,7 +2,7 @@ import { useShallow } from "zustand/react/shallow";
 import { type PendingWrite, useOutboxStore } from "@/lib/outbox/outbox-store";
 import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
-const selectWrites = <Payload>(
+export const selectWrites = <Payload>(
   writes: PendingWrite[],
   action: OutboxAction<Payload>,
   matches: (payload: Payload) => boolean,

@@ -3,6 +3,7 @@ import { createMural } from "@/lib/api/generated/sdk.gen";
 import type { CreateMuralRequest, MuralDetail } from "@/lib/api/generated/types.gen";
 import { queryClient } from "@/lib/cache/query-client";
 import { invalidateOperations, refetchOperations } from "@/lib/cache/update-cache";
+import { deleteMuralAction } from "@/lib/outbox/actions/delete-mural-action";
 import {
   cacheUploadedPhotos,
   fetchProcessedMural,
@@ -10,6 +11,7 @@ import {
   type QueuedPhoto,
   uploadMuralPhotos,
 } from "@/lib/outbox/actions/mural-photos";
+import { enqueueAndReport } from "@/lib/outbox/outbox";
 import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
 export type NewMural = Omit<CreateMuralRequest, "photo_ids">;
@@ -40,10 +42,15 @@ export const createMuralAction: OutboxAction<CreateMuralPayload, MuralDetail> = 
     // These lists show the pending mural until they hold the real one.
     await refetchOperations("listOwnMurals", "listMuralPins");
   },
+  onDiscard: ({ completedSteps, payload: { mural } }) => {
+    if (completedSteps.length === 0) return;
+    enqueueAndReport(deleteMuralAction, { muralId: mural.id, title: mural.title });
+  },
   describe: ({ mural, photos }, t) => ({
     label: t("offline.actions.createMural"),
     subject: mural.title,
     text: mural.description,
+    editPath: `/upload?refused_id=${mural.id}`,
     fileNames: photos.map(({ id }) => getThumbnailFileName(id)),
   }),
 };

@@ -52,10 +52,11 @@ const cacheRoute = async (route: RouteDetail): Promise<void> => {
 
 const createSaveDescriber =
   (action: "create" | "update"): OutboxAction<SaveRoutePayload>["describe"] =>
-  ({ fields }, t) => ({
+  ({ routeId, fields }, t) => ({
     label: t(`route.actions.${action}`),
     subject: fields.title,
     text: fields.description,
+    editPath: `/route-builder?route_id=${routeId}`,
   });
 
 export const createRouteAction: OutboxAction<SaveRoutePayload, RouteDetail> = {

@@ -1,18 +1,21 @@
+import { type Href, router } from "expo-router";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
 import { getFailureMessage } from "@/lib/api/error-messages";
 import type { Failure } from "@/lib/api/errors";
 import { retryWrite } from "@/lib/outbox/outbox";
+import type { PendingWrite } from "@/lib/outbox/outbox-store";
 import { confirmDiscard } from "@/shared/offline/confirm-discard";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 
-type FailedWriteActionsProps = { writeId: string; failure: Failure };
+type FailedWriteActionsProps = { write: PendingWrite; failure: Failure };
 
-export const FailedWriteActions = ({ writeId, failure }: FailedWriteActionsProps) => {
+export const FailedWriteActions = ({ write, failure }: FailedWriteActionsProps) => {
   const { t } = useTranslation();
+  const { editPath } = write.definition.describe(write.payload, t);
 
   return (
     <Column gap="sm">
@@ -20,17 +23,24 @@ export const FailedWriteActions = ({ writeId, failure }: FailedWriteActionsProps
         {t("offline.status.failed", { reason: getFailureMessage(failure) })}
       </Text>
       <Row shouldWrap>
+        {failure.isRefusal && editPath ? (
+          <Button
+            isCompact
+            label={t("common.edit")}
+            onPress={() => router.push(editPath as Href)}
+          />
+        ) : null}
         <Button
           isCompact
           icon={RotateCw}
           label={t("common.retry")}
-          onPress={() => retryWrite(writeId)}
+          onPress={() => retryWrite(write.id)}
         />
         <Button
           isCompact
           variant="ghost"
           label={t("common.discard")}
-          onPress={() => confirmDiscard(writeId)}
+          onPress={() => confirmDiscard(write.id)}
         />
       </Row>
     </Column>

@@ -20,7 +20,7 @@ const selectStatus = ({ state, isWaitingToRetry }: PendingWrite, isOnline: boole
 export const WriteStatus = ({ write }: { write: PendingWrite }) => {
   const { t } = useTranslation();
   const status = selectStatus(write, useIsOnline());
-  if (write.failure) return <FailedWriteActions writeId={write.id} failure={write.failure} />;
+  if (write.failure) return <FailedWriteActions write={write} failure={write.failure} />;
 
   return (
     <Column gap="sm">

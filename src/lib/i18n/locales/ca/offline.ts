@@ -28,6 +28,11 @@ export const offline: typeof english = {
     title: "Vols descartar aquest canvi?",
     message: "No s’enviarà, i el text i les fotos s’esborraran de Murada.",
   },
+  replaceDraft: {
+    title: "Vols substituir l’esborrany?",
+    message: "Tens un altre mural sense acabar. Si edites aquest, es descartarà.",
+    confirm: "Substitueix l’esborrany",
+  },
   outbox: {
     title: "Per enviar",
     summary_one: "Hi ha {{count}} canvi desat al mòbil fins que arribi al servidor.",

@@ -26,6 +26,11 @@ export const offline = {
     title: "Discard this change?",
     message: "It won’t be sent, and its text and photos will be removed from Murada.",
   },
+  replaceDraft: {
+    title: "Replace your draft?",
+    message: "You have another unfinished mural. Editing this one discards it.",
+    confirm: "Replace draft",
+  },
   outbox: {
     title: "Waiting to send",
     summary_one: "{{count}} change is safe on your phone until it reaches the server.",

@@ -28,6 +28,11 @@ export const offline: typeof english = {
     title: "¿Descartar este cambio?",
     message: "No se enviará, y su texto y sus fotos se borrarán de Murada.",
   },
+  replaceDraft: {
+    title: "¿Sustituir tu borrador?",
+    message: "Tienes otro mural sin terminar. Si editas este, se descartará.",
+    confirm: "Sustituir el borrador",
+  },
   outbox: {
     title: "Por enviar",
     summary_one: "Hay {{count}} cambio guardado en tu móvil hasta que llegue al servidor.",

@@ -10,10 +10,10 @@ import { Header } from "@/shared/ui/header/Header";
 import { Screen } from "@/shared/ui/screen/Screen";
 
 /** The wizard's layout: its steps open once the user's draft has loaded. */
-export const UploadFlow = () => {
+export const UploadFlow = ({ refusedMuralId }: { refusedMuralId?: string }) => {
   const { t } = useTranslation();
   const userId = useUserId();
-  const storedValues = useStoredDraft(userId);
+  const storedValues = useStoredDraft(userId, refusedMuralId);
 
   if (userId && storedValues) {
     return (
