@@ -20,10 +20,8 @@ const addMural = async () => {
   await flushTasks();
 };
 
-const press = async (name: string | RegExp) => {
-  // A confirmation sheet renders after the screen.
-  const button = screen.getAllByRole("button", { name }).at(-1);
-  if (button) fireEvent.press(button);
+const press = async (name: string) => {
+  fireEvent.press(screen.getByRole("button", { name }));
   await flushTasks();
 };
 
@@ -73,7 +71,7 @@ describe("OutboxScreen", () => {
 
     it("removes it on Discard, after a confirmation", async () => {
       await press("Discard");
-      expect(screen.getByText("Five carp")).toBeOnTheScreen();
+      expect(screen.getByText("Five carp", { includeHiddenElements: true })).toBeOnTheScreen();
 
       await press("Discard");
 
