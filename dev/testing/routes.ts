@@ -2,7 +2,11 @@ import { flushTasks } from "@dev/testing/async-utils";
 import { buildMuralSummary } from "@dev/testing/factories";
 import { renderApp } from "@dev/testing/render";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
+
+// The test renderer has no native tags, so Reanimated would warn about every scrollable ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const DEGREES_PER_500_METERS = 0.0044966;
 

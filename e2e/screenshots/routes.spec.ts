@@ -130,6 +130,8 @@ defineScreenshots("route builder", async ({ openApp, t, capture }) => {
 
   await pressButton(page, t("route.picker.done", { count: 4 }));
   await pressButton(page, t("route.builder.fromMap"));
+  const pins = page.getByRole("button", { name: t("map.pin", { name: "" }) });
+  await expect(pins.last().locator("img")).toBeAttached();
   await capture(page, "route-builder-map");
 
   await pressButton(page, t("route.picker.done", { count: 4 }));

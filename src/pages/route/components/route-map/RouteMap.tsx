@@ -1,11 +1,12 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
+import { useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { listLegPoints, type WalkingLine } from "@/lib/geo/walking-line";
 import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
 import { StopMarkers } from "@/pages/route/components/stop-markers/StopMarkers";
-import { fitCamera } from "@/shared/map/camera";
+import { fitCamera, type MapCamera } from "@/shared/map/camera";
 import { MapView } from "@/shared/map/map-view/MapView";
 import { RouteLine } from "@/shared/map/route-line/RouteLine";
 import { UserMarker } from "@/shared/map/user-marker/UserMarker";
@@ -25,6 +26,14 @@ type RouteMapProps = {
 const MARKER_CLEARANCE = 28;
 const CROWDED_STOP_COUNT = 7;
 
+/** A covered screen's map has no size to fit bounds to, so its camera waits for the focus. */
+const useFocusedCamera = (camera: MapCamera): MapCamera => {
+  const [focusedCamera, setFocusedCamera] = useState(camera);
+  const hasChanged = JSON.stringify(camera) !== JSON.stringify(focusedCamera);
+  if (useIsFocused() && hasChanged) setFocusedCamera(camera);
+  return focusedCamera;
+};
+
 /** A whole route: its line and numbered stops. */
 export const RouteMap = ({
   stops,
@@ -36,9 +45,10 @@ export const RouteMap = ({
 }: RouteMapProps) => {
   const points = listLegPoints(line.legs);
   const padding = { top: topInset + MARKER_CLEARANCE, bottom: MARKER_CLEARANCE };
+  const camera = useFocusedCamera(fitCamera([...stops, ...points], padding));
 
   return (
-    <MapView camera={fitCamera([...stops, ...points], padding)} style={style}>
+    <MapView camera={camera} style={style}>
       <RouteLine id="route" points={points} isApproximate={line.is_approximate} />
       <UserMarker />
       {origin && <OriginMarker position={origin} />}

@@ -54,7 +54,7 @@ export const NextStopSummary = ({ session: { walk, outcomes }, stop }: NextStopS
           <Text role="heading" aria-live="polite" variant="itemTitle" numberOfLines={2}>
             {stop.title}
           </Text>
-          <Text variant="mono" numberOfLines={1}>
+          <Text variant="mono" numberOfLines={2}>
             {stop.address}
           </Text>
         </Column>

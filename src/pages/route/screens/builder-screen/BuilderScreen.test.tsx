@@ -5,7 +5,6 @@ import { dropConnection, replyWithError } from "@dev/testing/fake-api";
 import { buildPinFeature, loadMaps, moveMap } from "@dev/testing/map";
 import { buildStops, openPath, pressButton } from "@dev/testing/routes";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { estimateLine } from "@/lib/geo/walking-line";
@@ -36,9 +35,6 @@ const submitRoute = async (title = "Walls", buttonName = "Publish route") => {
 };
 
 const listCreatedRoutes = () => fakeApi.getRequests("POST /routes").map(({ body }) => body);
-
-// The test renderer has no native tags, so Reanimated would warn about every scrollable ref.
-beforeAll(() => configureReanimatedLogger({ level: ReanimatedLogLevel.error }));
 
 beforeEach(async () => {
   await signIn();
