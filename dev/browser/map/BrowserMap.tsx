@@ -6,6 +6,8 @@ import type { RendererCamera, RendererMapProps } from "@/services/map-renderer/t
 const moveCamera = (map: GlMap, camera: RendererCamera, duration: number) => {
   const { top, right, bottom, left } = camera.padding;
   if ("bounds" in camera) {
+    // The resize observer has not run yet for a screen that has just been uncovered.
+    map.resize();
     map.fitBounds(camera.bounds, { padding: camera.padding, duration, linear: true });
   } else {
     const offset: [number, number] = [(left - right) / 2, (top - bottom) / 2];
