@@ -78,7 +78,7 @@ test("the photos swipe, open full screen, and zoom by pinch and double tap", asy
 
   await swipeHorizontally(page, 200, 340, 40);
   await expect(page.getByText(`2 / ${mural.photo_count}`)).toBeVisible();
-  await page.touchscreen.tap(195, 200);
+  await getButton(page, `Photo 2 of ${mural.photo_count}`).click();
   await expect(page).toHaveURL(/photos\?index=1/);
 
   const photo = page.getByRole("img", { name: mural.title }).last();
@@ -96,6 +96,9 @@ test("the photos swipe, open full screen, and zoom by pinch and double tap", asy
     ],
   );
   await expect.poll(measureWidth).toBeGreaterThan(600);
+  // A double tap zooms to the maximum scale, and the next one back out.
+  await page.mouse.dblclick(195, 420);
+  await expect.poll(measureWidth).toBe(5 * 390);
   await page.mouse.dblclick(195, 420);
   await expect.poll(measureWidth).toBe(390);
 });

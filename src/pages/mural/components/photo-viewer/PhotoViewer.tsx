@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Animated, { clamp, FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
@@ -61,7 +61,7 @@ export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
         onVerticalPull={closeAfterPull}
       />
       {hasControls && (
-        <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.controls}>
+        <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.topBar}>
           <Row style={[styles.header, { paddingTop: top + spacing.xs }]}>
             <IconButton
               variant="plain"
@@ -83,11 +83,15 @@ export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
               <Text variant="mono" color="onScrim">{`${currentIndex + 1} / ${photos.length}`}</Text>
             )}
           </Row>
-          {photos.length > 1 && (
-            <View style={{ marginBottom: bottom + spacing.lg }}>
-              <ThumbnailStrip photos={photos} selectedIndex={currentIndex} onSelect={selectPhoto} />
-            </View>
-          )}
+        </Animated.View>
+      )}
+      {hasControls && photos.length > 1 && (
+        <Animated.View
+          entering={FadeIn}
+          exiting={FadeOut}
+          style={[styles.strip, { bottom: bottom + spacing.lg }]}
+        >
+          <ThumbnailStrip photos={photos} selectedIndex={currentIndex} onSelect={selectPhoto} />
         </Animated.View>
       )}
     </View>
@@ -96,11 +100,8 @@ export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
 
 const useStyles = createThemedStyles((colors) => ({
   viewer: { flex: 1, backgroundColor: colors.onFill },
-  controls: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: "space-between",
-    pointerEvents: "box-none",
-  },
+  topBar: { position: "absolute", top: 0, right: 0, left: 0 },
+  strip: { position: "absolute", alignSelf: "center" },
   header: {
     paddingBottom: spacing.xs,
     paddingLeft: spacing.xs,
