@@ -5,7 +5,19 @@ import {
   useInfiniteQuery,
 } from "@tanstack/react-query";
 
-type Page<Row> = { results: Row[]; next_cursor: string | null };
+export type Page<Row> = { results: Row[]; next_cursor: string | null };
+
+/** The generated `...InfiniteOptions()`, which leave the result type of `select` unresolved. */
+export type PagedOptions<Response, QueryError, Key extends QueryKey, PageParameter> = Omit<
+  UseInfiniteQueryOptions<Response, QueryError, unknown, Key, PageParameter>,
+  "select"
+>;
+
+export const getCursorOptions = <PageParameter>() => ({
+  // The generated query function reads an object as request options and a string as the cursor.
+  initialPageParam: {} as PageParameter,
+  getNextPageParam: (page: Page<unknown>) => page.next_cursor as PageParameter | null,
+});
 
 /** Runs the generated `...InfiniteOptions()` of a cursor-paged list. */
 export const usePagedQuery = <
@@ -14,11 +26,7 @@ export const usePagedQuery = <
   Key extends QueryKey,
   PageParameter,
 >(
-  // The generated options leave the result type of `select` unresolved.
-  options: Omit<
-    UseInfiniteQueryOptions<Response, QueryError, unknown, Key, PageParameter>,
-    "select"
-  >,
+  options: PagedOptions<Response, QueryError, Key, PageParameter>,
   { shouldKeepPreviousRows = false } = {},
 ) =>
   useInfiniteQuery<Response, QueryError, InfiniteData<Response>, Key, PageParameter>({
@@ -26,9 +34,7 @@ export const usePagedQuery = <
     placeholderData: (data) =>
       shouldKeepPreviousRows && data?.pages[0]?.results.length ? data : undefined,
     ...options,
-    // The generated query function reads an object as request options and a string as the cursor.
-    initialPageParam: {} as PageParameter,
-    getNextPageParam: (page) => page.next_cursor as PageParameter | null,
+    ...getCursorOptions<PageParameter>(),
   });
 
 export const getPagedRows = <Row>(data: InfiniteData<Page<Row>> | undefined): Row[] =>

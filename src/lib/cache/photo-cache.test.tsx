@@ -19,7 +19,7 @@ import {
 } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
 import { useStorageProblemStore } from "@/lib/cache/storage-problems";
-import { startSavedRoutesSync } from "@/shared/offline/saved-routes-sync";
+import { startFavouritesSync } from "@/shared/offline/favourites-sync";
 import { Photo } from "@/shared/ui/photo/Photo";
 
 const MEGABYTE = 1_000_000;
@@ -205,7 +205,7 @@ describe("an offline route", () => {
   it("is stored after sign-in if it is saved, without being opened", async () => {
     fakeApi.on("GET /me/saved-routes", buildPage([route]));
     fakeApi.on("GET /routes/:id", route);
-    const stopSync = startSavedRoutesSync();
+    const stopSync = startFavouritesSync();
 
     await signIn();
     await flushTasks();

@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { startDataLayer } from "@/lib/data-layer/start-data-layer";
 import { startRealtime } from "@/lib/realtime/realtime-client";
 import { startDataNotices } from "@/shared/offline/data-notices";
+import { startFavouritesSync } from "@/shared/offline/favourites-sync";
 import { startPush } from "@/shared/offline/push-registration";
-import { startSavedRoutesSync } from "@/shared/offline/saved-routes-sync";
 
 /** Restores the stored data, then runs the background tasks for as long as the app is mounted. */
 export const useDataLayer = (): { isReady: boolean } => {
@@ -15,7 +15,7 @@ export const useDataLayer = (): { isReady: boolean } => {
 
   useEffect(() => {
     if (!isReady) return;
-    const stops = [startDataNotices(), startRealtime(), startPush(), startSavedRoutesSync()];
+    const stops = [startDataNotices(), startRealtime(), startPush(), startFavouritesSync()];
     return () => {
       for (const stop of stops) stop();
     };

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { listSavedRoutesInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import { getSavedRoutesOptions } from "@/lib/api/favourites";
 import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
 import { NothingSaved } from "@/pages/profile/components/saved-lists/NothingSaved";
 import { useSavedRows } from "@/pages/profile/components/saved-lists/useSavedRows";
@@ -8,7 +8,7 @@ import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { screenMargin, spacing } from "@/theme/scales";
 
 export const SavedRoutes = () => {
-  const query = usePagedQuery(listSavedRoutesInfiniteOptions());
+  const query = usePagedQuery(getSavedRoutesOptions());
   const routes = useSavedRows(getPagedRows(query.data), "cover_photos");
 
   return (

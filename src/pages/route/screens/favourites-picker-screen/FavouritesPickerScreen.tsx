@@ -3,7 +3,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import CirclePlus from "lucide-react-native/icons/circle-plus";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { listSavedMuralsInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import { getSavedMuralsOptions } from "@/lib/api/favourites";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { usePagedQuery } from "@/lib/api/usePagedQuery";
 import { PickerFooter } from "@/pages/route/components/picker-footer/PickerFooter";
@@ -19,7 +19,7 @@ import { EmptyState } from "@/shared/ui/states/EmptyState";
 
 export const FavouritesPickerScreen = ({ stops }: { stops: MuralSummary[] }) => {
   const { t } = useTranslation();
-  const query = usePagedQuery(listSavedMuralsInfiniteOptions());
+  const query = usePagedQuery(getSavedMuralsOptions());
 
   const renderMural = (mural: MuralSummary) => {
     const number = stops.findIndex(({ id }) => id === mural.id) + 1;
