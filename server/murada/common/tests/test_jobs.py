@@ -6,13 +6,17 @@ from celery import Celery
 from murada.common.jobs import enqueue_on_commit
 
 
+def run_example_job():
+    pass
+
+
 @pytest.fixture
 def unresponsive_broker_task(settings):
     """Returns a task whose broker accepts a connection and never replies."""
     with socket.create_server(("127.0.0.1", 0)) as server:
         app = Celery(broker=f"redis://127.0.0.1:{server.getsockname()[1]}", set_as_current=False)
         app.conf.broker_transport_options = settings.CELERY_BROKER_TRANSPORT_OPTIONS
-        yield app.task(lambda: None, name="example", shared=False)
+        yield app.task(run_example_job, name="example", shared=False)
 
 
 def test_unresponsive_broker_leaves_the_job_to_its_periodic_task(
