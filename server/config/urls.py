@@ -17,5 +17,6 @@ urlpatterns = [
     path("admin/", admin.site.urls),
 ]
 
+handler400 = "murada.common.error_views.render_bad_request"
 handler404 = "murada.common.error_views.render_not_found"
 handler500 = "murada.common.error_views.render_server_error"

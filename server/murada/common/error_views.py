@@ -5,6 +5,11 @@ from django.http import HttpRequest, JsonResponse
 from murada.common.errors import build_error_body
 
 
+def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    message = "The request has an unknown Host header, or too many or too large fields."
+    return JsonResponse(build_error_body("invalid", message), status=400)
+
+
 def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
     return JsonResponse(build_error_body("not_found", "Not found."), status=404)
 

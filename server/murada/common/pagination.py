@@ -4,6 +4,7 @@ from typing import Any
 
 import orjson
 from django.core.exceptions import ValidationError
+from django.core.validators import ProhibitNullCharactersValidator
 from django.db.models import F, Field, Func, QuerySet, Value
 from django.db.models.lookups import GreaterThan, LessThan
 from rest_framework import serializers
@@ -57,6 +58,7 @@ def decode_cursor(cursor: str, fields: list[Field]) -> list[Any]:
 
 def _parse_cursor_value(field: Field, encoded_value: Any) -> Any:
     value = field.clean(encoded_value, None)
+    ProhibitNullCharactersValidator()(value)
     # Python accepts UTC offsets that PostgreSQL refuses, such as -23:59.
     return value.astimezone(UTC) if isinstance(value, datetime) else value
 

@@ -36,6 +36,17 @@ class TagSerializer(serializers.Serializer):
     kind = serializers.ChoiceField(TagKind.choices, default=TagKind.THEME)
 
 
+class PatchSerializer(serializers.Serializer):
+    # Makes each field optional. Unlike partial=True, it keeps the rules and defaults of nested
+    # serializers. A docstring here would become the schema description of its subclasses.
+
+    def get_fields(self) -> dict[str, serializers.Field]:
+        fields = super().get_fields()
+        for field in fields.values():
+            field.required = False
+        return fields
+
+
 class MuralValuesSerializer(serializers.Serializer):
     title = SingleLineField(max_length=80)
     lat = LatitudeField()
@@ -70,15 +81,8 @@ class CreateMuralSerializer(MuralValuesSerializer):
     id = serializers.UUIDField(source="mural_id")
 
 
-class UpdateMuralSerializer(MuralValuesSerializer):
+class UpdateMuralSerializer(PatchSerializer, MuralValuesSerializer):
     """An omitted field keeps its value. `photo_ids` reorders, removes and declares photos."""
-
-    def get_fields(self) -> dict[str, serializers.Field]:
-        # Unlike partial=True, this keeps the rules and defaults of the nested tags.
-        fields = super().get_fields()
-        for field in fields.values():
-            field.required = False
-        return fields
 
     def validate(self, values: dict[str, Any]) -> dict[str, Any]:
         missing_names = {"lat", "lng"} - values.keys()

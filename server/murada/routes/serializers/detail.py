@@ -4,7 +4,7 @@ from murada.accounts.models.content import Visibility
 from murada.accounts.viewer import get_viewer
 from murada.murals.models.categories import Theme
 from murada.murals.models.tag import MAX_TAGS_PER_MURAL, TagKind
-from murada.murals.serializers.inputs import SingleLineField, TagSerializer
+from murada.murals.serializers.inputs import PatchSerializer, SingleLineField, TagSerializer
 from murada.murals.serializers.summary import MuralSummarySerializer
 from murada.routes.selectors.details import RouteDetail
 from murada.routes.serializers.summary import RouteSummarySerializer
@@ -35,7 +35,7 @@ class RouteDetailSerializer(WalkSerializer, RouteSummarySerializer):
         return not self.get_can_edit(detail)
 
 
-class UpdateRouteSerializer(serializers.Serializer):
+class RouteValuesSerializer(serializers.Serializer):
     title = SingleLineField(max_length=80)
     description = serializers.CharField(max_length=1000, allow_blank=True, required=False)
     theme = serializers.ChoiceField(Theme.choices, required=False)
@@ -46,7 +46,11 @@ class UpdateRouteSerializer(serializers.Serializer):
     mural_ids = serializers.ListField(child=serializers.UUIDField(), help_text="2 to 30 stops.")
 
 
-class CreateRouteSerializer(UpdateRouteSerializer):
+class UpdateRouteSerializer(PatchSerializer, RouteValuesSerializer):
+    """An omitted field keeps its value."""
+
+
+class CreateRouteSerializer(RouteValuesSerializer):
     """Without `tags`, the route is tagged with the neighbourhoods of its stops."""
 
     id = serializers.UUIDField(source="route_id")

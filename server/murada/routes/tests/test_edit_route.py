@@ -40,6 +40,12 @@ def test_patch_keeps_omitted_fields(user, user_client, murals):
     assert (body["title"], body["visibility"], body["description"]) == ("New", "private", "Quiet")
 
 
+def test_tag_without_a_name_gets_400_that_names_the_field(user_client, route):
+    response = user_client.patch(f"/routes/{route.id}", {"tags": [{}]})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, ["tags"])
+
+
 def test_route_with_a_private_stop_cannot_become_public(user, user_client):
     murals = create_grid_murals(2, owner=user, visibility="private")
     route = RouteFactory(owner=user, murals=murals, visibility="private")

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from murada.accounts.viewer import get_signed_in_user, get_viewer
+from murada.common.serializers import validate_input
 from murada.routes.selectors.details import get_route_detail
 from murada.routes.serializers.detail import RouteDetailSerializer, UpdateRouteSerializer
 from murada.routes.services.editing import add_stop, update_route
@@ -31,10 +32,8 @@ class RouteDetailView(APIView):
         operation_id="update_route", request=UpdateRouteSerializer, responses=RouteDetailSerializer
     )
     def patch(self, request: Request, route_id: UUID) -> Response:
-        serializer = UpdateRouteSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        owner = get_signed_in_user(request)
-        update_route(owner=owner, route_id=route_id, **serializer.validated_data)
+        values = validate_input(UpdateRouteSerializer, request.data)
+        update_route(owner=get_signed_in_user(request), route_id=route_id, **values)
         return Response(serialize_route(request, route_id))
 
     @extend_schema(operation_id="delete_route", responses={204: None})
