@@ -3879,6 +3879,7 @@ components:
           maxItems: 10
     PatchedUpdateRouteRequest:
       type: object
+      description: An omitted field keeps its value.
       properties:
         title:
           type: string
