@@ -5,9 +5,14 @@ import type { PinFeature } from "@/lib/api/generated/types.gen";
 import { type Coordinates, toLngLat } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
 
-/** Lays out every map on screen and loads its style. MapLibre renders no child before that. */
-export const loadMaps = async (): Promise<void> => {
+/** Lays out every map on screen, which mounts its native view. */
+export const layOutMaps = async (): Promise<void> => {
   for (const view of await screen.findAllByTestId("map-view")) fireEvent(view, "layout");
+};
+
+/** Lays out every map on screen and loads its style. A map renders no child before that. */
+export const loadMaps = async (): Promise<void> => {
+  await layOutMaps();
   for (const map of screen.getAllByTestId("map")) fireEvent(map, "didFinishLoadingStyle");
 };
 

@@ -6,6 +6,7 @@ import {
 } from "@maplibre/maplibre-react-native";
 import { useImperativeHandle, useRef } from "react";
 import type { RendererMapProps } from "@/services/map-renderer/types";
+import { useStyleLoad } from "@/services/map-renderer/useStyleLoad";
 
 export const PhoneMap = ({
   ref,
@@ -21,6 +22,14 @@ export const PhoneMap = ({
 }: RendererMapProps) => {
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
+  const { isStyleLoaded, handleStyleLoad, handleStyleError } = useStyleLoad({
+    mapStyle,
+    onStyleLoad,
+    onStyleError,
+  });
+
+  // The call rejects if the native view has unmounted in the meantime.
+  const reportRegion = () => mapRef.current?.getViewState().then(onRegionChange, () => undefined);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera, duration) => {
@@ -44,15 +53,16 @@ export const PhoneMap = ({
       doubleTapHoldZoom={isInteractive}
       touchRotate={false}
       touchPitch={false}
-      onDidFinishLoadingStyle={onStyleLoad}
-      onDidFailLoadingMap={onStyleError}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onDidFailLoadingMap={handleStyleError}
       // The initial camera does not always emit a region event.
-      onDidFinishLoadingMap={() => mapRef.current?.getViewState().then(onRegionChange)}
+      onDidFinishLoadingMap={reportRegion}
       onRegionDidChange={({ nativeEvent }) => onRegionChange(nativeEvent)}
       onPress={({ nativeEvent }) => onPress(nativeEvent.lngLat)}
     >
       <Camera ref={cameraRef} initialViewState={initialCamera} maxZoom={maxZoom} />
-      {children}
+      {/* On Android, a change of style discards pending layers and the bitmaps of annotations. */}
+      {isStyleLoaded && children}
     </NativeMap>
   );
 };

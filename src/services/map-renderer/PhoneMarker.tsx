@@ -1,6 +1,6 @@
 import { Marker, ViewAnnotation, type ViewAnnotationRef } from "@maplibre/maplibre-react-native";
 import { useEffect, useRef } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import type { RendererMarkerProps } from "@/services/map-renderer/types";
 
 export const PhoneMarker = ({
@@ -40,6 +40,8 @@ export const PhoneMarker = ({
     </ViewAnnotation>
   ) : (
     <Marker
+      // A new zIndex reinserts the native view, and Android then stops tracking its size.
+      key={Platform.OS === "android" ? zIndex : undefined}
       {...placement}
       style={{ zIndex }}
       onPress={(event) => {

@@ -1,4 +1,4 @@
-import { getLastCameraMove, getSourceData, loadMaps } from "@dev/testing/map";
+import { getLastCameraMove, getSourceData, layOutMaps, loadMaps } from "@dev/testing/map";
 import { renderWithProviders } from "@dev/testing/render";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fitCamera } from "@/shared/map/camera";
@@ -19,18 +19,39 @@ it("requests the basemap in the app's language", async () => {
   expect(screen.getByTestId("map").props.mapStyle).toMatch(/\/map\/styles\/\w+\.json\?lang=en$/);
 });
 
-it("draws overlays on a blank style when the basemap fails", async () => {
-  await renderWithProviders(
+const renderRouteMap = () =>
+  renderWithProviders(
     <MapView camera={camera}>
       <RouteLine id="route" points={[start, end]} />
     </MapView>,
   );
+
+it("draws overlays on a blank style when the basemap fails", async () => {
+  await renderRouteMap();
+  await layOutMaps();
+
+  fireEvent(screen.getByTestId("map"), "didFailLoadingMap");
+  await loadMaps();
+
+  expect(JSON.parse(screen.getByTestId("map").props.mapStyle).sources).toEqual({});
+  expect(getSourceData<GeoJSON.LineString>("route").coordinates).toHaveLength(2);
+});
+
+it("keeps a cached basemap whose revalidation fails", async () => {
+  await renderRouteMap();
   await loadMaps();
 
   fireEvent(screen.getByTestId("map"), "didFailLoadingMap");
 
-  expect(JSON.parse(screen.getByTestId("map").props.mapStyle).sources).toEqual({});
-  expect(getSourceData<GeoJSON.LineString>("route").coordinates).toHaveLength(2);
+  expect(screen.getByTestId("map").props.mapStyle).toContain("/map/styles/");
+});
+
+it("mounts no source before the style has loaded", async () => {
+  await renderRouteMap();
+
+  await layOutMaps();
+
+  expect(screen.queryByTestId("source-route")).toBeNull();
 });
 
 it("applies a camera change made before the style loaded", async () => {

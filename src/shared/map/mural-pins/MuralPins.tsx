@@ -54,6 +54,8 @@ export const MuralPins = ({
 }: MuralPinsProps) => {
   const { colors } = useTheme();
   const photoPins = region ? selectPhotoPins(pins, region, selectedId) : [];
+  // An order that survives a pan: each reordered native marker is removed and drawn again.
+  const northToSouthPins = [...photoPins].sort((first, second) => second.pin.lat - first.pin.lat);
   const photoIds = new Set(photoPins.flatMap(({ group }) => group.map(({ id }) => id)));
   const features = [
     ...pins.filter(({ id }) => !photoIds.has(id)).map(createDot),
@@ -98,7 +100,7 @@ export const MuralPins = ({
         }}
         onPress={pressNearestFeature}
       />
-      {photoPins.map(({ pin, group }) => (
+      {northToSouthPins.map(({ pin, group }) => (
         <MuralPhotoPin
           key={pin.id}
           pin={pin}
