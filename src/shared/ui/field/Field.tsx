@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Column } from "@/shared/ui/column/Column";
+import { FieldError } from "@/shared/ui/field/FieldError";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 
@@ -24,11 +25,7 @@ export const Field = ({ label, hint, error, counter, children }: FieldProps) => 
       </Row>
     ) : null}
     {children}
-    {error ? (
-      <Text role="alert" aria-live="polite" variant="caption" color="error">
-        {error}
-      </Text>
-    ) : null}
+    {error ? <FieldError message={error} /> : null}
     {hint && !error ? <Text variant="caption">{hint}</Text> : null}
   </Column>
 );
