@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 import { RoutePlaceholder } from "@/pages/route/components/route-placeholder/RoutePlaceholder";
@@ -16,7 +17,7 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
   const query = useRoute(routeId);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  useAndroidBack(() => setIsMapExpanded(false), isMapExpanded);
+  useAndroidBack(() => setIsMapExpanded(false), useIsFocused() && isMapExpanded);
 
   const route = query.data;
   if (!route) return <RoutePlaceholder query={query} />;
