@@ -7,6 +7,7 @@ import { AppProviders } from "@/shared/app-providers/AppProviders";
 import { useAppearance } from "@/shared/app-providers/useAppearance";
 import { useDataLayer } from "@/shared/offline/useDataLayer";
 import { RecoveryScreen } from "@/shared/recovery/recovery-screen/RecoveryScreen";
+import { AppStack } from "@/shared/ui/app-stack/AppStack";
 import { useTheme } from "@/theme/useTheme";
 
 SplashScreen.preventAutoHideAsync();
@@ -27,7 +28,7 @@ const sheetOptions = {
 } as const;
 
 const RootLayout = () => {
-  const { colors, scheme } = useTheme();
+  const { scheme } = useTheme();
   const appearance = useAppearance();
   const dataLayer = useDataLayer();
   const isReady = appearance.isReady && dataLayer.isReady;
@@ -41,14 +42,12 @@ const RootLayout = () => {
   return (
     <AppProviders>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
+      <AppStack>
         <Stack.Screen name="(tabs)" />
         {SHEET_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={sheetOptions} />
         ))}
-      </Stack>
+      </AppStack>
       <GuestSheet />
     </AppProviders>
   );

@@ -2,10 +2,10 @@ import SprayCan from "lucide-react-native/icons/spray-can";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useUserId } from "@/lib/auth/session-store";
-import { FormStack } from "@/pages/upload/components/form-stack/FormStack";
 import { DraftProvider } from "@/pages/upload/draft/DraftProvider";
 import { useStoredDraft } from "@/pages/upload/draft/useStoredDraft";
 import { AccountGate } from "@/shared/account-gate/AccountGate";
+import { AppStack } from "@/shared/ui/app-stack/AppStack";
 import { Header } from "@/shared/ui/header/Header";
 import { Screen } from "@/shared/ui/screen/Screen";
 
@@ -18,7 +18,7 @@ export const UploadFlow = ({ refusedMuralId }: { refusedMuralId?: string }) => {
   if (userId && storedValues) {
     return (
       <DraftProvider userId={userId} initialValues={storedValues}>
-        <FormStack />
+        <AppStack />
       </DraftProvider>
     );
   }
