@@ -26,7 +26,7 @@ const permissionTexts = {
     NSPhotoLibraryUsageDescription:
       "Murada fa servir les fotos que tries per afegir un mural o una foto de perfil.",
     NSLocationWhenInUseUsageDescription:
-      "Murada fa servir la teva ubicació per mostrar-te murals propers, situar-ne de nous i guiar les teves passejades.",
+      "Murada fa servir la teva ubicació per mostrar-te murals propers, situar-ne de nous i guiar els teus passeigs.",
   },
 };
 

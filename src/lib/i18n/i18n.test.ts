@@ -1,6 +1,7 @@
+import { readdirSync, readFileSync } from "node:fs";
 import { getLocales, type Locale } from "expo-localization";
 import { formattersByLanguage } from "@/lib/i18n/formatters";
-import { i18n } from "@/lib/i18n/i18n";
+import { i18n, translateErrorCode } from "@/lib/i18n/i18n";
 import { getLanguage, setLanguage } from "@/lib/i18n/language-store";
 import { ca } from "@/lib/i18n/locales/ca";
 import { en } from "@/lib/i18n/locales/en";
@@ -17,6 +18,17 @@ const listPlaceholders = (strings: object, prefix = ""): string[] =>
       ? [...new Set(value.match(/{{(?!count\b)\w+/g))].map((name) => `${prefix}${key} ${name}`)
       : listPlaceholders(value, `${prefix}${key}.`),
   );
+
+const SERVER_DIRECTORY = "server/murada";
+const SERVER_CODE_PATTERN =
+  /(?:ApiError|build_error_body)\(\s*"(\w+)"|(?:ValidationError|AuthenticationFailed)\(.*, (?:code=)?"(\w+)"\)/g;
+
+const listServerErrorCodes = (): string[] =>
+  readdirSync(SERVER_DIRECTORY, { recursive: true, encoding: "utf8" })
+    .filter((path) => path.endsWith(".py"))
+    .map((path) => readFileSync(`${SERVER_DIRECTORY}/${path}`, "utf8"))
+    .flatMap((source) => [...source.matchAll(SERVER_CODE_PATTERN)])
+    .map(([, apiCode, fieldCode]) => apiCode ?? fieldCode ?? "");
 
 describe("language", () => {
   it.each([
@@ -48,6 +60,13 @@ describe("language", () => {
     ["ca", ca],
   ])("has the English placeholders in every %s string", (_language, strings) => {
     expect(listPlaceholders(strings).sort()).toEqual(listPlaceholders(en).sort());
+  });
+
+  it("has a message for each error code in the server's source", () => {
+    const codes = listServerErrorCodes();
+
+    expect(codes).toEqual(expect.arrayContaining(["handle_taken", "handle_invalid"]));
+    expect(codes.filter((code) => !translateErrorCode(code))).toEqual([]);
   });
 
   it("selects plurals without Intl.PluralRules, as on Hermes", () => {

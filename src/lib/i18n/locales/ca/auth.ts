@@ -7,19 +7,19 @@ export const auth: typeof english = {
     email: "Correu electrònic",
     emailPlaceholder: "tu@exemple.cat",
     emailRequired: "Escriu el teu correu electrònic.",
-    emailInvalid: "Això no és un correu electrònic. Revisa’l.",
+    emailInvalid: "Aquest correu no sembla vàlid. Revisa’l.",
     sendLink: "Envia’m un enllaç d’accés",
     apple: "Continua amb Apple",
     google: "Continua amb Google",
     browse: "Fes-hi un cop d’ull primer",
     legalNotice:
-      "En continuar acceptes les <terms>Condicions</terms> i la <privacy>Política de privadesa</privacy>.",
+      "Si continues, acceptes les <terms>Condicions</terms> i la <privacy>Política de privadesa</privacy>.",
   },
   code: {
-    title: "Mira el correu",
+    title: "Revisa el correu",
     message: "Obre l’enllaç d’accés que hem enviat a",
     label: "O escriu el codi de sis xifres",
-    hint: "Dura 15 minuts. No t’arriba? Mira al correu brossa.",
+    hint: "Caduca al cap de 15 minuts. No t’arriba? Mira al correu brossa.",
     incomplete: "El codi té sis xifres.",
     resend: "Envia un altre correu",
     resendIn: "Envia un altre correu d’aquí a {{seconds}} s",
@@ -38,7 +38,7 @@ export const auth: typeof english = {
   },
   guest: {
     titles: {
-      like: "Inicia la sessió per fer m’agrada",
+      like: "Inicia la sessió per dir que t’agrada",
       save: "Inicia la sessió per desar",
       follow: "Inicia la sessió per seguir",
       comment: "Inicia la sessió per comentar",
@@ -58,5 +58,8 @@ export const auth: typeof english = {
     provider_disabled: "Aquest mètode d’accés està desactivat. Fes servir un enllaç per correu.",
     provider_unavailable:
       "Aquest servei no respon. Torna-ho a provar o fes servir un enllaç per correu.",
+    link_expired: "L’enllaç ha caducat o ja s’ha fet servir. Demana’n un altre.",
+    session_expired: "La sessió ha caducat. Torna a iniciar la sessió.",
+    token_not_valid: "No hem pogut confirmar la teva sessió. Torna a iniciar la sessió.",
   },
 };

@@ -31,7 +31,7 @@ export const common: typeof english = {
   undo: "Desfés",
   artist: "Artista",
   unknownArtist: "Artista desconegut",
-  muralStatus: { gone: "Esborrat", sending: "Enviant", underReview: "En revisió" },
+  muralStatus: { gone: "Desaparegut", sending: "Enviant", underReview: "En revisió" },
   unsavedChanges: {
     title: "Vols descartar els canvis?",
     message: "No s’han desat.",
@@ -47,9 +47,9 @@ export const common: typeof english = {
   addMenu: {
     title: "Afegeix al mapa",
     mural: "Mural",
-    muralDescription: "Fotografia una paret i situa-la",
+    muralDescription: "Fotografia un mur i posa’l al mapa",
     route: "Ruta",
-    routeDescription: "Uneix murals en una passejada",
+    routeDescription: "Uneix murals en un passeig",
   },
   states: {
     errorTitle: "No s’ha pogut carregar",
@@ -115,5 +115,4 @@ export const common: typeof english = {
     neighbourhood: "Barri",
     other: "Altres",
   },
-  errors: {},
 };

@@ -2,27 +2,26 @@ import type { feed as english } from "@/lib/i18n/locales/en/feed";
 
 export const feed: typeof english = {
   title: "Novetats",
-  errorTitle: "Les novetats no s’han carregat",
+  errorTitle: "No s’han pogut carregar les novetats",
   newItems: "Hi ha novetats",
   activity: {
     mural: "{{name}} ha afegit un mural",
-    credit: "Obra nova: {{name}}",
+    credit: "{{name}} té una obra nova",
     route: "{{name}} ha creat una ruta",
   },
-  like_one: "M’agrada {{title}}, {{count}} m’agrada",
-  like_other: "M’agrada {{title}}, {{count}} m’agrada",
+  like_one: "M’agrada {{title}}, {{count}} en total",
+  like_other: "M’agrada {{title}}, {{count}} en total",
   comments_one: "{{count}} comentari a {{title}}",
   comments_other: "{{count}} comentaris a {{title}}",
   save: "Desa {{title}}",
   prompt: {
     title: "Segueix artistes per veure’n l’obra",
-    message: "Els seus murals i rutes nous arribaran aquí.",
+    message: "Aquí en veuràs els murals i les rutes nous.",
     action: "Cerca",
   },
   quiet: {
     title: "Encara no hi ha novetats",
     message: "La gent que segueixes encara no ha publicat res.",
   },
-  guestMessage: "Inicia la sessió i els seus murals i rutes nous arribaran aquí.",
-  errors: {},
+  guestMessage: "Inicia la sessió per veure’n aquí els murals i les rutes nous.",
 };

@@ -6,7 +6,7 @@ export const map: typeof english = {
   location: {
     deniedTitle: "La ubicació està desactivada",
     deniedMessage:
-      "Murada necessita la teva ubicació per mostrar on ets. La pots permetre a la configuració o continuar movent el mapa a mà.",
+      "Murada necessita la teva ubicació per mostrar on ets. Pots donar-li permís a la configuració o continuar movent el mapa a mà.",
     unavailableTitle: "No et trobem",
     unavailableMessage:
       "Comprova que la ubicació del mòbil estigui activada o torna-ho a provar a l’aire lliure.",
@@ -53,5 +53,4 @@ export const map: typeof english = {
     routes: "No es carreguen les rutes",
     message: "Prova-ho d’aquí a un moment.",
   },
-  errors: {},
 };

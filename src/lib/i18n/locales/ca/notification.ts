@@ -2,10 +2,10 @@ import type { notification as english } from "@/lib/i18n/locales/en/notification
 
 export const notification: typeof english = {
   title: "Notificacions",
-  errorTitle: "Les notificacions no s’han carregat",
+  errorTitle: "No s’han pogut carregar les notificacions",
   unread_one: "Notificacions, {{count}} sense llegir",
   unread_other: "Notificacions, {{count}} sense llegir",
-  markRead: "Ja les he vist",
+  markRead: "Marca llegides",
   sections: {
     unread: "Noves",
     read: "Anteriors",
@@ -15,15 +15,15 @@ export const notification: typeof english = {
   types: {
     new_mural: "{{name}} ha afegit {{title}}",
     new_credited_mural: "{{name}} té una obra nova: {{title}}",
-    new_route: "{{name}} ha creat {{title}}",
+    new_route: "{{name}} ha creat la ruta {{title}}",
     comment: "{{name}} ha comentat {{title}}",
     like: "A {{name}} li agrada {{title}}",
     follow: "{{name}} ha començat a seguir-te",
     follow_request: "{{name}} et vol seguir",
     credit: "{{name}} t’ha atribuït {{title}}",
   },
-  removeCredit: "Treu l’autoria",
-  creditRemoved: "Autoria retirada",
+  removeCredit: "Treu l’atribució",
+  creditRemoved: "Atribució retirada",
   requests: {
     title: "Sol·licituds de seguiment",
     approve: "Accepta",
@@ -35,5 +35,4 @@ export const notification: typeof english = {
     emptyTitle: "No hi ha sol·licituds",
     emptyMessage: "Mentre el teu perfil sigui privat, aquí acceptes cada seguidor nou.",
   },
-  errors: {},
 };

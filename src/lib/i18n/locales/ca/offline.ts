@@ -6,7 +6,7 @@ export const offline: typeof english = {
   signIn: "Inicia la sessió",
   rejected: "{{label}}: no s’ha enviat. {{reason}}",
   sessionExpired:
-    "La sessió ha caducat. Torna a iniciar-la: el que quedi per enviar continua al mòbil.",
+    "La sessió ha caducat. Torna a iniciar la sessió: el que quedi per enviar continua al mòbil.",
   banner: {
     title: "Sense connexió",
     message: "Contingut desat",
@@ -17,7 +17,7 @@ export const offline: typeof english = {
     failed_other: "{{count}} canvis no s’han enviat",
   },
   status: {
-    offline: "S’enviarà amb connexió",
+    offline: "S’enviarà quan et connectis",
     queued: "En espera",
     sending: "S’està enviant…",
     retrying: "Es tornarà a provar aviat",
@@ -40,10 +40,10 @@ export const offline: typeof english = {
     sendNow: "Envia-ho ara",
     discardItem: "Descarta: {{label}}",
     emptyTitle: "Tot enviat",
-    emptyMessage: "El que afegeixis sense connexió s’espera aquí i s’envia quan en tornis a tenir.",
+    emptyMessage: "El que afegeixis sense connexió es queda aquí i s’envia quan en tornis a tenir.",
   },
   route: {
-    storing: "S’està desant per fer-la sense connexió…",
+    storing: "S’està desant per usar-la sense connexió…",
     ready: "Disponible sense connexió",
     without_map: "Disponible sense connexió · el mapa es desa amb wifi",
     unavailable: "Fotos no disponibles sense connexió",
@@ -77,5 +77,7 @@ export const offline: typeof english = {
       "L’emmagatzematge del mòbil és ple. Allibera espai o buida la memòria cau a Configuració.",
     unreadable_record: "No s’ha pogut llegir part del contingut desat. Es tornarà a baixar.",
     unreadable_write: "No s’ha pogut llegir un canvi pendent. Els altres estan ben desats.",
+    invalid_cursor: "Aquesta llista no està al dia. Llisca cap avall per tornar-la a carregar.",
+    unique: "Hi ha un element repetit.",
   },
 };

@@ -2,7 +2,7 @@ import type { profile as english } from "@/lib/i18n/locales/en/profile";
 
 export const profile: typeof english = {
   title: "Perfil",
-  errorTitle: "El perfil no s’ha carregat",
+  errorTitle: "No s’ha pogut carregar el perfil",
   edit: "Edita el perfil",
   share: "Comparteix el perfil",
   settings: "Configuració",
@@ -19,7 +19,7 @@ export const profile: typeof english = {
   },
   invitation: {
     title: "Fes-lo teu",
-    message: "T’hem assignat un nom i un usuari. Tria els teus.",
+    message: "T’hem assignat un nom i un nom d’usuari. Tria els teus.",
   },
   stats: {
     murals_one: "Mural",
@@ -37,12 +37,12 @@ export const profile: typeof english = {
   empty: {
     murals: {
       title: "Encara no hi ha murals",
-      own: "Fotografia una paret que t’agradi i posa-la al mapa.",
+      own: "Fotografia un mur que t’agradi i posa’l al mapa.",
       other: "El que afegeixi {{name}} apareixerà aquí.",
     },
     routes: {
       title: "Encara no hi ha rutes",
-      own: "Uneix uns quants murals en una passejada que altres puguin seguir.",
+      own: "Uneix uns quants murals en un passeig que altres puguin seguir.",
       other: "Les rutes que creï {{name}} apareixeran aquí.",
     },
     seen: {
@@ -64,7 +64,7 @@ export const profile: typeof english = {
     },
     descriptions: {
       none: "Segueix {{name}}",
-      pending: "Sol·licitat seguir {{name}}",
+      pending: "Sol·licitat: seguir {{name}}",
       accepted: "Seguint {{name}}",
     },
     unfollowTitle: "Vols deixar de seguir {{name}}?",
@@ -114,7 +114,7 @@ export const profile: typeof english = {
       published: "Publicat",
       unpublished: "Esperant les fotos",
       hidden: "En revisió",
-      gone: "Ja no hi és",
+      gone: "Desaparegut",
       incomplete: "Li falta una parada",
     },
   },

@@ -29,7 +29,7 @@ export const route: typeof english = {
     done: "Ruta eliminada",
   },
   detail: {
-    loadError: "No s’ha carregat la ruta",
+    loadError: "No s’ha pogut carregar la ruta",
     followers_one: "{{total}} seguidor",
     followers_other: "{{total}} seguidors",
     follow: "Segueix",
@@ -42,12 +42,12 @@ export const route: typeof english = {
     directions: "Com arribar a l’inici",
     exportGpx: "Exporta en GPX",
     exportGpxDescription: "Per a un rellotge o una app de senderisme",
-    changed: "Ha canviat des que la segueixes, {{timeAgo}}.",
-    goneStops_one: "{{count}} mural d’aquesta ruta ja no és a la paret.",
-    goneStops_other: "{{count}} murals d’aquesta ruta ja no són a la paret.",
-    underReview: "En revisió: només tu veus aquesta ruta fins que moderació decideixi.",
+    changed: "Ha canviat des que la segueixes. Últim canvi: {{timeAgo}}.",
+    goneStops_one: "{{count}} mural d’aquesta ruta ja no és al mur.",
+    goneStops_other: "{{count}} murals d’aquesta ruta ja no són al mur.",
+    underReview: "En revisió: només tu veus aquesta ruta fins que l’equip de moderació decideixi.",
     incompleteOwn:
-      "Incompleta: un mural s’ha eliminat o és menys visible. La ruta no surt a les cerques fins que torni a tenir 2 parades.",
+      "Incompleta: un mural s’ha eliminat o ha canviat de visibilitat. La ruta no surt a les cerques fins que torni a tenir 2 parades.",
     incompleteOther: "Incompleta: li queden menys de 2 parades, i de moment no es pot recórrer.",
     addStops: "Afegeix parades",
     findOthers: "Cerca altres rutes",
@@ -87,7 +87,7 @@ export const route: typeof english = {
     useMap: "Tria al mapa",
   },
   form: {
-    heading: "Posa-hi nom",
+    heading: "Posa-li un nom",
     title: "Títol",
     titlePlaceholder: "Cares del Poblenou",
     titleRequired: "Posa un títol a la ruta.",
@@ -102,8 +102,8 @@ export const route: typeof english = {
     visibility: "Qui la pot veure",
     audience: {
       public: "Tothom la pot trobar i recórrer.",
-      followers: "Només la gent que et segueix.",
-      private: "Ningú més no la veu.",
+      followers: "Només les persones que et segueixen.",
+      private: "No la veu ningú més.",
     },
     hiddenStop:
       "El públic d’aquesta ruta no pot veure «{{title}}». Treu aquesta parada o canvia qui pot veure la ruta.",
@@ -124,6 +124,6 @@ export const route: typeof english = {
     repeated_stop: "Aquest mural ja és una parada d’aquesta ruta.",
     stop_not_found: "Un dels murals s’ha eliminat o no és visible per a tu.",
     stop_not_visible_to_audience:
-      "Un dels murals és menys visible que la ruta. Treu-lo o canvia qui pot veure la ruta.",
+      "El públic de la ruta no pot veure un dels murals. Treu-lo o canvia qui pot veure la ruta.",
   },
 };

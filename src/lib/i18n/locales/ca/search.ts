@@ -7,7 +7,7 @@ export const search: typeof english = {
   sorts: {
     newest: "Més recents",
     popular: "Populars",
-    nearest: "Més a prop",
+    nearest: "Més propers",
   },
   filters: {
     title: "Filtres",
@@ -30,14 +30,14 @@ export const search: typeof english = {
   origin: {
     user: "Distàncies des de la teva posició",
     mapCenter: "Distàncies des del centre del mapa",
-    locate: "Ubica’m",
+    locate: "Localitza’m",
   },
   styles: "Estils",
   themes: "Temes",
   onMap: "Al mapa",
   offline: "Només resultats desats",
   results: "Resultats",
-  errorTitle: "La cerca ha fallat",
+  errorTitle: "No s’ha pogut fer la cerca",
   noMurals: {
     action: "Afegeix un mural",
     title: "Encara no hi ha murals",
@@ -63,7 +63,7 @@ export const search: typeof english = {
     recent: "Cerques recents",
     routesNearby: "Rutes a prop teu",
     routesNearMap: "Rutes d’aquesta zona",
-    routes: "Rutes que valen el viatge",
+    routes: "Rutes que mereixen el viatge",
     artists: "Artistes per seguir",
     popularNearby: "Populars a prop",
     popular: "Populars a Murada",
@@ -89,5 +89,7 @@ export const search: typeof english = {
     grid: "Graella",
     map: "Mapa",
   },
-  errors: {},
+  errors: {
+    date_range: "La data final és anterior a la inicial.",
+  },
 };

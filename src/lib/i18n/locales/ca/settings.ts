@@ -36,7 +36,7 @@ export const settings: typeof english = {
   },
   storage: {
     title: "Emmagatzematge",
-    cache: "Desat sense connexió",
+    cache: "Contingut sense connexió",
     usage: "{{used}} de {{limit}}",
     clear: "Buida",
     clearTitle: "Vols buidar la memòria cau?",
@@ -111,9 +111,9 @@ export const settings: typeof english = {
     camera: "Fes una foto",
     removePhoto: "Treu la foto",
     photoUnreadable: "No s’ha pogut obrir aquesta foto. Prova’n una altra.",
-    cameraDeniedTitle: "La càmera està desactivada",
+    cameraDeniedTitle: "Sense accés a la càmera",
     cameraDeniedMessage:
-      "Murada necessita la càmera per fer la teva foto de perfil. Permet-ho a la configuració del mòbil o tria una foto de la galeria.",
+      "Murada necessita la càmera per fer la teva foto de perfil. Dona-li permís a la configuració del mòbil o tria una foto de la galeria.",
     name: "Nom",
     nameTooShort: "El nom ha de tenir 2 caràcters com a mínim.",
     handle: "Nom d’usuari",
@@ -130,8 +130,8 @@ export const settings: typeof english = {
     restart: "Buida la memòria cau i reinicia",
   },
   errors: {
-    handle_taken: "Aquest nom d’usuari ja està agafat. Prova’n un altre.",
+    handle_taken: "Aquest nom d’usuari ja està en ús. Prova’n un altre.",
     handle_invalid:
-      "Fes servir de 3 a 30 lletres sense accents, xifres o guions baixos. Pot portar punts al mig.",
+      "Fes servir de 3 a 30 caràcters: lletres sense accents, xifres o guions baixos. Pot portar punts al mig.",
   },
 };

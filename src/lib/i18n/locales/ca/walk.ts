@@ -28,7 +28,7 @@ export const walk: typeof english = {
   allStops: "Totes les parades",
   restart: "Torna a començar",
   restartTitle: "Vols tornar a començar el passeig?",
-  restartMessage: "S’esborra el progrés. Els murals que has visitat continuen als teus vistos.",
+  restartMessage: "S’esborrarà el progrés. Els murals que has visitat continuaran a Vistos.",
   outcomes: {
     visited: "Visitada",
     skipped: "Saltada",
@@ -37,19 +37,19 @@ export const walk: typeof english = {
   sighting: {
     seen: "Marca com a vist",
     gone: "Marca com a desaparegut",
-    withdrawn: "Desfés vist o desaparegut",
+    withdrawn: "Retira la meva resposta",
   },
   finish: {
     title: "Passeig completat",
     visited: "Visitades",
     time: "Temps",
-    seenLog: "Aquests murals ja són als teus vistos.",
-    resumeSkipped_one: "Visita la parada saltada",
-    resumeSkipped_other: "Visita les {{count}} parades saltades",
+    seenLog: "Aquests murals ja són a Vistos, al teu perfil.",
+    resumeSkipped_one: "Visita la parada que t’has saltat",
+    resumeSkipped_other: "Visita les {{count}} parades que t’has saltat",
     wayBack: "Torna a l’inici · {{distance}}",
   },
   plan: {
-    subtitle: "Triem els millors murals que hi càpiguen, amb 2 minuts a cadascun.",
+    subtitle: "Triem els millors murals que tinguis temps de veure, amb 2 minuts a cadascun.",
     time: "Temps",
     minutes: "{{count}} minuts",
     minuteUnit: "min",
@@ -71,5 +71,4 @@ export const walk: typeof english = {
     walkThere: "Prepara-hi un passeig",
     changeOptions: "Canvia les opcions",
   },
-  errors: {},
 };

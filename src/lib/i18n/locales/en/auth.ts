@@ -17,7 +17,7 @@ export const auth = {
     title: "Check your mail",
     message: "Open the sign-in link that we sent to",
     label: "Or type the six-digit code",
-    hint: "It lasts 15 minutes. No mail? Look in your spam folder.",
+    hint: "It lasts 15 minutes. No email? Look in your spam folder.",
     incomplete: "The code has six digits.",
     resend: "Send a new email",
     resendIn: "Send a new email in {{seconds}} s",
@@ -54,5 +54,8 @@ export const auth = {
     id_token_invalid: "We couldn’t confirm that account. Try again.",
     provider_disabled: "This sign-in method is off. Use an email link.",
     provider_unavailable: "That service isn’t answering. Try again, or use an email link.",
+    link_expired: "That link has expired or was already used. Get a new one.",
+    session_expired: "Your session has expired. Sign in again.",
+    token_not_valid: "We couldn’t confirm your session. Sign in again.",
   },
 };

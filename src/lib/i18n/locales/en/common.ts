@@ -113,5 +113,4 @@ export const common = {
     neighbourhood: "Neighbourhood",
     other: "Other",
   },
-  errors: {},
 };

@@ -22,5 +22,4 @@ export const feed = {
     message: "The people you follow haven’t posted anything so far.",
   },
   guestMessage: "Sign in, and their new murals and routes will land here.",
-  errors: {},
 };

@@ -50,5 +50,4 @@ export const map = {
     routes: "Routes didn’t load",
     message: "Try again in a moment.",
   },
-  errors: {},
 };

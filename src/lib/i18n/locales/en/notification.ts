@@ -33,5 +33,4 @@ export const notification = {
     emptyTitle: "No requests",
     emptyMessage: "While your profile is private, you approve each new follower here.",
   },
-  errors: {},
 };

@@ -76,5 +76,7 @@ export const offline = {
       "Your phone’s storage is full. Free up some space, or clear the cache in Settings.",
     unreadable_record: "Some saved content couldn’t be read. It will download again.",
     unreadable_write: "One unsent change couldn’t be read. The others are safe.",
+    invalid_cursor: "This list is out of date. Pull down to reload it.",
+    unique: "An item appears twice.",
   },
 };

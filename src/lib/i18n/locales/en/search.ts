@@ -86,5 +86,7 @@ export const search = {
     grid: "Grid",
     map: "Map",
   },
-  errors: {},
+  errors: {
+    date_range: "The end date is before the start date.",
+  },
 };

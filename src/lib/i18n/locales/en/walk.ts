@@ -36,7 +36,7 @@ export const walk = {
   sighting: {
     seen: "Mark as seen",
     gone: "Mark as gone",
-    withdrawn: "Undo seen or gone",
+    withdrawn: "Withdraw my answer",
   },
   finish: {
     title: "Walk complete",
@@ -70,5 +70,4 @@ export const walk = {
     walkThere: "Plan a walk there",
     changeOptions: "Change the options",
   },
-  errors: {},
 };

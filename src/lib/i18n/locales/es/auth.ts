@@ -7,7 +7,7 @@ export const auth: typeof english = {
     email: "Correo electrónico",
     emailPlaceholder: "tu@ejemplo.com",
     emailRequired: "Escribe tu correo electrónico.",
-    emailInvalid: "Eso no es un correo electrónico. Revísalo.",
+    emailInvalid: "Ese correo no parece válido. Revísalo.",
     sendLink: "Enviarme un enlace de acceso",
     apple: "Continuar con Apple",
     google: "Continuar con Google",
@@ -16,10 +16,10 @@ export const auth: typeof english = {
       "Al continuar aceptas las <terms>Condiciones</terms> y la <privacy>Política de privacidad</privacy>.",
   },
   code: {
-    title: "Mira tu correo",
+    title: "Revisa tu correo",
     message: "Abre el enlace de acceso que hemos enviado a",
     label: "O escribe el código de seis cifras",
-    hint: "Dura 15 minutos. ¿No te llega? Mira en el correo no deseado.",
+    hint: "Caduca en 15 minutos. ¿No te llega? Mira en el correo no deseado.",
     incomplete: "El código tiene seis cifras.",
     resend: "Enviar otro correo",
     resendIn: "Enviar otro correo en {{seconds}} s",
@@ -46,7 +46,7 @@ export const auth: typeof english = {
       report: "Inicia sesión para denunciar",
       other: "Inicia sesión para continuar",
     },
-    message: "Es gratis y no necesitas contraseña. Después volverás justo donde estabas.",
+    message: "Es gratis y no necesitas contraseña. Después volverás justo a donde estabas.",
   },
   errors: {
     code_incorrect: "El código no es correcto. Revisa el correo y vuelve a intentarlo.",
@@ -58,5 +58,8 @@ export const auth: typeof english = {
     provider_disabled: "Este método de acceso está desactivado. Usa un enlace por correo.",
     provider_unavailable:
       "Ese servicio no responde. Vuelve a intentarlo o usa un enlace por correo.",
+    link_expired: "El enlace ha caducado o ya se ha usado. Pide otro.",
+    session_expired: "Tu sesión ha caducado. Vuelve a iniciar sesión.",
+    token_not_valid: "No hemos podido confirmar tu sesión. Vuelve a iniciar sesión.",
   },
 };

@@ -31,7 +31,7 @@ export const common: typeof english = {
   undo: "Deshacer",
   artist: "Artista",
   unknownArtist: "Artista desconocido",
-  muralStatus: { gone: "Borrado", sending: "Enviando", underReview: "En revisión" },
+  muralStatus: { gone: "Desaparecido", sending: "Enviando", underReview: "En revisión" },
   unsavedChanges: {
     title: "¿Descartar los cambios?",
     message: "No se han guardado.",
@@ -47,13 +47,13 @@ export const common: typeof english = {
   addMenu: {
     title: "Añade al mapa",
     mural: "Mural",
-    muralDescription: "Fotografía una pared y sitúala",
+    muralDescription: "Fotografía un muro y ponlo en el mapa",
     route: "Ruta",
     routeDescription: "Une murales en un paseo",
   },
   states: {
     errorTitle: "No se ha podido cargar",
-    errorMessage: "Algo ha fallado por nuestra parte. Inténtalo de nuevo en un momento.",
+    errorMessage: "Algo ha fallado por nuestra parte. Vuelve a intentarlo en un momento.",
     offlineTitle: "Sin conexión",
     offlineMessage: "Aún no está guardado en tu móvil, así que necesita conexión.",
     notAvailableTitle: "No disponible",
@@ -101,7 +101,7 @@ export const common: typeof english = {
     illustration: "Ilustración",
     abstract: "Abstracto",
     sticker: "Pegatina",
-    other: "Otro",
+    other: "Otros",
   },
   themes: {
     portrait: "Retrato",
@@ -113,7 +113,6 @@ export const common: typeof english = {
     pop_culture: "Cultura pop",
     geometric: "Geométrico",
     neighbourhood: "Barrio",
-    other: "Otro",
+    other: "Otros",
   },
-  errors: {},
 };

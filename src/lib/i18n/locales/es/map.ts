@@ -6,10 +6,10 @@ export const map: typeof english = {
   location: {
     deniedTitle: "La ubicación está desactivada",
     deniedMessage:
-      "Murada necesita tu ubicación para mostrar dónde estás. Puedes permitirla en los ajustes o seguir moviendo el mapa a mano.",
+      "Murada necesita tu ubicación para mostrar dónde estás. Puedes darle permiso en los ajustes o seguir moviendo el mapa a mano.",
     unavailableTitle: "No te encontramos",
     unavailableMessage:
-      "Comprueba que la ubicación del móvil esté activada o prueba de nuevo al aire libre.",
+      "Comprueba que la ubicación del móvil esté activada o vuelve a intentarlo al aire libre.",
   },
   routes: "Rutas",
   seen: "Visto",
@@ -53,5 +53,4 @@ export const map: typeof english = {
     routes: "No se cargan las rutas",
     message: "Inténtalo en un momento.",
   },
-  errors: {},
 };

@@ -2,17 +2,17 @@ import type { mural as english } from "@/lib/i18n/locales/en/mural";
 
 export const mural: typeof english = {
   loadError: "No se ha podido cargar el mural",
-  missingDetails: "No se han cargado los detalles",
+  missingDetails: "No se han podido cargar los detalles",
   painted: "pintado en {{date}}",
   addedBy: "Añadido por @{{handle}}",
-  addedAnonymously: "Añadido por un antiguo miembro",
+  addedAnonymously: "Añadido desde una cuenta eliminada",
   like_one: "Me gusta, {{count}} en total",
   like_other: "Me gusta, {{count}} en total",
   showOnMap: "Ver en el mapa",
   approximateLocation: "Los demás solo ven la calle y una posición aproximada.",
   nearby: "Cerca de aquí",
   moreByArtist: "Más de este artista",
-  addToRoute: "Añadir a ruta",
+  addToRoute: "Añadir a una ruta",
   photos: {
     position: "Foto {{current}} de {{total}}",
     openHint: "Abre la foto a pantalla completa",
@@ -24,7 +24,7 @@ export const mural: typeof english = {
     failedPhoto: "No se ha podido procesar una foto",
     failedPhotoMessage: "Edita el mural para cambiarla o quitarla.",
     underReviewMessage:
-      "Lo han denunciado: los demás no lo verán salvo que moderación lo restaure.",
+      "Lo han denunciado: los demás no lo verán salvo que el equipo de moderación lo restaure.",
     archive: "Del archivo",
     archiveMessage: "Esta obra ya no está en el muro. Sus fotos y comentarios se quedan aquí.",
     followers: "Visible solo para seguidores",
@@ -36,7 +36,7 @@ export const mural: typeof english = {
     gone: "Ya no está",
     confirmed: "confirmado {{time}}",
     notConfirmed: "nadie lo ha confirmado aún",
-    reported: "avisado {{time}}",
+    reported: "notificado {{time}}",
     markSeen: "Lo he visto",
     markGone: "Ya no está",
     repeat: "Confirmar de nuevo hoy",
@@ -55,7 +55,7 @@ export const mural: typeof english = {
     emptyTitle: "Aún no hay comentarios",
     emptyMessage:
       "¿Conoces la historia de este muro o la mejor hora para verlo? Cuéntalo aquí abajo.",
-    loadError: "No se han cargado los comentarios",
+    loadError: "No se han podido cargar los comentarios",
     addLabel: "Añade un comentario",
     editLabel: "Edita tu comentario",
     send: "Enviar comentario",
@@ -81,7 +81,7 @@ export const mural: typeof english = {
     message: "«{{title}}» dejará de nombrarte como artista y de aparecer en tu perfil.",
   },
   writes: {
-    createComment: "Nuevo comentario",
+    createComment: "Comentario nuevo",
     updateComment: "Editar comentario",
     deleteComment: "Eliminar comentario",
   },

@@ -2,7 +2,7 @@ import type { notification as english } from "@/lib/i18n/locales/en/notification
 
 export const notification: typeof english = {
   title: "Notificaciones",
-  errorTitle: "Las notificaciones no se han cargado",
+  errorTitle: "No se han podido cargar las notificaciones",
   unread_one: "Notificaciones, {{count}} sin leer",
   unread_other: "Notificaciones, {{count}} sin leer",
   markRead: "Marcar leídas",
@@ -15,15 +15,15 @@ export const notification: typeof english = {
   types: {
     new_mural: "{{name}} ha añadido {{title}}",
     new_credited_mural: "Nueva obra de {{name}}: {{title}}",
-    new_route: "{{name}} ha creado {{title}}",
+    new_route: "{{name}} ha creado la ruta {{title}}",
     comment: "{{name}} ha comentado en {{title}}",
     like: "A {{name}} le gusta {{title}}",
     follow: "{{name}} ha empezado a seguirte",
     follow_request: "{{name}} quiere seguirte",
     credit: "{{name}} te ha atribuido {{title}}",
   },
-  removeCredit: "Quitar la autoría",
-  creditRemoved: "Autoría quitada",
+  removeCredit: "Quitar la atribución",
+  creditRemoved: "Atribución retirada",
   requests: {
     title: "Solicitudes de seguimiento",
     approve: "Aceptar",
@@ -35,5 +35,4 @@ export const notification: typeof english = {
     emptyTitle: "No hay solicitudes",
     emptyMessage: "Mientras tu perfil sea privado, aquí aceptas a cada nuevo seguidor.",
   },
-  errors: {},
 };

@@ -6,7 +6,7 @@ export const offline: typeof english = {
   signIn: "Iniciar sesión",
   rejected: "{{label}}: no se ha enviado. {{reason}}",
   sessionExpired:
-    "Tu sesión ha caducado. Vuelve a iniciarla: lo que quede por enviar sigue en tu móvil.",
+    "Tu sesión ha caducado. Vuelve a iniciar sesión: lo que quede por enviar sigue en tu móvil.",
   banner: {
     title: "Sin conexión",
     message: "Contenido guardado",
@@ -17,7 +17,7 @@ export const offline: typeof english = {
     failed_other: "{{count}} cambios no se han enviado",
   },
   status: {
-    offline: "Se enviará con conexión",
+    offline: "Se enviará al conectarte",
     queued: "En espera",
     sending: "Enviando…",
     retrying: "Se reintentará en breve",
@@ -59,10 +59,10 @@ export const offline: typeof english = {
   },
   errors: {
     offline: "No se puede conectar con Murada. Revisa tu conexión.",
-    timeout: "La conexión es demasiado lenta. Inténtalo de nuevo en un momento.",
-    server_error: "Algo ha fallado por nuestra parte. Inténtalo de nuevo en un momento.",
-    unknown: "Algo ha fallado. Inténtalo de nuevo.",
-    throttled: "Demasiados intentos. Espera un poco y vuelve a probar.",
+    timeout: "La conexión es demasiado lenta. Vuelve a intentarlo en un momento.",
+    server_error: "Algo ha fallado por nuestra parte. Vuelve a intentarlo en un momento.",
+    unknown: "Algo ha fallado. Vuelve a intentarlo.",
+    throttled: "Demasiados intentos. Espera un poco y vuelve a intentarlo.",
     not_found: "Se ha eliminado o no es visible para ti.",
     not_authenticated: "Inicia sesión para hacerlo.",
     permission_denied: "No tienes permiso para hacerlo.",
@@ -77,5 +77,7 @@ export const offline: typeof english = {
       "El almacenamiento del móvil está lleno. Libera espacio o vacía la caché en Ajustes.",
     unreadable_record: "No se ha podido leer parte del contenido guardado. Se volverá a descargar.",
     unreadable_write: "No se ha podido leer un cambio pendiente. Los demás están a salvo.",
+    invalid_cursor: "Esta lista está desactualizada. Desliza hacia abajo para recargarla.",
+    unique: "Hay un elemento repetido.",
   },
 };

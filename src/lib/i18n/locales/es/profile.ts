@@ -2,7 +2,7 @@ import type { profile as english } from "@/lib/i18n/locales/en/profile";
 
 export const profile: typeof english = {
   title: "Perfil",
-  errorTitle: "El perfil no se ha cargado",
+  errorTitle: "No se ha podido cargar el perfil",
   edit: "Editar perfil",
   share: "Compartir perfil",
   settings: "Ajustes",
@@ -19,7 +19,7 @@ export const profile: typeof english = {
   },
   invitation: {
     title: "Hazlo tuyo",
-    message: "Te hemos asignado un nombre y un usuario. Elige los tuyos.",
+    message: "Te hemos asignado un nombre y un nombre de usuario. Elige los tuyos.",
   },
   stats: {
     murals_one: "Mural",
@@ -37,7 +37,7 @@ export const profile: typeof english = {
   empty: {
     murals: {
       title: "Aún no hay murales",
-      own: "Fotografía una pared que te guste y ponla en el mapa.",
+      own: "Fotografía un muro que te guste y ponlo en el mapa.",
       other: "Lo que añada {{name}} aparecerá aquí.",
     },
     routes: {
@@ -64,7 +64,7 @@ export const profile: typeof english = {
     },
     descriptions: {
       none: "Seguir a {{name}}",
-      pending: "Solicitado seguir a {{name}}",
+      pending: "Solicitado: seguir a {{name}}",
       accepted: "Siguiendo a {{name}}",
     },
     unfollowTitle: "¿Dejar de seguir a {{name}}?",
@@ -114,7 +114,7 @@ export const profile: typeof english = {
       published: "Publicado",
       unpublished: "Esperando las fotos",
       hidden: "En revisión",
-      gone: "Ya no está",
+      gone: "Desaparecido",
       incomplete: "Le falta una parada",
     },
   },

@@ -17,7 +17,7 @@ export const route: typeof english = {
     stops: "Paradas",
   },
   actions: {
-    create: "Nueva ruta",
+    create: "Ruta nueva",
     update: "Editar ruta",
     addStop: "Añadir a una ruta",
     delete: "Eliminar ruta",
@@ -29,7 +29,7 @@ export const route: typeof english = {
     done: "Ruta eliminada",
   },
   detail: {
-    loadError: "No se ha cargado la ruta",
+    loadError: "No se ha podido cargar la ruta",
     followers_one: "{{total}} seguidor",
     followers_other: "{{total}} seguidores",
     follow: "Seguir",
@@ -42,12 +42,12 @@ export const route: typeof english = {
     directions: "Cómo llegar al inicio",
     exportGpx: "Exportar en GPX",
     exportGpxDescription: "Para un reloj o una app de senderismo",
-    changed: "Ha cambiado desde que la sigues, {{timeAgo}}.",
-    goneStops_one: "{{count}} mural de esta ruta ya no está en su pared.",
-    goneStops_other: "{{count}} murales de esta ruta ya no están en su pared.",
-    underReview: "En revisión: solo tú ves esta ruta hasta que moderación decida.",
+    changed: "Ha cambiado desde que la sigues. Último cambio: {{timeAgo}}.",
+    goneStops_one: "{{count}} mural de esta ruta ya no está en su muro.",
+    goneStops_other: "{{count}} murales de esta ruta ya no están en su muro.",
+    underReview: "En revisión: solo tú ves esta ruta hasta que el equipo de moderación decida.",
     incompleteOwn:
-      "Incompleta: un mural se ha eliminado o es menos visible. La ruta no sale en las búsquedas hasta que vuelva a tener 2 paradas.",
+      "Incompleta: un mural se ha eliminado o ha cambiado de visibilidad. La ruta no sale en las búsquedas hasta que vuelva a tener 2 paradas.",
     incompleteOther:
       "Incompleta: le quedan menos de 2 paradas, así que de momento no se puede recorrer.",
     addStops: "Añadir paradas",
@@ -103,7 +103,7 @@ export const route: typeof english = {
     visibility: "Quién puede verla",
     audience: {
       public: "Cualquiera puede encontrarla y recorrerla.",
-      followers: "Solo quienes te siguen.",
+      followers: "Solo las personas que te siguen.",
       private: "Nadie más la ve.",
     },
     hiddenStop:
@@ -125,6 +125,6 @@ export const route: typeof english = {
     repeated_stop: "Ese mural ya es una parada de esta ruta.",
     stop_not_found: "Uno de sus murales se ha eliminado o no es visible para ti.",
     stop_not_visible_to_audience:
-      "Uno de sus murales es menos visible que la ruta. Quítalo o cambia quién puede ver la ruta.",
+      "El público de la ruta no puede ver uno de sus murales. Quítalo o cambia quién puede ver la ruta.",
   },
 };

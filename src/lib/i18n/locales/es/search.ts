@@ -7,7 +7,7 @@ export const search: typeof english = {
   sorts: {
     newest: "Más recientes",
     popular: "Populares",
-    nearest: "Más cerca",
+    nearest: "Más cercanos",
   },
   filters: {
     title: "Filtros",
@@ -22,7 +22,7 @@ export const search: typeof english = {
     anyDate: "Cualquier fecha",
     fromDate: "Desde el {{date}}",
     untilDate: "Hasta el {{date}}",
-    unseen: "Sin ver",
+    unseen: "Por ver",
     unseenDescription: "Oculta los murales que ya has visto",
     gone: "Incluir desaparecidos",
     goneDescription: "Obras que se han tapado o retirado",
@@ -30,14 +30,14 @@ export const search: typeof english = {
   origin: {
     user: "Distancias desde tu posición",
     mapCenter: "Distancias desde el centro del mapa",
-    locate: "Ubicarme",
+    locate: "Localizarme",
   },
   styles: "Estilos",
   themes: "Temas",
   onMap: "En el mapa",
   offline: "Solo resultados guardados",
   results: "Resultados",
-  errorTitle: "La búsqueda ha fallado",
+  errorTitle: "No se ha podido buscar",
   noMurals: {
     action: "Añadir un mural",
     title: "Aún no hay murales",
@@ -63,7 +63,7 @@ export const search: typeof english = {
     recent: "Búsquedas recientes",
     routesNearby: "Rutas cerca de ti",
     routesNearMap: "Rutas de esta zona",
-    routes: "Rutas que valen el viaje",
+    routes: "Rutas que merecen el viaje",
     artists: "Artistas a los que seguir",
     popularNearby: "Populares cerca",
     popular: "Populares en Murada",
@@ -88,5 +88,7 @@ export const search: typeof english = {
     grid: "Cuadrícula",
     map: "Mapa",
   },
-  errors: {},
+  errors: {
+    date_range: "La fecha final es anterior a la inicial.",
+  },
 };

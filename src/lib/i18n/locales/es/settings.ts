@@ -36,7 +36,7 @@ export const settings: typeof english = {
   },
   storage: {
     title: "Almacenamiento",
-    cache: "Guardado sin conexión",
+    cache: "Contenido sin conexión",
     usage: "{{used}} de {{limit}}",
     clear: "Vaciar",
     clearTitle: "¿Vaciar la caché?",
@@ -111,9 +111,9 @@ export const settings: typeof english = {
     camera: "Hacer una foto",
     removePhoto: "Quitar la foto",
     photoUnreadable: "No se ha podido abrir esa foto. Prueba con otra.",
-    cameraDeniedTitle: "La cámara está desactivada",
+    cameraDeniedTitle: "Sin acceso a la cámara",
     cameraDeniedMessage:
-      "Murada necesita la cámara para hacer tu foto de perfil. Permítelo en los ajustes del móvil o elige una foto de la galería.",
+      "Murada necesita la cámara para hacer tu foto de perfil. Dale permiso en los ajustes del móvil o elige una foto de la galería.",
     name: "Nombre",
     nameTooShort: "Tu nombre debe tener al menos 2 caracteres.",
     handle: "Nombre de usuario",
@@ -132,6 +132,6 @@ export const settings: typeof english = {
   errors: {
     handle_taken: "Ese nombre de usuario ya está en uso. Prueba con otro.",
     handle_invalid:
-      "Usa de 3 a 30 letras sin acentos, cifras o guiones bajos. Puede llevar puntos en medio.",
+      "Usa de 3 a 30 caracteres: letras sin acentos, cifras o guiones bajos. Puede llevar puntos en medio.",
   },
 };

@@ -9,12 +9,12 @@ export const upload: typeof english = {
   draft: {
     restored: "Borrador recuperado",
     startOver: "Empezar de nuevo",
-    leaveTitle: "¿Dejas este mural?",
+    leaveTitle: "¿Salir sin publicar?",
     keep: "Guardar el borrador",
     keepDescription: "Estará aquí cuando vuelvas a añadir un mural",
     discard: "Descartar el borrador",
     discardTitle: "¿Descartar el borrador?",
-    discardMessage: "Sus fotos y su texto se quitarán de Murada.",
+    discardMessage: "Sus fotos y su texto se borrarán de Murada.",
   },
   queue: {
     title_one: "{{count}} mural en camino",
@@ -23,7 +23,7 @@ export const upload: typeof english = {
   photos: {
     title: "Enseña el muro",
     subtitle:
-      "Hasta {{count}} fotos. Primero el conjunto y luego los detalles. Mantén y arrastra para ordenar.",
+      "Hasta {{count}} fotos. Primero el conjunto y luego los detalles. Mantén pulsada una foto y arrástrala para ordenarlas.",
     empty: "Empieza por la obra entera",
     preparing: "Preparando las fotos…",
     camera: "Cámara",
@@ -33,8 +33,8 @@ export const upload: typeof english = {
     makeCover: "Usar de portada",
     photo: "Foto {{number}} de {{total}}",
     remove: "Quitar la foto",
-    moveEarlier: "Mover antes",
-    moveLater: "Mover después",
+    moveEarlier: "Mover a la izquierda",
+    moveLater: "Mover a la derecha",
     moved: "Movida a la posición {{number}}",
     hasLocation: "Ubicación encontrada en tu foto",
     required: "Añade al menos una foto.",
@@ -46,14 +46,14 @@ export const upload: typeof english = {
     camera: {
       deniedTitle: "Sin acceso a la cámara",
       deniedMessage:
-        "Murada necesita la cámara para fotografiar el muro. Permítela en los ajustes.",
+        "Murada necesita la cámara para fotografiar el muro. Dale permiso en los ajustes.",
       alternative: "Elegir de la galería",
       failed: "La cámara no se ha abierto. Prueba con la galería.",
     },
     gallery: {
       deniedTitle: "Sin acceso a las fotos",
       deniedMessage:
-        "Murada necesita acceso para añadir las fotos que elijas. Permítelo en los ajustes.",
+        "Murada necesita acceso para añadir las fotos que elijas. Dale permiso en los ajustes.",
       alternative: "Usar la cámara",
       failed: "No se ha podido obtener esa foto de la galería. Vuelve a intentarlo.",
     },
@@ -116,7 +116,7 @@ export const upload: typeof english = {
     publish: "Publicar",
     publishAndAdd: "Publicar y añadir otro",
     offline: "Se enviará cuando tengas conexión",
-    uploading: "«{{title}}» está en camino",
+    uploading: "Enviando «{{title}}»",
     queued: "«{{title}}» se enviará cuando tengas conexión",
     addAnother: "Añadir otro",
   },

@@ -28,7 +28,7 @@ export const walk: typeof english = {
   allStops: "Todas las paradas",
   restart: "Empezar de nuevo",
   restartTitle: "¿Empezar el paseo de nuevo?",
-  restartMessage: "Se borra el progreso. Los murales que has visitado siguen en tus vistos.",
+  restartMessage: "Se borrará el progreso. Los murales que has visitado seguirán en Vistos.",
   outcomes: {
     visited: "Visitada",
     skipped: "Saltada",
@@ -37,19 +37,19 @@ export const walk: typeof english = {
   sighting: {
     seen: "Marcar como visto",
     gone: "Marcar como desaparecido",
-    withdrawn: "Deshacer visto o desaparecido",
+    withdrawn: "Retirar mi respuesta",
   },
   finish: {
     title: "Paseo completado",
     visited: "Visitadas",
     time: "Tiempo",
-    seenLog: "Estos murales ya están en tus vistos.",
-    resumeSkipped_one: "Visitar la parada saltada",
-    resumeSkipped_other: "Visitar las {{count}} paradas saltadas",
+    seenLog: "Estos murales ya están en Vistos, en tu perfil.",
+    resumeSkipped_one: "Visitar la parada que te saltaste",
+    resumeSkipped_other: "Visitar las {{count}} paradas que te saltaste",
     wayBack: "Volver al inicio · {{distance}}",
   },
   plan: {
-    subtitle: "Elegimos los mejores murales que quepan, con 2 minutos en cada uno.",
+    subtitle: "Elegimos los mejores murales que te dé tiempo a ver, con 2 minutos en cada uno.",
     time: "Tiempo",
     minutes: "{{count}} minutos",
     minuteUnit: "min",
@@ -71,5 +71,4 @@ export const walk: typeof english = {
     walkThere: "Planear un paseo allí",
     changeOptions: "Cambiar las opciones",
   },
-  errors: {},
 };
