@@ -24,14 +24,14 @@ defineScreenshots("sign-in", async ({ openApp, t, capture }) => {
 
 defineScreenshots("guest sheet", async ({ openApp, t, capture }) => {
   const page = await openApp("/u/lluna");
-  await page.getByRole("button", { name: new RegExp(`^${t("offline.actions.follow")}`) }).click();
+  await page.getByRole("button", { name: new RegExp(`^${t("common.follow")}`) }).click();
   await expect(page.getByText(t("auth.guest.message"))).toBeVisible();
   await capture(page, "guest-sheet");
 });
 
 defineScreenshots("settings", async ({ openApp, t, capture }) => {
   const page = await openApp("/settings", { account: await startSession("marta@example.com") });
-  await expect(page.getByText(t("settings.privacy.blocked"))).toBeVisible();
+  await expect(page.getByText(t("profile.block.listTitle"))).toBeVisible();
   await capture(page, "settings");
 
   await page.getByText(t("settings.about.version")).scrollIntoViewIfNeeded();

@@ -160,7 +160,7 @@ defineScreenshots("mural that is uploading", async ({ openApp, t, capture }) => 
   await getButton(page, t("common.next")).click();
   await expect(page.getByText(t("upload.location.noAddress"))).toBeVisible();
   await getButton(page, t("common.next")).click();
-  await page.getByRole("textbox", { name: t("upload.details.name"), exact: true }).fill("Koi");
+  await page.getByRole("textbox", { name: t("common.title"), exact: true }).fill("Koi");
   await getButton(page, t("common.next")).click();
   await getButton(page, t("upload.review.publish")).click();
   await expect(page.getByText(t("mural.notices.unpublished"))).toBeVisible();

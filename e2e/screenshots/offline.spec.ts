@@ -23,7 +23,7 @@ defineScreenshots("unsent writes", async ({ openApp, t, capture }) => {
   await choosePhotos(page, t("upload.photos.gallery"), 3);
   await pressButton(page, t("common.next"));
   await pressButton(page, t("common.next"));
-  await page.getByRole("textbox", { name: t("upload.details.name") }).fill("La veïna del quart");
+  await page.getByRole("textbox", { name: t("common.title") }).fill("La veïna del quart");
   await pressButton(page, t("common.next"));
   await pressButton(page, t("upload.review.publish"));
   await expect(page.getByText(t("mural.notices.unpublished"))).toBeVisible();

@@ -145,7 +145,7 @@ defineScreenshots("route builder", async ({ openApp, t, capture }) => {
   await pressButton(page, t("route.form.publish"));
   await capture(page, "route-builder-details");
 
-  await page.getByRole("textbox", { name: t("route.form.title") }).fill("Tarda de diumenge");
+  await page.getByRole("textbox", { name: t("common.title") }).fill("Tarda de diumenge");
   await pressButton(page, t("route.form.publish"));
   await expect(page.getByText(t("offline.status.offline"))).toBeVisible();
   await capture(page, "route-pending");

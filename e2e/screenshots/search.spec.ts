@@ -61,7 +61,7 @@ defineScreenshots("works", async ({ openApp, t, capture }) => {
   const page = await openApp("/works?style=illustration");
   await capture(page, "works-grid");
 
-  await page.getByRole("button", { name: t("search.works.map") }).click();
+  await page.getByRole("button", { name: t("common.tabs.index") }).click();
   await page.locator(".maplibregl-marker").getByRole("button").first().click();
   await capture(page, "works-map");
 

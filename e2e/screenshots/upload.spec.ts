@@ -23,10 +23,10 @@ defineScreenshots("upload", async ({ openApp, t, capture }) => {
   await capture(page, "upload-location");
 
   await pressButton(page, t("common.next"));
-  await fillField(page, t("upload.details.name"), "La veïna del quart");
+  await fillField(page, t("common.title"), "La veïna del quart");
   await fillField(page, t("upload.details.tags"), "persiana, festival,");
   await pressButton(page, t("common.styles.realism"));
-  await fillField(page, t("upload.details.artist"), "llu");
+  await fillField(page, t("common.artist"), "llu");
   await expect(page.getByText("@lluna")).toBeVisible();
   await capture(page, "upload-details");
 
@@ -68,7 +68,7 @@ defineScreenshots("upload of a duplicate, and edit", async ({ openApp, t, captur
   await pressButton(page, t("common.next"));
   await expect(page.getByText(t("upload.location.noAddress"))).toBeVisible();
   await pressButton(page, t("common.next"));
-  await fillField(page, t("upload.details.name"), "Octopus");
+  await fillField(page, t("common.title"), "Octopus");
   await pressButton(page, t("common.next"));
   await pressButton(page, t("upload.review.publish"));
   await expect(page.getByRole("dialog")).toBeVisible();

@@ -66,7 +66,7 @@ test("acceptance check 10: a Catalan device gets every label in Catalan", async 
   await expectCatalan(ca.feed.guestMessage);
   await page.getByRole("tab", { name: ca.common.tabs.profile }).click();
   await expectCatalan(ca.profile.guest.title);
-  await page.getByRole("button", { name: ca.profile.settings }).click();
+  await page.getByRole("button", { name: ca.settings.title }).click();
   await expectCatalan(ca.settings.storage.cache);
 });
 

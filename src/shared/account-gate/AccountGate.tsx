@@ -17,7 +17,7 @@ export const AccountGate = ({ icon, title, message, children }: AccountGateProps
       icon={icon}
       title={title ?? t("profile.guest.title")}
       message={message ?? t("profile.guest.message")}
-      action={{ label: t("offline.signIn"), onPress: () => router.push("/sign-in") }}
+      action={{ label: t("common.signIn"), onPress: () => router.push("/sign-in") }}
     />
   );
 };

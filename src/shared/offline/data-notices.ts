@@ -23,7 +23,7 @@ const showStorageProblem = (problem: StorageProblem | undefined): void => {
 const showSessionExpiry = (): void =>
   showToast(i18n.t("offline.sessionExpired"), {
     tone: "error",
-    action: { label: i18n.t("offline.signIn"), onPress: () => router.push("/sign-in") },
+    action: { label: i18n.t("common.signIn"), onPress: () => router.push("/sign-in") },
   });
 
 /** Shows a toast for each problem that the data layer meets in the background. */

@@ -60,7 +60,7 @@ export const followAction: OutboxAction<FollowPayload, FollowState> = {
     );
   },
   describe: ({ title, isFollowing }, t) => ({
-    label: t(isFollowing ? "offline.actions.follow" : "offline.actions.unfollow"),
+    label: t(isFollowing ? "common.follow" : "offline.actions.unfollow"),
     subject: title,
   }),
 };

@@ -19,7 +19,7 @@ export const saveAction: OutboxAction<SavePayload, SaveState> = {
     invalidateOperations(targetType === "mural" ? "listSavedMurals" : "listSavedRoutes");
   },
   describe: ({ title, isSaved }, t) => ({
-    label: t(isSaved ? "offline.actions.save" : "offline.actions.unsave"),
+    label: t(isSaved ? "common.save" : "offline.actions.unsave"),
     subject: title,
   }),
 };

@@ -48,7 +48,7 @@ export const updateMuralAction: OutboxAction<UpdateMuralPayload, MuralDetail> = 
     invalidateOperations("getRoute", "listMuralPins", "listMurals");
   },
   describe: ({ title, changes, photos }, t) => ({
-    label: t("upload.actions.update"),
+    label: t("upload.edit.title"),
     subject: title,
     text: changes.description,
     fileNames: photos.map(({ id }) => getThumbnailFileName(id)),

@@ -15,7 +15,7 @@ const pickerOptions: ImagePickerOptions = { allowsEditing: true, aspect: [1, 1] 
 const requestCamera = async (): Promise<boolean> => {
   if ((await requestCameraPermissionsAsync()).granted) return true;
   const shouldOpenSettings = await confirmAction({
-    title: i18n.t("settings.profile.cameraDeniedTitle"),
+    title: i18n.t("upload.sources.camera.deniedTitle"),
     message: i18n.t("settings.profile.cameraDeniedMessage"),
     confirmLabel: i18n.t("common.openSettings"),
     cancelLabel: i18n.t("common.notNow"),

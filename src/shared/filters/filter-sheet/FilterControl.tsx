@@ -25,7 +25,7 @@ export const FilterControl = ({ name }: { name: FilterName }) => {
       return (
         <Column gap="md">
           <ChipSelect<number | null>
-            label={t("search.filters.distance")}
+            label={t("common.distance")}
             options={[
               ...DISTANCES_KM.map((value) => ({ value, label: `${value} km` })),
               { value: null, label: t("search.filters.any") },
@@ -55,7 +55,7 @@ export const FilterControl = ({ name }: { name: FilterName }) => {
     case "styles":
       return (
         <ChipToggles
-          label={t("search.style")}
+          label={t("common.style")}
           options={STYLES.map((value) => ({ value, label: t(`common.styles.${value}`) }))}
           values={filters.styles}
           onToggle={toggleStyle}
@@ -64,7 +64,7 @@ export const FilterControl = ({ name }: { name: FilterName }) => {
     case "themes":
       return (
         <ChipToggles
-          label={t("search.theme")}
+          label={t("common.theme")}
           options={THEMES.map((value) => ({ value, label: t(`common.themes.${value}`) }))}
           values={filters.themes}
           onToggle={toggleTheme}

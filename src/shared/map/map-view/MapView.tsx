@@ -56,7 +56,7 @@ export const MapView = ({
       <HasBasemapContext value={hasBasemap}>
         <mapRenderer.Map
           ref={rendererRef}
-          label={t("map.title")}
+          label={t("common.tabs.index")}
           mapStyle={mapStyle}
           initialCamera={initialCamera}
           maxZoom={ZOOM.maximum}

@@ -3,7 +3,6 @@ import type { auth as english } from "@/lib/i18n/locales/en/auth";
 export const auth: typeof english = {
   signIn: {
     tagline: "La ciutat és\nla galeria.",
-    action: "Inicia la sessió",
     email: "Correu electrònic",
     emailPlaceholder: "tu@exemple.cat",
     emailRequired: "Escriu el teu correu electrònic.",

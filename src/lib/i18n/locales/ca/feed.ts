@@ -1,7 +1,6 @@
 import type { feed as english } from "@/lib/i18n/locales/en/feed";
 
 export const feed: typeof english = {
-  title: "Novetats",
   errorTitle: "No s’han pogut carregar les novetats",
   newItems: "Hi ha novetats",
   activity: {

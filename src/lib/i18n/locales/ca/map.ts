@@ -1,7 +1,6 @@
 import type { map as english } from "@/lib/i18n/locales/en/map";
 
 export const map: typeof english = {
-  title: "Mapa",
   locate: "Mostra la meva posició",
   location: {
     deniedTitle: "La ubicació està desactivada",
@@ -22,8 +21,6 @@ export const map: typeof english = {
   muralsHere_other: "{{count}} murals aquí",
   likes_one: "{{count}} m’agrada",
   likes_other: "{{count}} m’agrada",
-  photos_one: "{{count}} foto",
-  photos_other: "{{count}} fotos",
   clustered: {
     title_one: "{{total}} mural a la vista",
     title_other: "{{total}} murals a la vista",
@@ -37,7 +34,6 @@ export const map: typeof english = {
   noMatch: {
     title: "Cap resultat aquí",
     message: "Mou el mapa o treu els filtres.",
-    action: "Treu els filtres",
   },
   noRoutes: {
     title: "Encara no hi ha rutes",

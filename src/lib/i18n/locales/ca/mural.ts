@@ -9,10 +9,8 @@ export const mural: typeof english = {
   like_one: "M’agrada, {{count}} en total",
   like_other: "M’agrada, {{count}} en total",
   showOnMap: "Mostra al mapa",
-  approximateLocation: "Els altres només veuen el carrer i una posició aproximada.",
   nearby: "A prop",
   moreByArtist: "Més d’aquest artista",
-  addToRoute: "Afegeix a una ruta",
   photos: {
     position: "Foto {{current}} de {{total}}",
     openHint: "Obre la foto a pantalla completa",
@@ -38,7 +36,6 @@ export const mural: typeof english = {
     notConfirmed: "ningú no ho ha confirmat encara",
     reported: "notificat {{time}}",
     markSeen: "L’he vist",
-    markGone: "Ja no hi és",
     repeat: "Torna-ho a confirmar avui",
     withdraw: "Retira la meva resposta",
     awaitingGone: "Gràcies. Es marcarà com a desaparegut quan algú més ho confirmi.",

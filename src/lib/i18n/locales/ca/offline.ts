@@ -3,7 +3,6 @@ import type { offline as english } from "@/lib/i18n/locales/en/offline";
 export const offline: typeof english = {
   open: "Obre",
   review: "Revisa",
-  signIn: "Inicia la sessió",
   rejected: "{{label}}: no s’ha enviat. {{reason}}",
   sessionExpired:
     "La sessió ha caducat. Torna a iniciar la sessió: el que quedi per enviar continua al mòbil.",
@@ -51,9 +50,7 @@ export const offline: typeof english = {
   actions: {
     like: "M’agrada",
     unlike: "Treu el m’agrada",
-    save: "Desa",
     unsave: "Treu dels preferits",
-    follow: "Segueix",
     unfollow: "Deixa de seguir",
     createMural: "Mural nou",
   },

@@ -1,16 +1,12 @@
 import type { profile as english } from "@/lib/i18n/locales/en/profile";
 
 export const profile: typeof english = {
-  title: "Perfil",
   errorTitle: "No s’ha pogut carregar el perfil",
-  edit: "Edita el perfil",
   share: "Comparteix el perfil",
-  settings: "Configuració",
   followsYou: "Et segueix",
   private: "Privat",
   seenWorks: "N’has vist {{seen}} de {{total}}",
   exploreMap: "Explora el mapa",
-  addMural: "Afegeix un mural",
   addRoute: "Crea una ruta",
   findArtists: "Cerca artistes",
   guest: {

@@ -2,8 +2,6 @@ import type { search as english } from "@/lib/i18n/locales/en/search";
 
 export const search: typeof english = {
   placeholder: "Murals, artistes, llocs",
-  style: "Estil",
-  theme: "Tema",
   sorts: {
     newest: "Més recents",
     popular: "Populars",
@@ -14,7 +12,6 @@ export const search: typeof english = {
     activeCount_one: "Filtres, {{count}} actiu",
     activeCount_other: "Filtres, {{count}} actius",
     remove: "Treu el filtre: {{label}}",
-    distance: "Distància",
     any: "Qualsevol",
     sort: "Ordena per",
     createdFrom: "Creat des de",
@@ -39,7 +36,6 @@ export const search: typeof english = {
   results: "Resultats",
   errorTitle: "No s’ha pogut fer la cerca",
   noMurals: {
-    action: "Afegeix un mural",
     title: "Encara no hi ha murals",
     message: "N’has vist algun pel carrer? Posa’l al mapa.",
   },
@@ -82,12 +78,10 @@ export const search: typeof english = {
     nothingYet: "Encara no hi ha res per aquí. Torna aviat.",
     widen: "Amplia a {{distanceKm}} km",
     searchEverywhere: "Cerca a tot arreu",
-    clearFilters: "Treu els filtres",
     clearQuery: "Esborra la cerca",
   },
   works: {
     grid: "Graella",
-    map: "Mapa",
   },
   errors: {
     date_range: "La data final és anterior a la inicial.",

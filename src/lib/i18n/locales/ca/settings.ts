@@ -23,7 +23,6 @@ export const settings: typeof english = {
   },
   moderation: {
     title: "Moderació",
-    reports: "Cua de denúncies",
   },
   privacy: {
     title: "Privadesa",
@@ -32,7 +31,6 @@ export const settings: typeof english = {
     privateHint: "Només veuen la teva galeria els seguidors que acceptis",
     showLocation: "Mostra la meva ubicació a les publicacions",
     showLocationHint: "Si ho desactives, només es veu el carrer",
-    blocked: "Comptes bloquejats",
   },
   storage: {
     title: "Emmagatzematge",
@@ -109,9 +107,7 @@ export const settings: typeof english = {
     changePhoto: "Canvia la foto",
     library: "Tria de la galeria",
     camera: "Fes una foto",
-    removePhoto: "Treu la foto",
     photoUnreadable: "No s’ha pogut obrir aquesta foto. Prova’n una altra.",
-    cameraDeniedTitle: "Sense accés a la càmera",
     cameraDeniedMessage:
       "Murada necessita la càmera per fer la teva foto de perfil. Dona-li permís a la configuració del mòbil o tria una foto de la galeria.",
     name: "Nom",

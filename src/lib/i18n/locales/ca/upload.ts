@@ -1,19 +1,16 @@
 import type { upload as english } from "@/lib/i18n/locales/en/upload";
 
 export const upload: typeof english = {
-  actions: { update: "Edita el mural", delete: "Elimina el mural" },
+  actions: { delete: "Elimina el mural" },
   guest: {
     title: "Posa un mur al mapa",
     message: "Inicia la sessió per afegir murals. Només et cal una adreça de correu.",
   },
   draft: {
     restored: "Esborrany recuperat",
-    startOver: "Torna a començar",
     leaveTitle: "Vols sortir sense publicar?",
     keep: "Desa l’esborrany",
     keepDescription: "El trobaràs aquí quan tornis a afegir un mural",
-    discard: "Descarta l’esborrany",
-    discardTitle: "Vols descartar l’esborrany?",
     discardMessage: "Les fotos i el text s’esborraran de Murada.",
   },
   queue: {
@@ -32,7 +29,6 @@ export const upload: typeof english = {
     cover: "Portada",
     makeCover: "Fes-la portada",
     photo: "Foto {{number}} de {{total}}",
-    remove: "Treu la foto",
     moveEarlier: "Mou-la a l’esquerra",
     moveLater: "Mou-la a la dreta",
     moved: "S’ha mogut a la posició {{number}}",
@@ -41,6 +37,7 @@ export const upload: typeof english = {
     limit: "Màxim {{count}} fotos",
     unreadable_one: "Un fitxer no s’ha pogut obrir com a foto. Prova’n un altre.",
     unreadable_other: "{{count}} fitxers no s’han pogut obrir com a fotos. Prova’n d’altres.",
+    remove: "Treu la foto",
   },
   sources: {
     camera: {
@@ -74,22 +71,16 @@ export const upload: typeof english = {
     findingAddress: "S’està cercant l’adreça…",
     noAddress: "Aquí no hi ha cap adreça",
     addressLater: "L’adreça s’afegirà en enviar-lo",
-    hidden: "Els altres només veuen el carrer i una posició aproximada.",
   },
   details: {
     title: "Explica’n la història",
     subtitle: "Només el títol és obligatori.",
-    name: "Títol",
     namePlaceholder: "Què hi veus?",
     nameRequired: "Posa-li un títol.",
-    artist: "Artista",
     artistPlaceholder: "Nom o @usuari",
     artistHint: "Tria un artista de Murada o escriu qualsevol nom.",
     ownWork: "És obra meva",
     unlinkArtist: "Treu {{name}}",
-    style: "Estil",
-    theme: "Tema",
-    description: "Descripció",
     descriptionPlaceholder: "Què mostra, com trobar-lo, la millor llum…",
     date: "Data de creació",
     tags: "Etiquetes",
@@ -111,8 +102,6 @@ export const upload: typeof english = {
     title: "Tot a punt?",
     editPhotos: "Edita les fotos",
     editDetails: "Edita els detalls",
-    photoCount_one: "{{count}} foto",
-    photoCount_other: "{{count}} fotos",
     publish: "Publica",
     publishAndAdd: "Publica i afegeix-ne un altre",
     offline: "S’enviarà quan tinguis connexió",

@@ -20,13 +20,11 @@ export const walk: typeof english = {
   },
   markVisited: "Marca visitada",
   skip: "Salta",
-  reportGone: "Ja no hi és",
   goneTitle: "Ja no hi és?",
   goneMessage: "Avisa que «{{title}}» s’ha tapat o retirat, i passa a la propera parada.",
   enableLocation: "Activa la ubicació per veure la distància",
   offline: "El passeig continua funcionant",
   allStops: "Totes les parades",
-  restart: "Torna a començar",
   restartTitle: "Vols tornar a començar el passeig?",
   restartMessage: "S’esborrarà el progrés. Els murals que has visitat continuaran a Vistos.",
   outcomes: {

@@ -1,7 +1,6 @@
 export const auth = {
   signIn: {
     tagline: "The city is\nthe gallery.",
-    action: "Sign in",
     email: "Email address",
     emailPlaceholder: "you@example.com",
     emailRequired: "Type your email address.",

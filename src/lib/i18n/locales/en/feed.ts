@@ -1,5 +1,4 @@
 export const feed = {
-  title: "Feed",
   errorTitle: "Your feed didn’t load",
   newItems: "New posts",
   activity: {

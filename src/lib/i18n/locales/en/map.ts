@@ -1,5 +1,4 @@
 export const map = {
-  title: "Map",
   locate: "Show my position",
   location: {
     deniedTitle: "Location is off",
@@ -19,8 +18,6 @@ export const map = {
   muralsHere_other: "{{count}} murals here",
   likes_one: "{{count}} like",
   likes_other: "{{count}} likes",
-  photos_one: "{{count}} photo",
-  photos_other: "{{count}} photos",
   clustered: {
     title_one: "{{total}} mural in view",
     title_other: "{{total}} murals in view",
@@ -34,7 +31,6 @@ export const map = {
   noMatch: {
     title: "No matches here",
     message: "Move the map or clear the filters.",
-    action: "Clear filters",
   },
   noRoutes: {
     title: "No routes here yet",

@@ -7,10 +7,8 @@ export const mural = {
   like_one: "Like, {{count}} like",
   like_other: "Like, {{count}} likes",
   showOnMap: "Show on the map",
-  approximateLocation: "Others see only the street and an approximate position.",
   nearby: "Nearby",
   moreByArtist: "More by this artist",
-  addToRoute: "Add to route",
   photos: {
     position: "Photo {{current}} of {{total}}",
     openHint: "Opens the photo full screen",
@@ -35,7 +33,6 @@ export const mural = {
     notConfirmed: "nobody has confirmed it yet",
     reported: "reported {{time}}",
     markSeen: "I’ve seen it",
-    markGone: "It’s gone",
     repeat: "Confirm again today",
     withdraw: "Withdraw my answer",
     awaitingGone: "Thanks. It will be marked as gone once someone else confirms.",

@@ -1,7 +1,6 @@
 export const offline = {
   open: "Open",
   review: "Review",
-  signIn: "Sign in",
   rejected: "{{label}}: not sent. {{reason}}",
   sessionExpired:
     "Your session has expired. Sign in again: anything unsent is still on your phone.",
@@ -50,9 +49,7 @@ export const offline = {
   actions: {
     like: "Like",
     unlike: "Remove like",
-    save: "Save",
     unsave: "Remove from favourites",
-    follow: "Follow",
     unfollow: "Unfollow",
     createMural: "New mural",
   },

@@ -1,14 +1,10 @@
 export const profile = {
-  title: "Profile",
   errorTitle: "The profile didn’t load",
-  edit: "Edit profile",
   share: "Share profile",
-  settings: "Settings",
   followsYou: "Follows you",
   private: "Private",
   seenWorks: "Seen {{seen}} of {{total}}",
   exploreMap: "Explore the map",
-  addMural: "Add a mural",
   addRoute: "Build a route",
   findArtists: "Find artists",
   guest: {

@@ -1,7 +1,5 @@
 export const search = {
   placeholder: "Murals, artists, places",
-  style: "Style",
-  theme: "Theme",
   sorts: {
     newest: "Newest",
     popular: "Popular",
@@ -12,7 +10,6 @@ export const search = {
     activeCount_one: "Filters, {{count}} active",
     activeCount_other: "Filters, {{count}} active",
     remove: "Remove filter: {{label}}",
-    distance: "Distance",
     any: "Any",
     sort: "Sort by",
     createdFrom: "Created from",
@@ -37,7 +34,6 @@ export const search = {
   results: "Results",
   errorTitle: "The search failed",
   noMurals: {
-    action: "Add a mural",
     title: "No murals yet",
     message: "Seen one on the street? Put it on the map.",
   },
@@ -79,12 +75,10 @@ export const search = {
     nothingYet: "Nobody has added any yet. Come back soon.",
     widen: "Widen to {{distanceKm}} km",
     searchEverywhere: "Search everywhere",
-    clearFilters: "Clear filters",
     clearQuery: "Clear search",
   },
   works: {
     grid: "Grid",
-    map: "Map",
   },
   errors: {
     date_range: "The end date is before the start date.",

@@ -21,7 +21,6 @@ export const settings = {
   },
   moderation: {
     title: "Moderation",
-    reports: "Reports queue",
   },
   privacy: {
     title: "Privacy",
@@ -30,7 +29,6 @@ export const settings = {
     privateHint: "Only followers you approve see your grid",
     showLocation: "Show my location on posts",
     showLocationHint: "Off shows only the street",
-    blocked: "Blocked accounts",
   },
   storage: {
     title: "Storage",
@@ -107,9 +105,7 @@ export const settings = {
     changePhoto: "Change photo",
     library: "Choose from gallery",
     camera: "Take a photo",
-    removePhoto: "Remove photo",
     photoUnreadable: "That photo couldn’t be opened. Try another.",
-    cameraDeniedTitle: "The camera is off",
     cameraDeniedMessage:
       "Murada needs the camera to take your profile photo. Allow it in your phone’s settings, or choose a photo from the gallery.",
     name: "Name",

@@ -18,14 +18,12 @@ export const walk = {
   },
   markVisited: "Mark as visited",
   skip: "Skip",
-  reportGone: "It’s gone",
   goneTitle: "Is it gone?",
   goneMessage:
     "Tell others that “{{title}}” has been painted over or removed, and move on to the next stop.",
   enableLocation: "Turn on location for live distance",
   offline: "Your walk still works",
   allStops: "All stops",
-  restart: "Start over",
   restartTitle: "Start this walk over?",
   restartMessage: "The progress is cleared. Murals that you visited stay in your Seen log.",
   outcomes: {

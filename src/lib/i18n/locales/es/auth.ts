@@ -3,7 +3,6 @@ import type { auth as english } from "@/lib/i18n/locales/en/auth";
 export const auth: typeof english = {
   signIn: {
     tagline: "La ciudad es\nla galería.",
-    action: "Iniciar sesión",
     email: "Correo electrónico",
     emailPlaceholder: "tu@ejemplo.com",
     emailRequired: "Escribe tu correo electrónico.",

@@ -1,7 +1,6 @@
 import type { feed as english } from "@/lib/i18n/locales/en/feed";
 
 export const feed: typeof english = {
-  title: "Novedades",
   errorTitle: "No se han podido cargar las novedades",
   newItems: "Hay novedades",
   activity: {

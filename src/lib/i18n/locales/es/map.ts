@@ -1,7 +1,6 @@
 import type { map as english } from "@/lib/i18n/locales/en/map";
 
 export const map: typeof english = {
-  title: "Mapa",
   locate: "Mostrar mi posición",
   location: {
     deniedTitle: "La ubicación está desactivada",
@@ -22,8 +21,6 @@ export const map: typeof english = {
   muralsHere_other: "{{count}} murales aquí",
   likes_one: "{{count}} me gusta",
   likes_other: "{{count}} me gusta",
-  photos_one: "{{count}} foto",
-  photos_other: "{{count}} fotos",
   clustered: {
     title_one: "{{total}} mural a la vista",
     title_other: "{{total}} murales a la vista",
@@ -37,7 +34,6 @@ export const map: typeof english = {
   noMatch: {
     title: "Sin resultados aquí",
     message: "Mueve el mapa o quita los filtros.",
-    action: "Quitar filtros",
   },
   noRoutes: {
     title: "Aún no hay rutas",

@@ -9,10 +9,8 @@ export const mural: typeof english = {
   like_one: "Me gusta, {{count}} en total",
   like_other: "Me gusta, {{count}} en total",
   showOnMap: "Ver en el mapa",
-  approximateLocation: "Los demás solo ven la calle y una posición aproximada.",
   nearby: "Cerca de aquí",
   moreByArtist: "Más de este artista",
-  addToRoute: "Añadir a una ruta",
   photos: {
     position: "Foto {{current}} de {{total}}",
     openHint: "Abre la foto a pantalla completa",
@@ -38,7 +36,6 @@ export const mural: typeof english = {
     notConfirmed: "nadie lo ha confirmado aún",
     reported: "notificado {{time}}",
     markSeen: "Lo he visto",
-    markGone: "Ya no está",
     repeat: "Confirmar de nuevo hoy",
     withdraw: "Retirar mi respuesta",
     awaitingGone: "Gracias. Se marcará como desaparecido cuando alguien más lo confirme.",

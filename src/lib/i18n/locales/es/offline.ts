@@ -3,7 +3,6 @@ import type { offline as english } from "@/lib/i18n/locales/en/offline";
 export const offline: typeof english = {
   open: "Abrir",
   review: "Revisar",
-  signIn: "Iniciar sesión",
   rejected: "{{label}}: no se ha enviado. {{reason}}",
   sessionExpired:
     "Tu sesión ha caducado. Vuelve a iniciar sesión: lo que quede por enviar sigue en tu móvil.",
@@ -51,9 +50,7 @@ export const offline: typeof english = {
   actions: {
     like: "Me gusta",
     unlike: "Quitar el me gusta",
-    save: "Guardar",
     unsave: "Quitar de favoritos",
-    follow: "Seguir",
     unfollow: "Dejar de seguir",
     createMural: "Mural nuevo",
   },

@@ -1,16 +1,12 @@
 import type { profile as english } from "@/lib/i18n/locales/en/profile";
 
 export const profile: typeof english = {
-  title: "Perfil",
   errorTitle: "No se ha podido cargar el perfil",
-  edit: "Editar perfil",
   share: "Compartir perfil",
-  settings: "Ajustes",
   followsYou: "Te sigue",
   private: "Privado",
   seenWorks: "Has visto {{seen}} de {{total}}",
   exploreMap: "Explorar el mapa",
-  addMural: "Añadir un mural",
   addRoute: "Crear una ruta",
   findArtists: "Buscar artistas",
   guest: {

@@ -2,8 +2,6 @@ import type { search as english } from "@/lib/i18n/locales/en/search";
 
 export const search: typeof english = {
   placeholder: "Murales, artistas, lugares",
-  style: "Estilo",
-  theme: "Tema",
   sorts: {
     newest: "Más recientes",
     popular: "Populares",
@@ -14,7 +12,6 @@ export const search: typeof english = {
     activeCount_one: "Filtros, {{count}} activo",
     activeCount_other: "Filtros, {{count}} activos",
     remove: "Quitar el filtro: {{label}}",
-    distance: "Distancia",
     any: "Cualquiera",
     sort: "Ordenar por",
     createdFrom: "Creado desde",
@@ -39,7 +36,6 @@ export const search: typeof english = {
   results: "Resultados",
   errorTitle: "No se ha podido buscar",
   noMurals: {
-    action: "Añadir un mural",
     title: "Aún no hay murales",
     message: "¿Has visto alguno por la calle? Ponlo en el mapa.",
   },
@@ -81,12 +77,10 @@ export const search: typeof english = {
     nothingYet: "Todavía no hay nada por aquí. Vuelve pronto.",
     widen: "Ampliar a {{distanceKm}} km",
     searchEverywhere: "Buscar en todas partes",
-    clearFilters: "Quitar los filtros",
     clearQuery: "Borrar la búsqueda",
   },
   works: {
     grid: "Cuadrícula",
-    map: "Mapa",
   },
   errors: {
     date_range: "La fecha final es anterior a la inicial.",

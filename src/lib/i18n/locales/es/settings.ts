@@ -23,7 +23,6 @@ export const settings: typeof english = {
   },
   moderation: {
     title: "Moderación",
-    reports: "Cola de denuncias",
   },
   privacy: {
     title: "Privacidad",
@@ -32,7 +31,6 @@ export const settings: typeof english = {
     privateHint: "Solo ven tu galería los seguidores que aceptes",
     showLocation: "Mostrar mi ubicación en las publicaciones",
     showLocationHint: "Si lo desactivas, solo se ve la calle",
-    blocked: "Cuentas bloqueadas",
   },
   storage: {
     title: "Almacenamiento",
@@ -109,9 +107,7 @@ export const settings: typeof english = {
     changePhoto: "Cambiar la foto",
     library: "Elegir de la galería",
     camera: "Hacer una foto",
-    removePhoto: "Quitar la foto",
     photoUnreadable: "No se ha podido abrir esa foto. Prueba con otra.",
-    cameraDeniedTitle: "Sin acceso a la cámara",
     cameraDeniedMessage:
       "Murada necesita la cámara para hacer tu foto de perfil. Dale permiso en los ajustes del móvil o elige una foto de la galería.",
     name: "Nombre",

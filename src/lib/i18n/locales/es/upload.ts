@@ -1,19 +1,16 @@
 import type { upload as english } from "@/lib/i18n/locales/en/upload";
 
 export const upload: typeof english = {
-  actions: { update: "Editar mural", delete: "Eliminar mural" },
+  actions: { delete: "Eliminar mural" },
   guest: {
     title: "Pon un muro en el mapa",
     message: "Inicia sesión para añadir murales. Solo necesitas un correo electrónico.",
   },
   draft: {
     restored: "Borrador recuperado",
-    startOver: "Empezar de nuevo",
     leaveTitle: "¿Salir sin publicar?",
     keep: "Guardar el borrador",
     keepDescription: "Estará aquí cuando vuelvas a añadir un mural",
-    discard: "Descartar el borrador",
-    discardTitle: "¿Descartar el borrador?",
     discardMessage: "Sus fotos y su texto se borrarán de Murada.",
   },
   queue: {
@@ -32,7 +29,6 @@ export const upload: typeof english = {
     cover: "Portada",
     makeCover: "Usar de portada",
     photo: "Foto {{number}} de {{total}}",
-    remove: "Quitar la foto",
     moveEarlier: "Mover a la izquierda",
     moveLater: "Mover a la derecha",
     moved: "Movida a la posición {{number}}",
@@ -41,6 +37,7 @@ export const upload: typeof english = {
     limit: "Máximo {{count}} fotos",
     unreadable_one: "Un archivo no se ha podido abrir como foto. Prueba con otro.",
     unreadable_other: "{{count}} archivos no se han podido abrir como fotos. Prueba con otros.",
+    remove: "Quitar la foto",
   },
   sources: {
     camera: {
@@ -74,22 +71,16 @@ export const upload: typeof english = {
     findingAddress: "Buscando la dirección…",
     noAddress: "Aquí no hay dirección",
     addressLater: "La dirección se añadirá al enviarlo",
-    hidden: "Los demás solo ven la calle y una posición aproximada.",
   },
   details: {
     title: "Cuenta su historia",
     subtitle: "Solo el título es obligatorio.",
-    name: "Título",
     namePlaceholder: "¿Qué ves?",
     nameRequired: "Ponle un título.",
-    artist: "Artista",
     artistPlaceholder: "Nombre o @usuario",
     artistHint: "Elige a un artista de Murada o escribe cualquier nombre.",
     ownWork: "Es obra mía",
     unlinkArtist: "Quitar a {{name}}",
-    style: "Estilo",
-    theme: "Tema",
-    description: "Descripción",
     descriptionPlaceholder: "Qué muestra, cómo encontrarlo, la mejor luz…",
     date: "Fecha de creación",
     tags: "Etiquetas",
@@ -111,8 +102,6 @@ export const upload: typeof english = {
     title: "¿Todo listo?",
     editPhotos: "Editar las fotos",
     editDetails: "Editar los detalles",
-    photoCount_one: "{{count}} foto",
-    photoCount_other: "{{count}} fotos",
     publish: "Publicar",
     publishAndAdd: "Publicar y añadir otro",
     offline: "Se enviará cuando tengas conexión",

@@ -20,13 +20,11 @@ export const walk: typeof english = {
   },
   markVisited: "Marcar visitada",
   skip: "Saltar",
-  reportGone: "Ya no está",
   goneTitle: "¿Ya no está?",
   goneMessage: "Avisa de que «{{title}}» se ha tapado o retirado, y pasa a la próxima parada.",
   enableLocation: "Activa la ubicación para ver la distancia",
   offline: "El paseo sigue funcionando",
   allStops: "Todas las paradas",
-  restart: "Empezar de nuevo",
   restartTitle: "¿Empezar el paseo de nuevo?",
   restartMessage: "Se borrará el progreso. Los murales que has visitado seguirán en Vistos.",
   outcomes: {

@@ -24,7 +24,7 @@ export const GuestSheet = () => {
     >
       <Text color="textSecondary">{t("auth.guest.message")}</Text>
       <Column gap="sm">
-        <Button variant="primary" label={t("auth.signIn.action")} onPress={openSignIn} />
+        <Button variant="primary" label={t("common.signIn")} onPress={openSignIn} />
         <Button variant="ghost" label={t("common.notNow")} onPress={cancelGuestPrompt} />
       </Column>
     </Sheet>

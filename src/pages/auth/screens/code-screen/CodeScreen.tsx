@@ -69,7 +69,7 @@ export const CodeScreen = ({ email }: { email: string }) => {
         <Column gap="xs">
           <Button
             variant="primary"
-            label={t("auth.signIn.action")}
+            label={t("common.signIn")}
             isLoading={verification.isPending}
             onPress={submit}
           />

@@ -16,7 +16,7 @@ export const FeedScreen = () => {
 
   return (
     <Screen>
-      <Header title={t("feed.title")} leading="none">
+      <Header title={t("common.tabs.feed")} leading="none">
         {isSignedIn && <NotificationBell variant="plain" style={styles.bell} />}
       </Header>
       <OfflineBanner />

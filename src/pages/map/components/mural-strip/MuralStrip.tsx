@@ -56,7 +56,7 @@ export const MuralStrip = ({ murals }: { murals: MapMurals }) => {
     <StripNotice
       title={t("map.noMatch.title")}
       message={t("map.noMatch.message")}
-      action={{ label: t("map.noMatch.action"), onPress: clearFilters }}
+      action={{ label: t("common.clearFilters"), onPress: clearFilters }}
     />
   ) : (
     <StripNotice

@@ -22,7 +22,11 @@ export const MuralFacts = ({ pin }: { pin: MuralPin }) => {
   const meters = useLocationStore(({ position }) => position && calculateDistance(position, pin));
   const counts = [
     { icon: Heart, count: pin.like_count, label: t("map.likes", { count: pin.like_count }) },
-    { icon: Images, count: pin.photo_count, label: t("map.photos", { count: pin.photo_count }) },
+    {
+      icon: Images,
+      count: pin.photo_count,
+      label: t("common.photoCount", { count: pin.photo_count }),
+    },
   ];
 
   return (

@@ -47,7 +47,7 @@ export const LocationMap = ({ mural }: { mural: MuralDetail }) => {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      {mural.is_location_hidden && <Text variant="caption">{t("mural.approximateLocation")}</Text>}
+      {mural.is_location_hidden && <Text variant="caption">{t("common.hiddenLocation")}</Text>}
     </Column>
   );
 };

@@ -24,7 +24,7 @@ export const MuralFooter = ({ mural }: { mural: MuralDetail }) => {
           <Button
             isFlexible
             icon={Route}
-            label={t("mural.addToRoute")}
+            label={t("route.actions.addStop")}
             onPress={addToRoute}
             style={styles.button}
           />

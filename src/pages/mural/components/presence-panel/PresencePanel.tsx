@@ -52,7 +52,7 @@ export const PresencePanel = ({ mural }: { mural: MuralDetail }) => {
           isCompact
           isFlexible
           icon={Eraser}
-          label={t("mural.presence.markGone")}
+          label={t("common.reportGone")}
           isSelected={state === "gone"}
           onPress={() => chooseState("gone")}
         />

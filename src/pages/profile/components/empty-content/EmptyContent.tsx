@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
 
 const kinds = {
-  murals: { icon: SprayCan, tone: "accent", actionKey: "profile.addMural", path: "/upload" },
+  murals: { icon: SprayCan, tone: "accent", actionKey: "common.addMural", path: "/upload" },
   routes: { icon: Route, tone: "route", actionKey: "profile.addRoute", path: "/route-builder" },
   seen: { icon: Eye, tone: "route", actionKey: "profile.exploreMap", path: "/" },
 } as const;

@@ -48,7 +48,7 @@ export const ProfileHeader = ({ profile }: { profile: Profile }) => {
           {profile.is_own ? (
             <Button
               isCompact
-              label={t("profile.edit")}
+              label={t("settings.profile.title")}
               onPress={() => router.push("/profile-edit")}
               style={styles.action}
             />

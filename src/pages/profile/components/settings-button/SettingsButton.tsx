@@ -10,7 +10,7 @@ export const SettingsButton = () => {
     <IconButton
       isCompact
       icon={Settings}
-      label={t("profile.settings")}
+      label={t("settings.title")}
       onPress={() => router.push("/settings")}
     />
   );

@@ -16,7 +16,7 @@ export const OwnProfileScreen = () => {
 
   return (
     <Screen>
-      <Header title={t("profile.title")} leading="none">
+      <Header title={t("common.tabs.profile")} leading="none">
         <SettingsButton />
       </Header>
       <AccountGate icon={User}>

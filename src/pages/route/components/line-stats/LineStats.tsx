@@ -24,7 +24,7 @@ export const LineStats = ({ line, children, style }: LineStatsProps) => {
     <Row shouldWrap style={style}>
       <Stat
         value={hasLegs ? formatDistance(line.distance_m) : NO_VALUE}
-        label={t("route.stats.distance")}
+        label={t("common.distance")}
       />
       <Stat
         value={hasLegs ? formatDuration(line.duration_s) : NO_VALUE}

@@ -16,7 +16,7 @@ export const FinishPoster = ({ session }: { session: WalkSession }) => {
   const { walk, visitedStops, durationS } = session;
   const figures = [
     { label: t("walk.finish.visited"), value: `${visitedStops.length}/${walk.stops.length}` },
-    { label: t("route.stats.distance"), value: formatDistance(walk.distance_m) },
+    { label: t("common.distance"), value: formatDistance(walk.distance_m) },
     { label: t("walk.finish.time"), value: formatDuration(durationS) },
   ];
 

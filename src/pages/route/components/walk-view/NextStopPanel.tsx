@@ -68,7 +68,7 @@ export const NextStopPanel = ({ session, stop }: NextStopPanelProps) => {
         />
         <TextButton
           color="textSecondary"
-          label={t("walk.reportGone")}
+          label={t("common.reportGone")}
           onPress={() => requireAccount(reportGone)}
         />
         <TextButton

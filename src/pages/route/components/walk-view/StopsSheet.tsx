@@ -30,7 +30,7 @@ export const StopsSheet = ({ session, isOpen, onClose }: StopsSheetProps) => {
     const isConfirmed = await confirmAction({
       title: t("walk.restartTitle"),
       message: t("walk.restartMessage"),
-      confirmLabel: t("walk.restart"),
+      confirmLabel: t("common.startOver"),
       isDestructive: true,
     });
     if (isConfirmed) session.restart();
@@ -58,7 +58,7 @@ export const StopsSheet = ({ session, isOpen, onClose }: StopsSheetProps) => {
         ))}
       </View>
       {outcomes.size > 0 && (
-        <Button icon={RotateCcw} label={t("walk.restart")} onPress={confirmRestart} />
+        <Button icon={RotateCcw} label={t("common.startOver")} onPress={confirmRestart} />
       )}
     </Sheet>
   );

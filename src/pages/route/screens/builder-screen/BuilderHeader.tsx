@@ -21,7 +21,7 @@ export const BuilderHeader = ({ session: { mode, draft } }: { session: DraftSess
 
   const confirmDiscard = async () => {
     const isConfirmed = await confirmAction({
-      title: t("route.builder.discardDraftTitle"),
+      title: t("common.discardDraftTitle"),
       confirmLabel: t("common.discard"),
       isDestructive: true,
     });
@@ -39,7 +39,7 @@ export const BuilderHeader = ({ session: { mode, draft } }: { session: DraftSess
           variant="plain"
           icon={Trash}
           color="textSecondary"
-          label={t("route.builder.discardDraft")}
+          label={t("common.discardDraft")}
           onPress={confirmDiscard}
           style={styles.action}
         />

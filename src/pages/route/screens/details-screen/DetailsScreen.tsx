@@ -52,7 +52,7 @@ export const DetailsScreen = ({ session }: { session: DraftSession }) => {
           control={control}
           name="title"
           rules={{ validate: (title) => title.trim() !== "" || t("route.form.titleRequired") }}
-          label={t("route.form.title")}
+          label={t("common.title")}
           placeholder={t("route.form.titlePlaceholder")}
           maxLength={ROUTE_LIMITS.titleLength}
           returnKeyType="done"
@@ -80,7 +80,7 @@ export const DetailsScreen = ({ session }: { session: DraftSession }) => {
           name="theme"
           render={({ field: { value, onChange } }) => (
             <ChipSelect
-              label={t("route.form.theme")}
+              label={t("common.theme")}
               options={THEMES.map((slug) => ({ value: slug, label: t(`common.themes.${slug}`) }))}
               value={value}
               onChange={onChange}
@@ -91,7 +91,7 @@ export const DetailsScreen = ({ session }: { session: DraftSession }) => {
           multiline
           control={control}
           name="description"
-          label={t("route.form.description")}
+          label={t("common.description")}
           placeholder={t("route.form.descriptionPlaceholder")}
           maxLength={ROUTE_LIMITS.descriptionLength}
         />

@@ -54,7 +54,7 @@ export const FavouritesPickerScreen = ({ stops }: { stops: MuralSummary[] }) => 
         empty={
           <EmptyState
             icon={Bookmark}
-            title={t("route.picker.noFavouritesTitle")}
+            title={t("profile.favourites.emptyTitle")}
             message={t("route.picker.noFavouritesMessage")}
             action={{
               label: t("route.picker.useMap"),

@@ -33,7 +33,7 @@ export const RouteByline = ({ route }: { route: RouteDetail }) => {
             isCompact
             isSelected={isFollowing}
             selectedTone="route"
-            label={t(isFollowing ? "route.detail.following" : "route.detail.follow")}
+            label={t(isFollowing ? "route.detail.following" : "common.follow")}
             onPress={toggleFollow}
           />
         )}

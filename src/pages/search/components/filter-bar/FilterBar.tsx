@@ -24,7 +24,7 @@ type FilterBarProps = { tab: SearchTab; query: string; origin: Coordinates };
 
 /** These have a chip even while inactive, which opens that filter alone. */
 const SHORTCUT_LABEL_KEYS = {
-  distanceKm: "search.filters.distance",
+  distanceKm: "common.distance",
   sort: "search.sorts.newest",
   dateRange: "search.filters.anyDate",
 } as const;

@@ -12,7 +12,7 @@ export const NoMurals = () => {
       icon={SprayCan}
       title={t("search.noMurals.title")}
       message={t("search.noMurals.message")}
-      action={{ label: t("search.noMurals.action"), onPress: () => router.push("/upload") }}
+      action={{ label: t("common.addMural"), onPress: () => router.push("/upload") }}
     />
   );
 };

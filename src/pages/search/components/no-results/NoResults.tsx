@@ -19,7 +19,7 @@ export const NoResults = ({ tab, query, onClearQuery }: NoResultsProps) => {
   const distanceKm = names.includes("distanceKm") ? filters.distanceKm : null;
   const stateProps = { icon: SearchX, title: t(`search.noResults.titles.${tab}`) };
   const clearFilters = {
-    label: t("search.noResults.clearFilters"),
+    label: t("common.clearFilters"),
     onPress: () => resetFilters(names),
   };
 

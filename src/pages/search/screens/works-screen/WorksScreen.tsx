@@ -41,7 +41,7 @@ export const WorksScreen = ({ subject }: { subject: WorksSubject | null }) => {
         <Button
           isCompact
           icon={isMap ? LayoutGrid : MapIcon}
-          label={t(isMap ? "search.works.grid" : "search.works.map")}
+          label={t(isMap ? "search.works.grid" : "common.tabs.index")}
           onPress={() => setIsMap(!isMap)}
         />
       </Header>

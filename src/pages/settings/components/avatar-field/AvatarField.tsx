@@ -36,7 +36,7 @@ export const AvatarField = ({ name, uri, error, onChange }: AvatarFieldProps) =>
         { label: t("settings.profile.library"), icon: Images, onPress: () => pickFrom("library") },
         { label: t("settings.profile.camera"), icon: Camera, onPress: () => pickFrom("camera") },
         !!uri && {
-          label: t("settings.profile.removePhoto"),
+          label: t("upload.photos.remove"),
           icon: Trash,
           isDestructive: true,
           onPress: () => onChange(null),

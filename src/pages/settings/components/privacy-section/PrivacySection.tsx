@@ -25,7 +25,7 @@ export const PrivacySection = ({ me, onChange }: PrivacySectionProps) => {
         isOn={me.show_location}
         onChange={(isOn) => onChange({ show_location: isOn })}
       />
-      <ListRow label={t("settings.privacy.blocked")} onPress={() => router.push("/blocked")} />
+      <ListRow label={t("profile.block.listTitle")} onPress={() => router.push("/blocked")} />
     </Section>
   );
 };

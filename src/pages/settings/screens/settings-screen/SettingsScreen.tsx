@@ -31,10 +31,7 @@ export const SettingsScreen = () => {
       <ScrollBody>
         {me?.is_moderator && (
           <Section title={t("settings.moderation.title")}>
-            <ListRow
-              label={t("settings.moderation.reports")}
-              onPress={() => router.push("/reports")}
-            />
+            <ListRow label={t("moderation.queue.title")} onPress={() => router.push("/reports")} />
           </Section>
         )}
         <AppSection>
@@ -49,7 +46,7 @@ export const SettingsScreen = () => {
         {!isSignedIn && (
           <Button
             variant="primary"
-            label={t("auth.signIn.action")}
+            label={t("common.signIn")}
             onPress={() => router.push("/sign-in")}
           />
         )}

@@ -36,7 +36,7 @@ export const ArtistField = () => {
   if (artist) {
     const label = t("upload.details.unlinkArtist", { name: artist.display_name });
     return (
-      <Field label={t("upload.details.artist")}>
+      <Field label={t("common.artist")}>
         <UserRow
           user={artist}
           trailing={
@@ -54,7 +54,7 @@ export const ArtistField = () => {
       <FormTextField
         control={control}
         name="artistName"
-        label={t("upload.details.artist")}
+        label={t("common.artist")}
         placeholder={t("upload.details.artistPlaceholder")}
         hint={artistName ? undefined : t("upload.details.artistHint")}
         maxLength={MURAL_LIMITS.artistNameLength}

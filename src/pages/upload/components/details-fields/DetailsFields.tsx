@@ -23,7 +23,7 @@ export const DetailsFields = () => {
         control={control}
         name="title"
         rules={{ validate: (title) => title.trim() !== "" || t("upload.details.nameRequired") }}
-        label={t("upload.details.name")}
+        label={t("common.title")}
         placeholder={t("upload.details.namePlaceholder")}
         maxLength={MURAL_LIMITS.titleLength}
         returnKeyType="next"
@@ -31,13 +31,13 @@ export const DetailsFields = () => {
       />
       <ArtistField />
       <ChipSelect
-        label={t("upload.details.style")}
+        label={t("common.style")}
         options={STYLES.map((value) => ({ value, label: t(`common.styles.${value}`) }))}
         value={style}
         onChange={(value) => setValue("style", value === style ? null : value)}
       />
       <ChipSelect
-        label={t("upload.details.theme")}
+        label={t("common.theme")}
         options={THEMES.map((value) => ({ value, label: t(`common.themes.${value}`) }))}
         value={theme}
         onChange={(value) => setValue("theme", value === theme ? null : value)}
@@ -46,7 +46,7 @@ export const DetailsFields = () => {
       <FormTextField
         control={control}
         name="description"
-        label={t("upload.details.description")}
+        label={t("common.description")}
         placeholder={t("upload.details.descriptionPlaceholder")}
         maxLength={MURAL_LIMITS.descriptionLength}
         multiline

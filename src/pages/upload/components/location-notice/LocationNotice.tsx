@@ -28,7 +28,7 @@ export const LocationNotice = ({ hasLocation }: { hasLocation: boolean }) => {
     );
   }
   return me?.show_location === false ? (
-    <Text variant="caption">{t("upload.location.hidden")}</Text>
+    <Text variant="caption">{t("common.hiddenLocation")}</Text>
   ) : null;
 };
 

@@ -38,7 +38,7 @@ export const MuralPreview = () => {
       ...tags.map((name) => `#${name}`),
     ]),
   ].filter((label) => label !== null);
-  const photoCountText = t("upload.review.photoCount", { count: photos.length });
+  const photoCountText = t("common.photoCount", { count: photos.length });
 
   return (
     <Column gap="md">

@@ -18,7 +18,7 @@ export const RestoredDraftNotice = () => {
 
   const startOver = async () => {
     const isConfirmed = await confirmAction({
-      title: t("upload.draft.discardTitle"),
+      title: t("common.discardDraftTitle"),
       message: t("upload.draft.discardMessage"),
       confirmLabel: t("common.discard"),
       isDestructive: true,
@@ -32,7 +32,7 @@ export const RestoredDraftNotice = () => {
       <Text variant="caption" color="textPrimary" style={styles.text}>
         {t("upload.draft.restored")}
       </Text>
-      <TextButton label={t("upload.draft.startOver")} onPress={startOver} style={styles.action} />
+      <TextButton label={t("common.startOver")} onPress={startOver} style={styles.action} />
     </Row>
   );
 };

@@ -28,7 +28,7 @@ export const useLeaveWizard = () => {
         },
         {
           icon: Trash,
-          label: t("upload.draft.discard"),
+          label: t("common.discardDraft"),
           isDestructive: true,
           onPress: () => restart().finally(leave),
         },
