@@ -217,8 +217,11 @@ describe("saving", () => {
     fakeApi.on("POST /routes", replyWithError(400, "stop_not_found"));
     await openBuilder();
     await submitRoute();
+    const [refusalEditButton] = screen.getAllByRole("button", { name: "Edit" });
 
-    for (const name of ["Edit", "Remove Fox", "Next", "Save route"]) await pressButton(name);
+    if (refusalEditButton) fireEvent.press(refusalEditButton);
+    await flushTasks();
+    for (const name of ["Remove Fox", "Next", "Save route"]) await pressButton(name);
 
     const [refused, corrected] = listCreatedRoutes();
     expect(corrected).toEqual({ ...refused, mural_ids: [KOI.id, OWL.id] });
