@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
 import { getRoute, listSeenMurals, setSave } from "@/lib/api/generated/sdk.gen";
 import type { CreateMuralRequest } from "@/lib/api/generated/types.gen";
+import { colorsByScheme } from "@/theme/colors";
 import { type Account, createAccount } from "../support/accounts";
 import {
   createEmptyArea,
@@ -11,6 +12,7 @@ import {
   publishRoute,
 } from "../support/content";
 import { test } from "../support/fixtures";
+import { countMapPixels } from "../support/map-pixels";
 
 const APPROXIMATE_LABEL = /^Approximate/;
 const TITLES = ["Alpha", "Bravo", "Charlie"];
@@ -75,6 +77,7 @@ test("acceptance check 5: a route from two saved murals follows the streets", as
   await expect(getVisibleText(page, `${Math.round(route.distance_m / 10) * 10} m`)).toHaveCount(2);
   await expect(getVisibleText(page, `${Math.round(route.duration_s / 60)} min`)).toBeVisible();
   await expect(page.getByLabel("Stop 2: Bravo")).toBeVisible();
+  await expect.poll(() => countMapPixels(page, colorsByScheme.dark.routeText)).toBeGreaterThan(100);
   await expect(getVisibleText(page, APPROXIMATE_LABEL)).toBeHidden();
 });
 

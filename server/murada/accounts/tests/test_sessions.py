@@ -49,6 +49,12 @@ def test_refresh_ignores_expired_bearer_token(tokens, create_bearer_client, time
     assert create_bearer_client(access).get("/me").status_code == 200
 
 
+def test_refresh_token_expires_after_60_days(tokens, refresh, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(days=61))
+
+    assert refresh(tokens.refresh).status_code == 401
+
+
 def test_previous_refresh_token_works_after_lost_response(tokens, refresh):
     refresh(tokens.refresh)
 
