@@ -41,4 +41,9 @@ const createProject = (platform) => {
   };
 };
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  maxWorkers: "100%",
+  // With an empty transform cache, the first test that renders the router compiles every screen.
+  testTimeout: 300_000,
+};
