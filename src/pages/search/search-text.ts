@@ -1,16 +1,7 @@
 import { STYLES, THEMES } from "@/lib/i18n/categories";
 import { i18n } from "@/lib/i18n/i18n";
 import { LANGUAGES } from "@/lib/i18n/languages";
-
-/** Ignores case, accents, punctuation and the spellings of Catalan's l·l, as the server does. */
-export const normalizeSearchText = (text: string): string =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/l[·.•∙]l/g, "ll")
-    .replace(/[\s#@'’ʼ.,_-]+/g, " ")
-    .trim();
+import { normalizeSearchText } from "@/lib/text/normalize-search-text";
 
 /** Whether every word of `query` starts a word of one of `names`. */
 const getIsMatch = (query: string, names: string[]): boolean => {

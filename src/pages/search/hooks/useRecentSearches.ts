@@ -4,7 +4,7 @@ import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { useUserId } from "@/lib/auth/session-store";
 import { getUserStorageKey } from "@/lib/auth/user-data";
-import { normalizeSearchText } from "@/pages/search/search-text";
+import { normalizeSearchText } from "@/lib/text/normalize-search-text";
 import type { SearchTab } from "@/shared/filters/filters";
 
 export type RecentSearch = { text: string; tab: SearchTab };

@@ -2,8 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { MuralSummary } from "@/lib/api/generated/types.gen";
-import { MuralRow } from "@/shared/cards/mural-row/MuralRow";
+import { MuralRow, type RowMural } from "@/shared/cards/mural-row/MuralRow";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Icon } from "@/shared/ui/icon/Icon";
@@ -13,7 +12,7 @@ import { radius, spacing } from "@/theme/scales";
 
 export type DuplicateAnswer = { sameMuralId: string | null };
 
-type DuplicatePromptProps = { murals: MuralSummary[]; onAnswer: (answer: DuplicateAnswer) => void };
+type DuplicatePromptProps = { murals: RowMural[]; onAnswer: (answer: DuplicateAnswer) => void };
 
 export const DuplicatePrompt = ({ murals, onAnswer }: DuplicatePromptProps) => {
   const { t } = useTranslation();
