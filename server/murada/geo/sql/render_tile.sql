@@ -10,6 +10,11 @@ feature AS (
     SELECT layer, properties, geometry
     FROM geo_worldfeature
     WHERE %(is_world)s AND %(z)s BETWEEN min_zoom AND max_zoom
+    UNION ALL
+    -- The world's ocean fills the tile, and the style draws the earth over it.
+    SELECT 'water', '{"kind": "ocean"}'::jsonb, ST_Expand(envelope, 64 * unit)
+    FROM tile
+    WHERE %(is_world)s
 ),
 clipped_part AS (
     SELECT layer, properties, (ST_Dump(ST_AsMVTGeom(geometry, envelope, 4096, 64))).geom AS part

@@ -17,14 +17,19 @@ GREEN_KINDS = (
     *("allotments", "cemetery", "forest", "garden", "golf_course", "grass", "grassland"),
     *("meadow", "park", "pitch", "playground", "recreation_ground", "scrub", "wood"),
 )
+IS_SEA = match_property("kind", "ocean")
 
 
 def build_world_layers(palette: Palette) -> list[Layer]:
+    """The background shows while tiles load or are missing, so it has the colour of land."""
     border_paint = {"line-color": palette.border, "line-width": interpolate_zoom({2: 0.5, 8: 1.2})}
     return [
-        {"id": "sea", "type": "background", "paint": {"background-color": palette.water}},
+        {"id": "background", "type": "background", "paint": {"background-color": palette.land}},
+        _build_fill("world-sea", "water", palette.water, source=WORLD_SOURCE, filter=IS_SEA),
         _build_fill("world-earth", "earth", palette.land, source=WORLD_SOURCE),
-        _build_fill("world-lakes", "water", palette.water, source=WORLD_SOURCE),
+        _build_fill(
+            "world-lakes", "water", palette.water, source=WORLD_SOURCE, filter=["!", IS_SEA]
+        ),
         build_layer("world-borders", "line", "boundaries", WORLD_SOURCE, paint=border_paint),
     ]
 
@@ -39,11 +44,10 @@ def build_area_layers(palette: Palette) -> list[Layer]:
         "fill-color": palette.building,
         "fill-opacity": interpolate_zoom({13: 0.85, 14: 1}),
     }
-    is_sea = match_property("kind", "ocean")
-    is_inland_water = ["all", match_geometry("Polygon"), ["!", is_sea]]
+    is_inland_water = ["all", match_geometry("Polygon"), ["!", IS_SEA]]
     return [
         _build_fill("earth", "earth", palette.land),
-        _build_fill("coast", "water", palette.water, filter=is_sea),
+        _build_fill("coast", "water", palette.water, filter=IS_SEA),
         _build_fill(
             "sand", "landuse", palette.sand, filter=match_property("kind", "beach", "sand")
         ),

@@ -13,6 +13,12 @@ def test_theme_selects_the_colours(client, theme, land_colour):
     assert earth["paint"]["fill-color"] == land_colour
 
 
+def test_background_has_the_colour_of_land(client):
+    [background, *_] = client.get("/map/styles/dark.json").json()["layers"]
+
+    assert background["paint"] == {"background-color": "#161618"}
+
+
 def test_urls_use_the_host_of_the_request(client):
     style = client.get("/map/styles/dark.json", headers={"Host": "192.168.1.20:8000"}).json()
 

@@ -109,6 +109,12 @@ def test_world_tile_holds_large_cities_but_not_towns_at_low_zoom(client, get_til
     assert b"Luton" not in content
 
 
+def test_world_tile_without_land_holds_the_ocean(client, get_tile_url):
+    content = client.get(get_tile_url("world", {"z": 8, "x": 106, "y": 96})).content
+
+    assert b"ocean" in content
+
+
 def test_world_earth_covers_continents_and_no_ocean():
     positions = {
         "Madrid": (40, -4),
