@@ -3,8 +3,9 @@ import fc from "fast-check";
 import { type Bounds, isInBounds } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
 import { parsePins } from "@/shared/map/mural-pins/mural-pin";
-import { getDegreesPerPoint, getPinViewport } from "@/shared/map/mural-pins/pin-viewport";
+import { getPinViewport } from "@/shared/map/mural-pins/pin-viewport";
 import { selectPhotoPins } from "@/shared/map/mural-pins/select-photo-pins";
+import { getDegreesPerPoint } from "@/shared/map/projection";
 
 const buildRegion = (zoom: number, { lat, lng } = { lat: 0, lng: 0 }): MapRegion => {
   const radius = 1000 * getDegreesPerPoint(zoom);

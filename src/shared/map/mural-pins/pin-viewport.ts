@@ -1,12 +1,9 @@
 import { fromLngLat } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
+import { getDegreesPerPoint } from "@/shared/map/projection";
 
 /** Each edge moves outward to a multiple of this many points. */
 const GRID_POINTS = 256;
-const TILE_POINTS = 512;
-
-/** Degrees of longitude in one point of the map at `zoom`. */
-export const getDegreesPerPoint = (zoom: number): number => 360 / (TILE_POINTS * 2 ** zoom);
 
 const wrapLongitude = (lng: number) => fromLngLat([lng, 0]).lng;
 

@@ -1,8 +1,8 @@
 import { isInBounds } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
 import { listPinsAt, type MuralPin, sortByDistance } from "@/shared/map/mural-pins/mural-pin";
-import { getDegreesPerPoint } from "@/shared/map/mural-pins/pin-viewport";
 import { PIN_SIZE } from "@/shared/map/pin-frame/PinFrame";
+import { projectPosition } from "@/shared/map/projection";
 
 export const CLUSTER_RADIUS = 44;
 export const CLUSTER_MIN_POINTS = 4;
@@ -15,16 +15,8 @@ const PHOTO_PIN_SPACING = PIN_SIZE.large + 8;
 /** A pin with its offset from the map's centre, in screen points. */
 type ProjectedPin = { pin: MuralPin; x: number; y: number };
 
-const projectPins = (pins: MuralPin[], { center, zoom }: MapRegion): ProjectedPin[] => {
-  const lngPerPoint = getDegreesPerPoint(zoom);
-  // Mercator stretches the map along the meridian.
-  const latPerPoint = lngPerPoint * Math.cos((center.lat * Math.PI) / 180);
-  return pins.map((pin) => ({
-    pin,
-    x: (pin.lng - center.lng) / lngPerPoint,
-    y: (pin.lat - center.lat) / latPerPoint,
-  }));
-};
+const projectPins = (pins: MuralPin[], region: MapRegion): ProjectedPin[] =>
+  pins.map((pin) => ({ pin, ...projectPosition(pin, region) }));
 
 const isOverlapping = (first: ProjectedPin, second: ProjectedPin) =>
   Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) < PHOTO_PIN_SPACING;

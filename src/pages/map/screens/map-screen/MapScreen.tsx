@@ -56,6 +56,8 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
           onRegionChange={handleRegionChange}
           onPress={murals.closeCard}
         >
+          {/* Below the clusters, so that it never hides a count. */}
+          <UserMarker />
           {isShowingRoutes ? (
             <RoutePins {...routes} />
           ) : (
@@ -68,7 +70,6 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
               onPressCluster={moveCamera}
             />
           )}
-          <UserMarker />
         </MapView>
       )}
       <MapHeader isShowingRoutes={isShowingRoutes} onToggleRoutes={toggleRoutes} />

@@ -6,7 +6,7 @@ import type { Coordinates } from "@/lib/geo/coordinates";
 import { listLegPoints, type WalkingLine } from "@/lib/geo/walking-line";
 import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
 import { StopMarkers } from "@/pages/route/components/stop-markers/StopMarkers";
-import { fitCamera, type MapCamera } from "@/shared/map/camera";
+import { fitCamera, type MapCamera, type MapRegion } from "@/shared/map/camera";
 import { MapView } from "@/shared/map/map-view/MapView";
 import { RouteLine } from "@/shared/map/route-line/RouteLine";
 import { UserMarker } from "@/shared/map/user-marker/UserMarker";
@@ -43,18 +43,20 @@ export const RouteMap = ({
   canOpenStops,
   style,
 }: RouteMapProps) => {
+  const [region, setRegion] = useState<MapRegion>();
   const points = listLegPoints(line.legs);
   const padding = { top: topInset + MARKER_CLEARANCE, bottom: MARKER_CLEARANCE };
   const camera = useFocusedCamera(fitCamera([...stops, ...points], padding));
 
   return (
-    <MapView camera={camera} style={style}>
+    <MapView camera={camera} onRegionChange={setRegion} style={style}>
       <RouteLine id="route" points={points} isApproximate={line.is_approximate} />
       <UserMarker />
       {origin && <OriginMarker position={origin} />}
       <StopMarkers
         isCompact={stops.length >= CROWDED_STOP_COUNT}
         stops={stops}
+        region={region}
         onPress={canOpenStops ? ({ id }) => router.push(`/m/${id}`) : undefined}
       />
     </MapView>

@@ -1,9 +1,9 @@
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMuralSummary, buildRoute } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
-import { getSourceData, loadMaps } from "@dev/testing/map";
+import { getSourceData, loadMaps, moveMap } from "@dev/testing/map";
 import { buildStops, openPath, pressButton } from "@dev/testing/routes";
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import type { RouteDetail } from "@/lib/api/generated/types.gen";
 import { getServices } from "@/services/provider";
 
@@ -23,6 +23,18 @@ it("shows the line, the numbered stops and the length of each leg", async () => 
   expect(getSourceData<GeoJSON.LineString>("route").coordinates).toHaveLength(2);
   expect(screen.getByLabelText("Stop 2: Fox")).toBeOnTheScreen();
   expect(screen.getByText("300 m")).toBeOnTheScreen();
+});
+
+it.each([
+  { zoom: 9, expectedCount: 1 },
+  { zoom: 17, expectedCount: 2 },
+])("numbers $expectedCount of 2 close stops at zoom $zoom", async ({ zoom, expectedCount }) => {
+  await openRoute();
+  await loadMaps();
+
+  await moveMap({ center: { lat: 41.4, lng: 2.2 }, zoom, bounds: [2.1, 41.3, 2.3, 41.5] });
+
+  expect(within(screen.getByTestId("map")).getAllByText(/^[12]$/)).toHaveLength(expectedCount);
 });
 
 it("counts a follow at once, also offline", async () => {
