@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useToastClearance } from "@/shared/ui/toast/useToastClearance";
 import { screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
@@ -8,9 +9,11 @@ import { createThemedStyles } from "@/theme/themed-styles";
 export const Footer = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const handleLayout = useToastClearance();
 
   return (
     <KeyboardStickyView
+      onLayout={handleLayout}
       offset={{ opened: bottom }}
       style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
     >

@@ -14,8 +14,8 @@ import { createThemedStyles } from "@/theme/themed-styles";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6500;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar. */
+const MINIMUM_OFFSET = 84;
 
 const toneIcons = {
   info: { icon: Info, color: "textSecondary" },
@@ -26,6 +26,7 @@ const toneIcons = {
 export const ToastHost = () => {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
+  const footerHeight = useToastStore((state) => state.footerHeight);
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
@@ -38,6 +39,7 @@ export const ToastHost = () => {
 
   if (!toast) return null;
   const { message, action, tone = "info" } = toast;
+  const offset = Math.max(MINIMUM_OFFSET, footerHeight - bottom + spacing.md);
 
   return (
     <Animated.View
@@ -47,7 +49,7 @@ export const ToastHost = () => {
       style={[
         styles.toast,
         !action && styles.passive,
-        { bottom: Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET },
+        { bottom: Math.max(bottom, keyboardHeight) + offset },
       ]}
     >
       <Icon {...toneIcons[tone]} size="sm" />

@@ -6,9 +6,13 @@ type ToastOptions = {
   action?: { label: string; onPress: () => void };
 };
 
-export const useToastStore = create<{ toast: (ToastOptions & { message: string }) | null }>(() => ({
-  toast: null,
-}));
+type ToastState = {
+  toast: (ToastOptions & { message: string }) | null;
+  /** The height of the focused screen's footer, including the bottom safe area. */
+  footerHeight: number;
+};
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
 
 /** Shows `message` briefly in place of any current toast, and announces it to screen readers. */
 export const showToast = (message: string, options: ToastOptions = {}): void => {

@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import Animated, { FadeInRight } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { requireAccount } from "@/lib/auth/guest-prompt";
@@ -13,6 +14,7 @@ import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { Row } from "@/shared/ui/row/Row";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
+import { useToastClearance } from "@/shared/ui/toast/useToastClearance";
 import { radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
@@ -22,6 +24,7 @@ export const NextStopPanel = ({ session, stop }: NextStopPanelProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const handleLayout = useToastClearance();
   const { isSeen } = useSighting(stop);
 
   const markVisited = () => {
@@ -40,11 +43,14 @@ export const NextStopPanel = ({ session, stop }: NextStopPanelProps) => {
 
   return (
     <ScrollView
+      onLayout={handleLayout}
       alwaysBounceVertical={false}
       style={styles.panel}
       contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
     >
-      <NextStopSummary session={session} stop={stop} />
+      <Animated.View key={stop.id} entering={FadeInRight}>
+        <NextStopSummary session={session} stop={stop} />
+      </Animated.View>
       <Row align="stretch">
         <Button
           label={t("walk.skip")}

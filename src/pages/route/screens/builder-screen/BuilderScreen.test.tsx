@@ -5,6 +5,7 @@ import { dropConnection, replyWithError } from "@dev/testing/fake-api";
 import { buildPinFeature, loadMaps, moveMap } from "@dev/testing/map";
 import { buildStops, openPath, pressButton } from "@dev/testing/routes";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { estimateLine } from "@/lib/geo/walking-line";
@@ -45,6 +46,17 @@ beforeEach(async () => {
     is_approximate: false,
     order: [0, 2, 1],
   }));
+});
+
+it("shows a toast above the footer's buttons", async () => {
+  await openBuilder();
+  const layout = { height: 200 };
+  fireEvent(screen.getByRole("button", { name: "Next" }), "layout", { nativeEvent: { layout } });
+
+  await pressButton("Best order");
+
+  const toast = screen.UNSAFE_getByProps({ role: "alert" });
+  expect(StyleSheet.flatten(toast.props.style).bottom).toBeGreaterThan(layout.height);
 });
 
 describe("stops", () => {
