@@ -3,6 +3,7 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/useMe";
+import { SuggestedArtists } from "@/pages/feed/components/suggested-artists/SuggestedArtists";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
 
 export const EmptyFeed = () => {
@@ -11,14 +12,17 @@ export const EmptyFeed = () => {
   const state = isFollowingAnyone ? "quiet" : "prompt";
 
   return (
-    <EmptyState
-      icon={isFollowingAnyone ? Newspaper : UserPlus}
-      title={t(`feed.${state}.title`)}
-      message={t(`feed.${state}.message`)}
-      action={{
-        label: t("feed.prompt.action"),
-        onPress: () => router.navigate("/search?tab=artists"),
-      }}
-    />
+    <>
+      <EmptyState
+        icon={isFollowingAnyone ? Newspaper : UserPlus}
+        title={t(`feed.${state}.title`)}
+        message={t(`feed.${state}.message`)}
+        action={{
+          label: t("feed.prompt.action"),
+          onPress: () => router.navigate("/search?tab=artists"),
+        }}
+      />
+      <SuggestedArtists />
+    </>
   );
 };

@@ -4,9 +4,11 @@ import Heart from "lucide-react-native/icons/heart";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { useFormatters } from "@/lib/i18n/formatters";
-import { useLike, useSave } from "@/lib/outbox/toggles";
+import { useSave } from "@/lib/outbox/toggles";
+import { useAnimatedLike } from "@/shared/hooks/useAnimatedLike";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -17,15 +19,11 @@ import { minimumTouchSize, spacing } from "@/theme/scales";
 export const PostActions = ({ mural }: { mural: MuralSummary }) => {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const like = useLike(mural);
+  const like = useAnimatedLike(mural);
   const save = useSave("mural", mural);
   const { title } = mural;
   const likeColor = like.isLiked ? "accentText" : "textPrimary";
 
-  const toggleLike = () => {
-    playHaptic("like");
-    like.toggle();
-  };
   const toggleSave = () => {
     playHaptic("save");
     save.toggle();
@@ -36,10 +34,12 @@ export const PostActions = ({ mural }: { mural: MuralSummary }) => {
       <Touchable
         aria-label={t("feed.like", { title, count: like.likeCount })}
         isSelected={like.isLiked}
-        onPress={toggleLike}
+        onPress={like.toggleLike}
         style={styles.counter}
       >
-        <Icon icon={Heart} color={likeColor} isFilled={like.isLiked} />
+        <Animated.View style={like.heartStyle}>
+          <Icon icon={Heart} color={likeColor} isFilled={like.isLiked} />
+        </Animated.View>
         <Text color={likeColor} maxFontSizeMultiplier={1.3}>
           {formatCount(like.likeCount)}
         </Text>

@@ -7,6 +7,7 @@ import {
 } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { renderApp } from "@dev/testing/render";
+import { buildUserResult } from "@dev/testing/search";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { FeedItem, MuralSummary } from "@/lib/api/generated/types.gen";
 
@@ -48,6 +49,14 @@ describe("FeedScreen", () => {
     await openFeed([]);
 
     expect(await screen.findByText("Follow artists to see their work")).toBeOnTheScreen();
+  });
+
+  it("offers artists to follow in an empty feed", async () => {
+    fakeApi.on("GET /users", buildPage([buildUserResult({ id: "lluna", display_name: "Lluna" })]));
+
+    await openFeed([]);
+
+    expect(await screen.findByRole("button", { name: "Follow Lluna" })).toBeOnTheScreen();
   });
 
   it("names the artist of a credited work and the owner of a route", async () => {

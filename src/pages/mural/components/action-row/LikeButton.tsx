@@ -1,17 +1,10 @@
 import Heart from "lucide-react-native/icons/heart";
 import { useTranslation } from "react-i18next";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { useFormatters } from "@/lib/i18n/formatters";
-import { useLike } from "@/lib/outbox/toggles";
+import { useAnimatedLike } from "@/shared/hooks/useAnimatedLike";
 import { Button, type ButtonProps } from "@/shared/ui/button/Button";
-import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { Icon } from "@/shared/ui/icon/Icon";
 
 type LikeButtonProps = Pick<ButtonProps, "style"> & { mural: MuralDetail };
@@ -19,17 +12,7 @@ type LikeButtonProps = Pick<ButtonProps, "style"> & { mural: MuralDetail };
 export const LikeButton = ({ mural, style }: LikeButtonProps) => {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const { isLiked, likeCount, toggle } = useLike(mural);
-  const scale = useSharedValue(1);
-  const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  const toggleLike = () => {
-    if (!isLiked) {
-      scale.set(withSequence(withTiming(1.5, { duration: 110 }), withSpring(1, { damping: 40 })));
-    }
-    playHaptic("like");
-    toggle();
-  };
+  const { isLiked, likeCount, heartStyle, toggleLike } = useAnimatedLike(mural);
 
   return (
     <Button
