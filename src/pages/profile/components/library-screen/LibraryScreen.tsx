@@ -16,14 +16,22 @@ type LibraryTab = (typeof TABS)[number];
 type LibraryScreenProps = Record<LibraryTab, ReactNode> & {
   title: string;
   icon: LucideIcon;
+  /** The tab to show until the user selects one. */
+  defaultTab?: LibraryTab;
   /** Shown between the tabs and the list. */
   notice?: ReactNode;
 };
 
 /** A signed-in user's list of murals and list of routes, under two tabs. */
-export const LibraryScreen = ({ title, icon, notice, ...lists }: LibraryScreenProps) => {
+export const LibraryScreen = ({
+  title,
+  icon,
+  defaultTab = "murals",
+  notice,
+  ...lists
+}: LibraryScreenProps) => {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<LibraryTab>("murals");
+  const [tab = defaultTab, setTab] = useState<LibraryTab>();
   const options = TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }));
 
   return (

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import LayoutList from "lucide-react-native/icons/layout-list";
 import Pencil from "lucide-react-native/icons/pencil";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/useMe";
@@ -15,11 +16,11 @@ import { createThemedStyles } from "@/theme/themed-styles";
 export const OwnLinks = ({ requestCount }: { requestCount: number }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasGeneratedHandle = useMe().data?.has_generated_handle;
+  const me = useMe().data;
 
   return (
     <Column gap="sm">
-      {hasGeneratedHandle && (
+      {me?.has_generated_handle && (
         <ListRow
           icon={Pencil}
           color="accentText"
@@ -37,6 +38,14 @@ export const OwnLinks = ({ requestCount }: { requestCount: number }) => {
           value={String(requestCount)}
           onPress={() => router.push("/follow-requests")}
           style={styles.notice}
+        />
+      )}
+      {me?.is_moderator && (
+        <Button
+          isCompact
+          icon={ShieldCheck}
+          label={t("moderation.queue.title")}
+          onPress={() => router.push("/reports")}
         />
       )}
       <Row align="stretch">

@@ -5,6 +5,12 @@ import {
 } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { MuralSummary, Profile, RouteSummary } from "@/lib/api/generated/types.gen";
 import { getPagedRows, usePagedQuery } from "@/lib/api/usePagedQuery";
+import { usePendingMurals } from "@/lib/outbox/pending-murals";
+import { usePendingRoutes } from "@/lib/outbox/pending-routes";
+import {
+  mergePendingRows,
+  type OwnRow,
+} from "@/pages/profile/components/own-lists/merge-pending-rows";
 
 export type ProfileTab = "murals" | "routes" | "map" | "seen";
 
@@ -30,16 +36,26 @@ export const useProfileRows = (profile: Profile, tab: ProfileTab) => {
     ...listSeenMuralsInfiniteOptions({ query: GRID_PAGE_QUERY }),
     enabled: tab === "seen",
   });
+  const pendingMurals = usePendingMurals().map(({ mural }) => ({ item: mural }));
+  const pendingRoutes = usePendingRoutes().map(({ route }) => ({ item: route }));
+
+  const prependPending = <Item extends { id: string }>(
+    items: Item[],
+    pendingRows: OwnRow<NoInfer<Item>>[],
+  ) =>
+    profile.is_own && tab !== "seen"
+      ? mergePendingRows(items, pendingRows).map(({ item }) => item)
+      : items;
 
   if (tab === "routes") {
-    const routes = getPagedRows(routesQuery.data);
+    const routes = prependPending(getPagedRows(routesQuery.data), pendingRoutes);
     return {
       query: routesQuery,
       rows: routes.map((route): ProfileRow => ({ type: "route", id: route.id, route })),
     };
   }
   const query = tab === "seen" ? seenQuery : muralsQuery;
-  const murals = getPagedRows(query.data);
+  const murals = prependPending(getPagedRows(query.data), pendingMurals);
   const rows: ProfileRow[] =
     tab === "map" && murals.length > 0
       ? [{ type: "map", id: "map", murals }]

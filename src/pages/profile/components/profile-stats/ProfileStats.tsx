@@ -23,7 +23,7 @@ export const ProfileStats = ({ profile }: { profile: Profile }) => {
 
   return (
     <Column gap="sm">
-      <Row align="flex-start">
+      <Row shouldWrap align="flex-start">
         <Stat
           value={canViewContent ? formatCount(profile.mural_count) : "–"}
           label={t("profile.stats.murals", { count: profile.mural_count })}

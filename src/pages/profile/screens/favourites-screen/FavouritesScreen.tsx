@@ -3,14 +3,17 @@ import { useTranslation } from "react-i18next";
 import { LibraryScreen } from "@/pages/profile/components/library-screen/LibraryScreen";
 import { SavedMurals } from "@/pages/profile/components/saved-lists/SavedMurals";
 import { SavedRoutes } from "@/pages/profile/components/saved-lists/SavedRoutes";
+import { useHasOnlySavedRoutes } from "@/pages/profile/screens/favourites-screen/useHasOnlySavedRoutes";
 
 export const FavouritesScreen = () => {
   const { t } = useTranslation();
+  const hasOnlyRoutes = useHasOnlySavedRoutes();
 
   return (
     <LibraryScreen
       title={t("profile.favourites.title")}
       icon={Bookmark}
+      defaultTab={hasOnlyRoutes ? "routes" : "murals"}
       murals={<SavedMurals />}
       routes={<SavedRoutes />}
     />

@@ -118,6 +118,17 @@ describe("another user's profile", () => {
 });
 
 describe("the own profile", () => {
+  it("shows a pending upload in the grid", async () => {
+    await openProfile(buildProfile({}, { is_own: true }), [buildMuralSummary()]);
+    await screen.findByRole("button", { name: /La veïna/ });
+    await setConnection({ isOnline: false });
+    const mural = { id: "pending", title: "Four roses", lat: 41.4, lng: 2.2 };
+
+    await act(async () => enqueueMural(mural, await buildLocalPhotos(1)));
+
+    expect(await screen.findByRole("button", { name: /Four roses/ })).toBeOnTheScreen();
+  });
+
   it("invites the user to replace a generated handle", async () => {
     fakeApi.on("GET /me", buildMe({ has_generated_handle: true }));
 
@@ -146,6 +157,32 @@ describe("the own profile", () => {
     await pressButton("Unblock");
 
     await expectText("Nobody is blocked");
+  });
+
+  it("still leads to Favourites when the profile fails to load", async () => {
+    fakeApi.on("GET /users/:handle", replyWithError(400));
+
+    await renderApp("/profile");
+
+    expect(await screen.findByRole("button", { name: "Favourites" })).toBeOnTheScreen();
+  });
+
+  it("leads a moderator to the reports queue", async () => {
+    fakeApi.on("GET /me", buildMe({ is_moderator: true }));
+    const app = await openProfile(buildProfile({}, { is_own: true }));
+
+    await pressButton("Reports queue");
+
+    expect(app.getPathname()).toBe("/reports");
+  });
+
+  it("opens Favourites on Routes when only routes are saved", async () => {
+    fakeApi.on("GET /me/saved-murals", buildPage([]));
+    fakeApi.on("GET /me/saved-routes", buildPage([buildRouteSummary()]));
+
+    await renderApp("/favourites");
+
+    await expectText("Poblenou walls");
   });
 
   it("lists a mural saved offline in Favourites", async () => {

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isNotFoundError } from "@/lib/api/errors";
+import { OwnLinks } from "@/pages/profile/components/own-links/OwnLinks";
 import { ProfileBar } from "@/pages/profile/components/profile-bar/ProfileBar";
 import { ProfileList } from "@/pages/profile/components/profile-list/ProfileList";
 import { ProfileSkeleton } from "@/pages/profile/components/profile-skeleton/ProfileSkeleton";
 import { useProfile } from "@/pages/profile/screens/profile-screen/useProfile";
 import { QueryPlaceholder } from "@/shared/ui/query-state/QueryPlaceholder";
 import { Screen } from "@/shared/ui/screen/Screen";
+import { screenMargin } from "@/theme/scales";
 
 type ProfileScreenProps = {
   handle: string;
@@ -39,6 +41,12 @@ export const ProfileScreen = ({ handle, isTab = false }: ProfileScreenProps) => 
             skeleton={<ProfileSkeleton />}
             errorTitle={t("profile.errorTitle")}
           />
+          {/* Favourites and pending uploads are on the phone, even when the profile is not. */}
+          {isTab && query.isError && (
+            <View style={{ padding: screenMargin }}>
+              <OwnLinks requestCount={0} />
+            </View>
+          )}
         </View>
       )}
     </Screen>
