@@ -20,6 +20,15 @@ export const ErrorBoundary = RecoveryScreen;
 /** Routes that render a `SheetScreen`. */
 const SHEET_ROUTES = ["report"];
 
+/** Tasks that end with a Close button. They rise from the bottom, as the platforms' modals do. */
+const TASK_ROUTES = [
+  "upload",
+  "m/[id]/edit",
+  "route-builder/index",
+  "add-to-route",
+  "walk-from-here/index",
+];
+
 // A contained modal stays below the dialogs and toasts of the root view on iOS.
 const sheetOptions = {
   presentation: "containedTransparentModal",
@@ -44,6 +53,10 @@ const RootLayout = () => {
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <AppStack>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="m/[id]/photos" options={{ animation: "fade" }} />
+        {TASK_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ animation: "slide_from_bottom" }} />
+        ))}
         {SHEET_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={sheetOptions} />
         ))}

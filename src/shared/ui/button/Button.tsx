@@ -71,6 +71,8 @@ export const Button = ({
       <Text
         variant="bodyStrong"
         color={content}
+        // In a shared row, a larger scale breaks a long label inside a word.
+        maxFontSizeMultiplier={isFlexible ? 1.5 : 2}
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}

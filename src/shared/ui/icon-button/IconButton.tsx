@@ -49,7 +49,7 @@ export const IconButton = ({
         isFilled={isFilled}
       />
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isOutlined && styles.cornerBadge]}>
           <Text variant="mono" color="onFill" maxFontSizeMultiplier={1.2}>
             {badgeCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : badgeCount}
           </Text>
@@ -86,4 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accent,
   },
+  cornerBadge: { top: -6, right: -6 },
 }));

@@ -11,8 +11,12 @@ export const Stat = ({ value, label, onPress }: StatProps) => {
 
   return (
     <Container accessible {...(onPress && { onPress })} style={styles.stat}>
-      <Text variant="figure">{value}</Text>
-      <Text variant="label">{label}</Text>
+      <Text variant="figure" maxFontSizeMultiplier={1.5}>
+        {value}
+      </Text>
+      <Text variant="label" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
     </Container>
   );
 };

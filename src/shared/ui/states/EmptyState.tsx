@@ -38,7 +38,7 @@ export const EmptyState = ({
         </Text>
       ) : null}
     </Column>
-    <Column gap="xs">
+    <Column gap="xs" style={styles.actions}>
       {action && <Button variant={tone === "route" ? "route" : "primary"} {...action} />}
       {secondaryAction && <Button variant="ghost" {...secondaryAction} />}
     </Column>
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  actions: { minWidth: 180 },
   text: { width: "100%", maxWidth: 320 },
 });

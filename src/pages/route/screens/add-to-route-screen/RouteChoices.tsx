@@ -29,6 +29,7 @@ export const RouteChoices = ({ stop }: { stop: MuralSummary }) => {
   const sentRoutes = getPagedRows(query.data).filter(
     (route) => !pendingRoutes.some(({ id }) => id === route.id),
   );
+  const routes = [...pendingRoutes, ...sentRoutes];
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (route: RouteSummary) => addToRoute(route, stop),
   });
@@ -39,10 +40,10 @@ export const RouteChoices = ({ stop }: { stop: MuralSummary }) => {
   return (
     <>
       <MuralRow mural={stop} onPress={goBack} />
-      <Section title={t("route.addTo.yourRoutes")} style={styles.section} />
+      {routes.length > 0 && <Section title={t("route.addTo.yourRoutes")} style={styles.section} />}
       <PagedList
         query={query}
-        items={[...pendingRoutes, ...sentRoutes]}
+        items={routes}
         extraData={isPending}
         keyExtractor={({ id }: RouteSummary) => id}
         renderItem={({ item: route }) => (
