@@ -1,8 +1,9 @@
 from django.db import models
-from django.db.models import Expression, OuterRef, Subquery, Value
+from django.db.models import Expression, F, Value
 from django.db.models.functions import Coalesce
 
 from murada.accounts.models import User, UserFollow
+from murada.common.queries import SelectColumn
 
 
 class FollowState(models.TextChoices):
@@ -16,5 +17,5 @@ def build_follow_status(viewer: User | None, user_field: str = "id") -> Expressi
     no_follow = Value(FollowState.NONE.value)
     if viewer is None:
         return no_follow
-    follows = UserFollow.objects.filter(follower_id=viewer.id, followee_id=OuterRef(user_field))
-    return Coalesce(Subquery(follows.values("status")), no_follow)
+    status = SelectColumn(UserFollow, "status", follower_id=viewer.id, followee_id=F(user_field))
+    return Coalesce(status, no_follow)

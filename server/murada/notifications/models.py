@@ -3,11 +3,14 @@ from typing import Self
 
 from django.db import models
 from django.db.models import Exists, F, OuterRef, Q, QuerySet
+from django.db.models.lookups import Exact
 from django.utils import timezone
 
 from murada.accounts.models import User, UserFollow
+from murada.accounts.models.content import match_listed, match_visible
 from murada.accounts.models.relationships import FollowStatus, match_blocked
 from murada.accounts.models.user import ENABLED_USER_STATUSES, NotificationType
+from murada.common.queries import SelectColumn, match_related
 from murada.murals.models import Comment, Mural
 from murada.murals.models.comment import CommentStatus
 from murada.routes.models import Route
@@ -53,22 +56,25 @@ def filter_actor_comments() -> QuerySet[Comment]:
 
 
 def match_visible_target(viewer: User) -> Q:
-    murals = Mural.objects.filter_visible(viewer).filter(id=OuterRef("mural_id"))
-    routes = Route.objects.filter_listed(viewer).filter(id=OuterRef("route_id"))
-    return Q(mural=None, route=None) | Exists(murals) | Exists(routes)
+    return (
+        Q(mural=None, route=None)
+        | match_related("mural", match_visible(viewer))
+        | match_related("route", match_listed(viewer))
+    )
 
 
 def match_current_cause(viewer: User) -> Q:
     """Matches the notifications whose comment, follow request or credit still exists."""
-    pending_follows = UserFollow.objects.filter(
-        follower_id=OuterRef("actor_id"), followee_id=viewer.id, status=FollowStatus.PENDING
+    follow_status = SelectColumn(
+        UserFollow, "status", follower_id=F("actor_id"), followee_id=viewer.id
     )
+    is_follow_pending = Exact(follow_status, FollowStatus.PENDING)
     is_by_owner_or_artist = Q(actor=F("mural__owner")) | Q(actor=F("mural__artist"))
     return (
         Q(type__in=[NotificationType.LIKE, NotificationType.FOLLOW, NotificationType.NEW_ROUTE])
         | (Q(type=NotificationType.NEW_MURAL) & is_by_owner_or_artist)
         | (Q(type=NotificationType.COMMENT) & Exists(filter_actor_comments()))
-        | (Q(type=NotificationType.FOLLOW_REQUEST) & Exists(pending_follows))
+        | (Q(type=NotificationType.FOLLOW_REQUEST) & Q(is_follow_pending))
         | Q(type=NotificationType.CREDIT, mural__artist_id=viewer.id)
     )
 

@@ -3,21 +3,30 @@ from django.db.models import Case, Prefetch, Subquery, When
 from murada.accounts.follow_status import build_follow_status
 from murada.accounts.models import User
 from murada.accounts.models.user import NotificationType
+from murada.murals.selectors.summaries import PHOTO_SUMMARY_FIELDS, USER_SUMMARY_FIELDS
 from murada.notifications.models import Notification, NotificationQuerySet, filter_actor_comments
 from murada.routes.models import RouteStop
+from murada.routes.selectors.summaries import select_stop_covers
 
 # The badge shows "99+" past this count, so counting stops there.
 MAX_UNREAD_COUNT = 100
+NOTIFICATION_FIELDS = (
+    *("type", "actor", "is_read", "created_at", "route__title"),
+    *("mural__title", "mural__owner", "mural__artist"),
+    *(f"mural__cover_photo__{name}" for name in PHOTO_SUMMARY_FIELDS),
+)
 
 
 def list_notifications(*, recipient: User) -> NotificationQuerySet:
     newest_body = Subquery(filter_actor_comments().order_by("-created_at").values("body")[:1])
-    actors = User.objects.annotate(follow_status=build_follow_status(recipient))
-    stops = RouteStop.objects.filter_visible(recipient).select_related("mural__cover_photo")
+    actors = User.objects.only(*USER_SUMMARY_FIELDS, "profile_public").annotate(
+        follow_status=build_follow_status(recipient)
+    )
+    stops = select_stop_covers(RouteStop.objects.filter_visible(recipient))
     return (
         Notification.objects.filter_visible(recipient)
         .select_related("mural__cover_photo", "route")
-        .defer("mural__public_location", "route__geometry", "route__legs", "route__start_location")
+        .only(*NOTIFICATION_FIELDS)
         .prefetch_related(
             Prefetch("actor", actors), Prefetch("route__stops", stops[:1], "first_stops")
         )

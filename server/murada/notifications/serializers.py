@@ -6,12 +6,12 @@ from rest_framework import serializers
 from murada.accounts.models.user import NotificationType
 from murada.accounts.serializers.related import RelatedUserSerializer
 from murada.common.serializers import OutputSerializer
-from murada.murals.serializers.summary import PhotoSerializer
+from murada.murals.serializers.summary import PhotoContainerSerializer, PhotoSerializer
 from murada.notifications.models import Notification, NotificationTargetType
 from murada.routes.serializers.summary import list_first_murals
 
 
-class NotificationSerializer(OutputSerializer):
+class NotificationSerializer(PhotoContainerSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(NotificationType.choices)
     actor = RelatedUserSerializer()
@@ -41,7 +41,7 @@ class NotificationSerializer(OutputSerializer):
             mural = next(iter(list_first_murals(notification.route)), None)
         if mural is None or mural.cover_photo is None:
             return None
-        return PhotoSerializer(mural.cover_photo, context=self.context).data
+        return self.photo_serializer.to_representation(mural.cover_photo)
 
 
 class UnreadCountSerializer(OutputSerializer):

@@ -3,13 +3,16 @@ from typing import Self
 from uuid import UUID
 
 from django.contrib.gis.db.models import PointField
+from django.contrib.postgres.indexes import GistIndex
 from django.db import models
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import Q
 from django.utils import timezone
 
 from murada.accounts.models import User
-from murada.accounts.models.content import Content, ContentQuerySet
+from murada.accounts.models.content import Content, ContentQuerySet, match_listed
 from murada.common.geometry import Position
+from murada.common.queries import match_related
+from murada.common.spatial import build_geography
 from murada.geo.walking.walk import Leg, Walk
 from murada.murals.models import Mural, Tag
 from murada.murals.models.categories import Theme
@@ -47,6 +50,9 @@ class Route(Content):
     class Meta:
         indexes = [
             models.Index(fields=["owner", "-published_at", "-id"], name="route_owner_newest"),
+            models.Index(fields=["-published_at", "-id"], name="route_newest"),
+            models.Index(fields=["-follower_count", "-published_at", "-id"], name="route_popular"),
+            GistIndex(build_geography("start_location"), name="route_geography"),
             models.Index(
                 fields=["routed_at"], condition=Q(is_approximate=True), name="route_approximate"
             ),
@@ -66,8 +72,7 @@ class Route(Content):
 class RouteStopQuerySet(models.QuerySet["RouteStop"]):
     def filter_visible(self, viewer: User | None) -> Self:
         """Keeps the stops that `viewer` gets. A block can hide a stop of a public route."""
-        murals = Mural.objects.filter_listed(viewer).filter(id=OuterRef("mural_id"))
-        return self.filter(Exists(murals), is_active=True)
+        return self.filter(match_related("mural", match_listed(viewer)), is_active=True)
 
 
 class RouteStop(models.Model):

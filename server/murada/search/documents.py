@@ -5,13 +5,9 @@ from collections.abc import Iterable
 from murada.accounts.models import User
 from murada.common.text import split_search_words
 from murada.murals.models import Mural, Tag
+from murada.murals.models.ranking import ARTIST_WEIGHT, TAG_WEIGHT, TEXT_WEIGHT
 from murada.routes.models import Route
 from murada.search.vocabulary import STYLE_WORDS, THEME_WORDS
-
-# The weights rank nothing: they let a search tab match one group of fields.
-ARTIST_WEIGHT = "A"
-TAG_WEIGHT = "B"
-TEXT_WEIGHT = "D"
 
 MAX_QUERY_LENGTH = 100
 

@@ -12,10 +12,13 @@ class IndexOrderPagination(KeysetPagination):
     """Reads rows in the order of their `index_distance` annotation, which a GiST index serves.
 
     Adding `id` to that order in SQL would disable the index. So this reads past the last tie,
-    and applies the queryset's full ordering to those rows.
+    and applies the queryset's full ordering to those rows. Without the annotation, it reads the
+    queryset as it is ordered.
     """
 
     def fetch_rows(self, queryset: QuerySet, row_count: int) -> list[Any]:
+        if "index_distance" not in queryset.query.annotations:
+            return super().fetch_rows(queryset, row_count)
         fetch_count = row_count + EXTRA_ROW_COUNT
         while True:
             rows = list(queryset.order_by("index_distance")[:fetch_count])

@@ -39,23 +39,31 @@ def match_audience(viewer: User | None) -> Q:
     return is_shared | Q(owner_id=viewer.id)
 
 
+def match_listed(viewer: User | None) -> Q:
+    """Matches the items that appear on `viewer`'s map, searches, feed and others' profiles."""
+    return IS_LIVE & match_audience(viewer)
+
+
+def match_visible(viewer: User | None) -> Q:
+    """Matches the items that `viewer` may open.
+
+    Beyond the listed ones, an owner opens their unpublished and hidden items, and a moderator
+    opens the items that await review.
+    """
+    if viewer is None:
+        return match_listed(viewer)
+    condition = match_listed(viewer) | Q(owner_id=viewer.id)
+    if viewer.is_moderator:
+        condition |= Q(open_report_count__gt=0) & ~Q(visibility=Visibility.PRIVATE)
+    return condition & ~Q(status=ContentStatus.DELETED)
+
+
 class ContentQuerySet(models.QuerySet[ContentT]):
     def filter_listed(self, viewer: User | None) -> Self:
-        """Keeps the items that appear on `viewer`'s map, searches, feed and others' profiles."""
-        return self.filter(IS_LIVE & match_audience(viewer))
+        return self.filter(match_listed(viewer))
 
     def filter_visible(self, viewer: User | None) -> Self:
-        """Keeps the items that `viewer` may open.
-
-        Beyond the listed ones, an owner opens their unpublished and hidden items, and a
-        moderator opens the items that await review.
-        """
-        if viewer is None:
-            return self.filter_listed(viewer)
-        condition = (IS_LIVE & match_audience(viewer)) | Q(owner_id=viewer.id)
-        if viewer.is_moderator:
-            condition |= Q(open_report_count__gt=0) & ~Q(visibility=Visibility.PRIVATE)
-        return self.filter(condition).exclude(status=ContentStatus.DELETED)
+        return self.filter(match_visible(viewer))
 
 
 class Content(Reportable):

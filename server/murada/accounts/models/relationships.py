@@ -6,6 +6,8 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
+from murada.common.queries import SelectColumn, UnionAll
+
 
 class FollowStatus(models.TextChoices):
     PENDING = "pending"
@@ -61,14 +63,23 @@ class Block(models.Model):
         return f"{self.blocker_id} blocks {self.blocked_id}"
 
 
+def select_followee_ids(viewer_id: UUID) -> SelectColumn:
+    """Selects the users that the viewer follows with approval."""
+    status = FollowStatus.ACCEPTED.value
+    return SelectColumn(UserFollow, "followee_id", follower_id=viewer_id, status=status)
+
+
+def select_blocked_ids(viewer_id: UUID) -> UnionAll:
+    """Selects the users who block the viewer or are blocked by the viewer."""
+    return UnionAll(
+        SelectColumn(Block, "blocked_id", blocker_id=viewer_id),
+        SelectColumn(Block, "blocker_id", blocked_id=viewer_id),
+    )
+
+
 def match_followed(user_field: str, viewer_id: UUID) -> Q:
-    """Matches rows whose `user_field` is a user that the viewer follows with approval."""
-    follows = UserFollow.objects.filter_accepted().filter(follower_id=viewer_id)
-    return Q((f"{user_field}__in", follows.values("followee_id")))
+    return Q((f"{user_field}__any", select_followee_ids(viewer_id)))
 
 
 def match_blocked(user_field: str, viewer_id: UUID) -> Q:
-    """Matches rows whose `user_field` blocks the viewer or is blocked by the viewer."""
-    blocked_ids = Block.objects.filter(blocker_id=viewer_id).values("blocked_id")
-    blocker_ids = Block.objects.filter(blocked_id=viewer_id).values("blocker_id")
-    return Q((f"{user_field}__in", blocked_ids)) | Q((f"{user_field}__in", blocker_ids))
+    return Q((f"{user_field}__any", select_blocked_ids(viewer_id)))

@@ -111,6 +111,9 @@ class User(AbstractBaseUser, PermissionsMixin, Reportable):
             models.CheckConstraint(condition=Q(email=Lower("email")), name="user_email_lower"),
             models.CheckConstraint(condition=Q(handle=Lower("handle")), name="user_handle_lower"),
         ]
+        indexes = [
+            models.Index(fields=["-is_artist", "-follower_count", "-id"], name="user_search_order")
+        ]
 
     def __str__(self) -> str:
         return f"@{self.handle}"

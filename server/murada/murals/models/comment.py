@@ -7,8 +7,10 @@ from django.db.models import Q
 from django.utils import timezone
 
 from murada.accounts.models import User
+from murada.accounts.models.content import match_visible
 from murada.accounts.models.relationships import match_blocked
 from murada.common.models import Reportable
+from murada.common.queries import match_related
 from murada.murals.models.mural import Mural
 
 COMMENT_EDIT_WINDOW = timedelta(minutes=15)
@@ -23,7 +25,7 @@ class CommentStatus(models.TextChoices):
 class CommentQuerySet(models.QuerySet["Comment"]):
     def filter_visible(self, viewer: User | None) -> Self:
         """Keeps the comments that `viewer` may read, with the empty rows of deleted ones."""
-        comments = self.filter(mural__in=Mural.objects.filter_visible(viewer))
+        comments = self.filter(match_related("mural", match_visible(viewer)))
         is_shown = ~Q(status=CommentStatus.HIDDEN)
         if viewer is None:
             return comments.filter(is_shown)

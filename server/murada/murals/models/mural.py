@@ -1,7 +1,7 @@
 from typing import Self
 
 from django.contrib.gis.db.models import PointField
-from django.contrib.postgres.indexes import GinIndex, GistIndex
+from django.contrib.postgres.indexes import GinIndex, GistIndex, HashIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import Case, F, Func, Q, Value, When
@@ -10,7 +10,6 @@ from django.db.models.functions import Cast, Lower, Round
 from murada.accounts.models import User
 from murada.accounts.models.content import (
     IS_LIVE,
-    IS_PUBLIC,
     Content,
     ContentQuerySet,
     ContentStatus,
@@ -19,7 +18,16 @@ from murada.accounts.models.content import (
 from murada.common.geometry import WGS84_SRID, Position
 from murada.common.spatial import build_geography
 from murada.murals.models.categories import Style, Theme
-from murada.murals.models.ranking import build_grid_x, build_grid_y, build_popularity_rank
+from murada.murals.models.ranking import (
+    ARTIST_WEIGHT,
+    ENGAGEMENT,
+    TAG_WEIGHT,
+    build_grid_x,
+    build_grid_y,
+    build_popularity_rank,
+    build_weighted_vector,
+    build_work_date,
+)
 
 HIDDEN_LOCATION_DECIMALS = 3
 # Combining accents, white space and the punctuation that varies between spellings of one name.
@@ -139,12 +147,24 @@ class Mural(Content):
             GistIndex(
                 build_geography("public_location"), condition=IS_LIVE, name="mural_geography"
             ),
+            GistIndex(F("public_location"), ENGAGEMENT, name="mural_engaging_location"),
             GinIndex(fields=["search_vector"], condition=IS_LIVE, name="mural_search_vector"),
-            models.Index(fields=["grid_x", "grid_y"], name="mural_grid_position"),
+            GinIndex(build_weighted_vector(ARTIST_WEIGHT), name="mural_artist_words"),
+            GinIndex(build_weighted_vector(TAG_WEIGHT), name="mural_tag_words"),
+            models.Index(fields=["-published_at", "-id"], name="mural_newest"),
+            models.Index(fields=["-popularity_rank", "-id"], name="mural_popular"),
+            models.Index(build_work_date(), name="mural_work_date"),
+            # Finds a cell's only mural. The planner would misuse a B-tree for boxes.
+            HashIndex(fields=["grid_x"], name="mural_grid_x"),
             models.Index(
                 fields=["style", "-popularity_rank"], condition=IS_LIVE, name="mural_style_popular"
             ),
-            models.Index(fields=["owner"], condition=~IS_PUBLIC, name="mural_owner_non_public"),
+            # Covers the murals by which a viewer's map differs from the stored cell counts.
+            models.Index(
+                fields=["owner", "visibility", "grid_x", "grid_y"],
+                condition=IS_LIVE & Q(gone_at__isnull=True),
+                name="mural_owner_grid",
+            ),
             models.Index(fields=["owner", "-published_at", "-id"], name="mural_owner_newest"),
             models.Index(
                 fields=["artist", "-published_at", "-id"],

@@ -1,16 +1,44 @@
-"""The generated columns by which searches rank murals and the map groups them."""
+"""The indexed expressions by which searches filter and rank murals, and the map groups them."""
 
+from django.contrib.postgres.search import SearchVectorField
 from django.db.models import BigIntegerField, Expression, F, FloatField, Func, Value
 from django.db.models.expressions import Combinable
-from django.db.models.functions import Cast, Floor, Greatest, Least, Pi, Radians, Tan
+from django.db.models.functions import (
+    Cast,
+    Coalesce,
+    Floor,
+    Greatest,
+    Least,
+    Pi,
+    Radians,
+    Tan,
+    TruncDate,
+)
 
 from murada.geo.projection import MAX_MERCATOR_LAT
 
+ENGAGEMENT = F("like_count") + 2 * F("save_count") + F("comment_count")
+# Above every rank, so that ascending distance from it is descending order.
+RANK_CEILING = 1_000_000_000
 POPULARITY_LOSS_PER_DAY = 0.1
 SECONDS_PER_DAY = 86_400
 # The Mercator world is a square grid of 2 ** GRID_BITS units a side, about 4 cm each.
 GRID_BITS = 30
 GRID_SIZE = 2**GRID_BITS
+# The search vector's weights rank nothing: they let a search tab match one group of fields.
+ARTIST_WEIGHT = "A"
+TAG_WEIGHT = "B"
+TEXT_WEIGHT = "D"
+
+
+def build_weighted_vector(weight: str) -> Func:
+    """Returns the words of one weight. An index on them also gives the planner their statistics."""
+    weights = Value(f"{{{weight}}}")
+    return Func("search_vector", weights, function="ts_filter", output_field=SearchVectorField())
+
+
+def build_work_date() -> Coalesce:
+    return Coalesce("created_date", TruncDate("published_at"))
 
 
 def build_popularity_rank() -> Expression:
@@ -23,9 +51,8 @@ def build_popularity_rank() -> Expression:
         template="date_part('epoch', %(expressions)s AT TIME ZONE 'UTC')",
         output_field=FloatField(),
     )
-    engagement = F("like_count") + 2 * F("save_count") + F("comment_count")
     return (
-        Cast(engagement, FloatField()) + epoch_seconds / SECONDS_PER_DAY * POPULARITY_LOSS_PER_DAY
+        Cast(ENGAGEMENT, FloatField()) + epoch_seconds / SECONDS_PER_DAY * POPULARITY_LOSS_PER_DAY
     )
 
 

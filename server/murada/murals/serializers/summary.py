@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from rest_framework import serializers
 
 from murada.accounts.models import User
@@ -24,6 +26,15 @@ class PhotoSerializer(OutputSerializer):
 
     def get_thumbnail_url(self, photo: Photo) -> str:
         return str(self.context["request"].build_absolute_uri(get_thumbnail_path(photo.id)))
+
+
+class PhotoContainerSerializer(OutputSerializer):
+    # Base of the rows that choose their photos in a method. Creating a serializer costs more
+    # than running it, so all rows share one.
+
+    @cached_property
+    def photo_serializer(self) -> PhotoSerializer:
+        return PhotoSerializer(context=self.context)
 
 
 class MuralSummarySerializer(OutputSerializer):

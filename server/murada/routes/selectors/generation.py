@@ -7,14 +7,16 @@ from typing import NamedTuple
 from uuid import UUID
 
 from django.contrib.gis.db.models.functions import GeometryDistance
-from django.db.models import Exists, F, OuterRef
+from django.db.models import Exists, IntegerField, OuterRef, Value
 
 from murada.accounts.models import User
 from murada.common.geometry import EARTH_RADIUS_M, Position, compute_haversine_m
+from murada.common.spatial import IndexDistance
 from murada.geo.walking.orienteering import STOP_DURATION_S, choose_stops
 from murada.geo.walking.walk import WALKING_SPEED_M_PER_S, Walk
 from murada.murals.models import Mural, Sighting
 from murada.murals.models.mural import MuralQuerySet
+from murada.murals.models.ranking import ENGAGEMENT, RANK_CEILING
 from murada.routes.models import MAX_STOP_COUNT, MIN_STOP_COUNT
 from murada.routes.selectors.stops import list_stop_murals
 
@@ -25,7 +27,7 @@ MAX_GENERATED_STOP_COUNT = MAX_STOP_COUNT - 2
 # Two murals this close fit the shortest loop that the app offers.
 AREA_RADIUS_M = 500
 # Popularity without its age term, which turns negative. The 1 makes every mural worth a stop.
-SCORE = 1 + F("like_count") + 2 * F("save_count") + F("comment_count")
+SCORE = 1 + ENGAGEMENT
 
 
 class Candidate(NamedTuple):
@@ -118,7 +120,10 @@ def _load_popular(murals: MuralQuerySet, start: Position, reach_m: float) -> lis
     # Degrees of longitude are the shorter ones, so this radius covers reach_m in every direction.
     radius = math.degrees(reach_m / EARTH_RADIUS_M) / math.cos(math.radians(start.lat))
     murals = murals.filter(public_location__dwithin=(start.to_point(), radius))
-    return _load_candidates(murals.order_by(SCORE.desc()), POPULAR_CANDIDATE_COUNT)
+    index_distance = IndexDistance(
+        ENGAGEMENT, Value(RANK_CEILING), output_field=IntegerField()
+    )
+    return _load_candidates(murals.order_by(index_distance), POPULAR_CANDIDATE_COUNT)
 
 
 def _find_nearest_area(start: Position, candidates: list[Candidate]) -> Area | None:

@@ -1,15 +1,28 @@
-from django.db.models import Exists, F, Func, IntegerField, OuterRef, Prefetch, Subquery, Value
+from django.db.models import F, Func, IntegerField, OuterRef, Prefetch, Subquery, Value
+from django.db.models.functions import Coalesce
+from django.db.models.lookups import IsNull, LessThan
 
 from murada.accounts.models import User
-from murada.routes.models import RouteFollow, RouteQuerySet, RouteSave, RouteStop
+from murada.common.queries import SelectColumn
+from murada.murals.selectors.summaries import PHOTO_SUMMARY_FIELDS
+from murada.routes.models import RouteFollow, RouteQuerySet, RouteSave, RouteStop, RouteStopQuerySet
 
 COVER_PHOTO_COUNT = 3
+STOP_COVER_FIELDS = (
+    *("route", "position", "mural__public_lat", "mural__public_lng"),
+    *(f"mural__cover_photo__{name}" for name in PHOTO_SUMMARY_FIELDS),
+)
+
+
+def select_stop_covers(stops: RouteStopQuerySet) -> RouteStopQuerySet:
+    """Loads the position and cover photo of each stop's mural."""
+    return stops.select_related("mural__cover_photo").only(*STOP_COVER_FIELDS)
 
 
 def select_route_summaries(routes: RouteQuerySet, viewer: User | None) -> RouteQuerySet:
     """Loads everything that RouteSummarySerializer reads, with one more query for the stops."""
     stops = RouteStop.objects.filter_visible(viewer)
-    first_stops = stops.select_related("mural__cover_photo").defer("mural__public_location")
+    first_stops = select_stop_covers(stops)
     routes = (
         routes.select_related("owner")
         .defer("geometry", "legs", "start_location", "stop_positions")
@@ -22,14 +35,14 @@ def select_route_summaries(routes: RouteQuerySet, viewer: User | None) -> RouteQ
             is_saved=Value(False),
             has_changed=Value(False),
         )
-    subscription_filter = {"user_id": viewer.id, "route_id": OuterRef("id")}
-    follows = RouteFollow.objects.filter(**subscription_filter)
+    subscription_key = {"user_id": viewer.id, "route_id": F("id")}
+    followed_at = SelectColumn(RouteFollow, "created_at", **subscription_key)
     stop_count = Func("id", function="COUNT", output_field=IntegerField())
     return routes.annotate(
         visible_stop_count=Subquery(
             stops.filter(route_id=OuterRef("id")).order_by().values(count=stop_count)
         ),
-        is_following=Exists(follows),
-        is_saved=Exists(RouteSave.objects.filter(**subscription_filter)),
-        has_changed=Exists(follows.filter(created_at__lt=OuterRef("updated_at"))),
+        is_following=IsNull(followed_at, False),
+        is_saved=IsNull(SelectColumn(RouteSave, "route_id", **subscription_key), False),
+        has_changed=Coalesce(LessThan(followed_at, F("updated_at")), False),
     )

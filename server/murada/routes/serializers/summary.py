@@ -6,10 +6,9 @@ from rest_framework import serializers
 from murada.accounts.models.content import ContentStatus, Visibility
 from murada.accounts.serializers.summary import UserSummarySerializer
 from murada.accounts.viewer import get_viewer
-from murada.common.serializers import OutputSerializer
 from murada.murals.models import Mural
 from murada.murals.models.categories import Theme
-from murada.murals.serializers.summary import PhotoSerializer
+from murada.murals.serializers.summary import PhotoContainerSerializer, PhotoSerializer
 from murada.routes.models import Route
 from murada.routes.selectors.details import build_route_detail
 
@@ -19,7 +18,7 @@ def list_first_murals(route: Any) -> list[Mural]:
     return [stop.mural for stop in route.first_stops]
 
 
-class RouteSummarySerializer(OutputSerializer):
+class RouteSummarySerializer(PhotoContainerSerializer):
     """A route in a list."""
 
     id = serializers.UUIDField()
@@ -62,7 +61,7 @@ class RouteSummarySerializer(OutputSerializer):
     @extend_schema_field(PhotoSerializer(many=True))
     def get_cover_photos(self, route: Any) -> Any:
         photos = [mural.cover_photo for mural in list_first_murals(route) if mural.cover_photo]
-        return PhotoSerializer(photos, many=True, context=self.context).data
+        return [self.photo_serializer.to_representation(photo) for photo in photos]
 
     def get_lat(self, route: Any) -> float | None:
         return next((mural.public_lat for mural in list_first_murals(route)), None)

@@ -5,8 +5,10 @@ from collections.abc import Iterable
 
 from django.db.models import Count, F, Q, Sum
 
-from murada.accounts.models import Block, User, UserFollow
-from murada.accounts.models.content import IS_PUBLIC
+from murada.accounts.models import User
+from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility, match_audience
+from murada.accounts.models.relationships import match_blocked, select_followee_ids
+from murada.common.queries import SelectColumn, UnionAll
 from murada.common.spatial import BoundingBox
 from murada.murals.models import Mural
 from murada.murals.models.mural import MuralQuerySet
@@ -40,30 +42,29 @@ def read_stored_cells(*, viewer: User | None, box: BoundingBox, level: int) -> l
     )
     if viewer is None:
         return _sum_rows(added_rows=stored_rows)
-    murals = Mural.objects.filter(is_mural_in_box, gone_at=None)
+    murals = Mural.objects.filter(IS_LIVE, is_mural_in_box, gone_at=None)
+    blocked_murals = murals.filter(IS_PUBLIC, match_blocked("owner_id", viewer.id))
     return _sum_rows(
         added_rows=[*stored_rows, *_group_by_cell(_filter_non_public(murals, viewer), level)],
-        subtracted_rows=_group_by_cell(_filter_blocked(murals, viewer), level),
+        subtracted_rows=_group_by_cell(blocked_murals, level),
     )
 
 
 def _filter_non_public(murals: MuralQuerySet, viewer: User) -> MuralQuerySet:
-    # filter_listed decides; the owner list only lets PostgreSQL use the owner index.
-    followee_ids = UserFollow.objects.filter(follower=viewer).values("followee_id")
-    owner_ids = followee_ids.union(User.objects.filter(id=viewer.id).values("id"), all=True)
-    return murals.filter_listed(viewer).filter(~IS_PUBLIC, owner_id__in=owner_ids)
-
-
-def _filter_blocked(murals: MuralQuerySet, viewer: User) -> MuralQuerySet:
-    blocked_ids = Block.objects.filter(blocker=viewer).values("blocked_id")
-    blocker_ids = Block.objects.filter(blocked=viewer).values("blocker_id")
-    return murals.filter_listed(None).filter(owner_id__in=blocked_ids.union(blocker_ids, all=True))
+    # match_audience decides; the rest lets PostgreSQL read only a part of mural_owner_grid.
+    own_id = SelectColumn(User, "id", id=viewer.id)
+    return murals.filter(
+        match_audience(viewer),
+        owner_id__any=UnionAll(select_followee_ids(viewer.id), own_id),
+        visibility__in=[Visibility.FOLLOWERS, Visibility.PRIVATE],
+    )
 
 
 def _group_by_cell(murals: MuralQuerySet, level: int) -> list[CellRow]:
     cell_size = get_cell_size(level)
     cells = murals.values_list(F("grid_x") / cell_size, F("grid_y") / cell_size)
-    return list(cells.annotate(Count("id"), Sum("grid_x"), Sum("grid_y")))
+    # Counting a column that mural_owner_grid holds keeps the scan index-only.
+    return list(cells.annotate(Count("grid_x"), Sum("grid_x"), Sum("grid_y")))
 
 
 def _sum_rows(

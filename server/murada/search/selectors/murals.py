@@ -1,35 +1,54 @@
 from datetime import UTC, datetime
 from typing import Any
 
-from django.db.models import DurationField, Exists, FloatField, OuterRef, Q, QuerySet, Value
-from django.db.models.functions import Coalesce, TruncDate
+from django.db.models import (
+    DurationField,
+    Exists,
+    F,
+    FloatField,
+    Func,
+    OuterRef,
+    Q,
+    QuerySet,
+    Value,
+)
 
 from murada.accounts.models import User
 from murada.common.spatial import IndexDistance, build_distance_m
 from murada.murals.models import Mural, Sighting
 from murada.murals.models.mural import MuralQuerySet
+from murada.murals.models.ranking import (
+    ARTIST_WEIGHT,
+    RANK_CEILING,
+    TAG_WEIGHT,
+    build_weighted_vector,
+    build_work_date,
+)
 from murada.murals.selectors.summaries import select_mural_summaries
 from murada.routes.models import Route, RouteStop
-from murada.search.documents import ARTIST_WEIGHT, TAG_WEIGHT
 from murada.search.filters import SearchFilters, SearchSort, SearchTab
 from murada.search.selectors.conditions import match_shared_filters
 from murada.search.selectors.text import match_text
 
-WEIGHT_BY_TAB: dict[str, str] = {
-    SearchTab.MURALS: "",
-    SearchTab.ARTISTS: ARTIST_WEIGHT,
-    SearchTab.TAGS: TAG_WEIGHT,
+VECTOR_BY_TAB: dict[str, F | Func] = {
+    SearchTab.MURALS: F("search_vector"),
+    SearchTab.ARTISTS: build_weighted_vector(ARTIST_WEIGHT),
+    SearchTab.TAGS: build_weighted_vector(TAG_WEIGHT),
 }
-MATCH_COLUMNS = ["id", "published_at", "popularity_rank", "distance_m", "index_distance"]
-# Values above every row's, so that ascending distance from them is descending order.
-RANK_CEILING = 1e9
+ORDERING_BY_SORT: dict[str, tuple[str, str]] = {
+    SearchSort.NEWEST: ("-published_at", "-id"),
+    SearchSort.POPULAR: ("-popularity_rank", "-id"),
+    SearchSort.NEAREST: ("distance_m", "id"),
+}
+MATCH_COLUMNS = ["id", "published_at", "popularity_rank", "distance_m"]
+# After every date, so that ascending distance from it is descending order.
 DATE_CEILING = datetime(2200, 1, 1, tzinfo=UTC)
 
 
 def filter_murals(*, viewer: User | None, filters: SearchFilters) -> MuralQuerySet:
     murals = Mural.objects.filter_listed(viewer)
     if filters.from_date or filters.to_date:
-        murals = murals.alias(work_date=Coalesce("created_date", TruncDate("published_at")))
+        murals = murals.alias(work_date=build_work_date())
     condition = match_shared_filters(
         filters, location_name="public_location", date_name="work_date"
     )
@@ -54,22 +73,12 @@ def search_murals(*, viewer: User | None, filters: SearchFilters) -> QuerySet[Mu
         if filters.origin
         else Value(None, FloatField())
     )
-    if filters.sort == SearchSort.NEAREST:
-        ordering, index_distance = ("distance_m", "id"), distance_m
-    elif filters.sort == SearchSort.POPULAR:
-        ordering = ("-popularity_rank", "-id")
-        index_distance = IndexDistance(
-            "popularity_rank", Value(RANK_CEILING), output_field=FloatField()
-        )
-    else:
-        ordering = ("-published_at", "-id")
-        index_distance = IndexDistance(
-            "published_at", Value(DATE_CEILING), output_field=DurationField()
-        )
-    murals = filter_murals(viewer=viewer, filters=filters).annotate(
-        distance_m=distance_m, index_distance=index_distance
-    )
-    return murals.order_by(*ordering).values_list(*MATCH_COLUMNS, named=True)
+    murals = filter_murals(viewer=viewer, filters=filters).annotate(distance_m=distance_m)
+    columns = MATCH_COLUMNS
+    if index_distance := _build_index_distance(filters):
+        murals = murals.annotate(index_distance=index_distance)
+        columns = [*columns, "index_distance"]
+    return murals.order_by(*ORDERING_BY_SORT[filters.sort]).values_list(*columns, named=True)
 
 
 def load_matches(*, viewer: User | None, matches: list[Any]) -> list[Mural]:
@@ -84,9 +93,22 @@ def load_matches(*, viewer: User | None, matches: list[Any]) -> list[Mural]:
 
 def _match_query(viewer: User | None, filters: SearchFilters) -> Q:
     if filters.tab != SearchTab.ROUTES:
-        return match_text("search_vector", filters.q, WEIGHT_BY_TAB[filters.tab])
+        return match_text(VECTOR_BY_TAB[filters.tab], filters.q)
     routes = Route.objects.filter_listed(viewer).filter_complete()
     stops = RouteStop.objects.filter(
-        is_active=True, route__in=routes.filter(match_text("document__vector", filters.q))
+        is_active=True, route__in=routes.filter(match_text(F("document__vector"), filters.q))
     )
     return Q(id__in=stops.values("mural_id"))
+
+
+def _build_index_distance(filters: SearchFilters) -> F | IndexDistance | None:
+    """Returns the sort as a GiST index serves it, or None for a search that a B-tree serves."""
+    if filters.sort == SearchSort.NEAREST:
+        return F("distance_m")
+    if not (filters.bbox or filters.radius_m):
+        return None
+    if filters.sort == SearchSort.POPULAR:
+        return IndexDistance(
+            "popularity_rank", Value(RANK_CEILING), output_field=FloatField()
+        )
+    return IndexDistance("published_at", Value(DATE_CEILING), output_field=DurationField())

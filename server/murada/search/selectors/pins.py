@@ -3,8 +3,9 @@ from typing import Any, NamedTuple
 
 from murada.accounts.models import User
 from murada.common.spatial import BoundingBox
+from murada.murals.models import MuralSave
 from murada.murals.models.mural import MuralQuerySet
-from murada.murals.selectors.summaries import select_mural_summaries
+from murada.murals.selectors.summaries import build_has_reaction, build_is_seen
 from murada.search.filters import SearchFilters
 from murada.search.grid import MAX_STORED_LEVEL, CellTotal, choose_level
 from murada.search.selectors.cells import count_murals_by_cell, read_stored_cells
@@ -60,5 +61,7 @@ def _load_single_murals(
 
 
 def _load_pins(murals: MuralQuerySet, viewer: User | None) -> list[Any]:
-    pins = select_mural_summaries(murals, viewer).order_by("-popularity_rank", "-id")
+    pins = murals.annotate(
+        is_saved=build_has_reaction(viewer, MuralSave), is_seen=build_is_seen(viewer)
+    ).order_by("-popularity_rank", "-id")
     return list(pins.values_list(*PIN_COLUMNS, named=True))

@@ -1,3 +1,4 @@
+from django.db.models import F
 from django.db.models.functions import TruncDate
 
 from murada.accounts.models import User
@@ -28,9 +29,11 @@ def search_routes(*, viewer: User | None, filters: SearchFilters) -> RouteQueryS
         )
     )
     if filters.q:
-        routes = routes.filter(match_text("document__vector", filters.q))
+        routes = routes.filter(match_text(F("document__vector"), filters.q))
     if filters.origin:
         routes = routes.annotate(
             start_distance_m=build_distance_m("start_location", filters.origin)
         )
+    if filters.sort == SearchSort.NEAREST:
+        routes = routes.annotate(index_distance=F("start_distance_m"))
     return select_route_summaries(routes, viewer).order_by(*ORDERING_BY_SORT[filters.sort])

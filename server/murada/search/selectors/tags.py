@@ -2,7 +2,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Exists, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery
 
 from murada.accounts.models import User
 from murada.murals.models import Mural, Tag
@@ -20,14 +20,15 @@ class StyleCover(NamedTuple):
 def search_tags(*, viewer: User | None, q: str) -> QuerySet[Tag]:
     """Returns the tags of murals that `viewer` sees, with up to 100 of their cover photos."""
     murals = Mural.objects.filter_listed(viewer).filter(gone_at=None, muraltag__tag=OuterRef("id"))
-    tags = Tag.objects.filter(Exists(murals))
+    cover_photo_ids = murals.values("cover_photo_id")
+    # The planner would answer Exists by joining every tag of every mural.
+    tags = Tag.objects.alias(mural_id=Subquery(murals.values("id")[:1])).exclude(mural_id=None)
     if q:
-        tags = tags.filter(match_text("document__vector", q))
-    cover_photo_ids = ArraySubquery(murals.values("cover_photo_id")[:MAX_COUNTED_MURALS])
-    cover_photo_id = Subquery(murals.values("cover_photo_id")[:1])
-    return tags.annotate(cover_photo_ids=cover_photo_ids, cover_photo_id=cover_photo_id).order_by(
-        "name"
-    )
+        tags = tags.filter(match_text(F("document__vector"), q))
+    return tags.annotate(
+        cover_photo_ids=ArraySubquery(cover_photo_ids[:MAX_COUNTED_MURALS]),
+        cover_photo_id=Subquery(cover_photo_ids[:1]),
+    ).order_by("name")
 
 
 def list_style_covers(*, viewer: User | None) -> list[StyleCover]:

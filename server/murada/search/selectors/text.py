@@ -1,7 +1,7 @@
 from difflib import get_close_matches
 
-from django.contrib.postgres.search import SearchQuery, TrigramSimilarity
-from django.db.models import Q
+from django.contrib.postgres.search import SearchQuery, SearchVectorExact, TrigramSimilarity
+from django.db.models import F, Func, Q
 
 from murada.common.text import STOP_WORDS, split_search_words
 from murada.search.models import Term
@@ -22,19 +22,19 @@ class LiteralSearchQuery(SearchQuery):
         self.template = "%(expressions)s::tsquery"
 
 
-def match_text(vector_name: str, text: str, weight: str = "") -> Q:
+def match_text(vector: F | Func, text: str) -> Q:
     """Matches rows that hold every word of `text` as a prefix, or a correction of it."""
     words = split_search_words(text)
     keywords = [word for word in words if word not in STOP_WORDS] or words
     if not keywords:
         return Q(pk__in=[])
-    clauses = (_format_clause(word, weight) for word in keywords[:MAX_WORD_COUNT])
-    return Q((vector_name, LiteralSearchQuery(" & ".join(clauses))))
+    clauses = (_format_clause(word) for word in keywords[:MAX_WORD_COUNT])
+    return Q(SearchVectorExact(vector, LiteralSearchQuery(" & ".join(clauses))))
 
 
-def _format_clause(word: str, weight: str) -> str:
+def _format_clause(word: str) -> str:
     spellings = [word, *_list_corrections(word)]
-    return "({})".format(" | ".join(f"'{spelling}':*{weight}" for spelling in spellings))
+    return "({})".format(" | ".join(f"'{spelling}':*" for spelling in spellings))
 
 
 def _list_corrections(word: str) -> list[str]:

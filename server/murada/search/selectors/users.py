@@ -1,11 +1,11 @@
 from typing import Any
 
-from django.db.models import Count, Min, OuterRef, QuerySet, Subquery
+from django.db.models import Count, F, Min, OuterRef, QuerySet, Subquery
 
 from murada.accounts.follow_status import build_follow_status
 from murada.accounts.models import User
 from murada.murals.models import Mural
-from murada.search.documents import ARTIST_WEIGHT
+from murada.murals.models.ranking import ARTIST_WEIGHT, build_weighted_vector
 from murada.search.selectors.text import match_text
 
 ARTIST_NAME_COUNT = 10
@@ -16,7 +16,7 @@ def search_users(*, viewer: User | None, q: str, is_artist: bool) -> QuerySet[Us
     """Returns artists first, and then the most followed."""
     users = User.objects.filter_listed(viewer)
     if q:
-        users = users.filter(match_text("document__vector", q))
+        users = users.filter(match_text(F("document__vector"), q))
     if is_artist:
         users = users.filter(is_artist=True)
     works = Mural.objects.filter_listed(viewer).filter(artist_id=OuterRef("id"))
@@ -30,7 +30,7 @@ def search_users(*, viewer: User | None, q: str, is_artist: bool) -> QuerySet[Us
 def search_artist_names(*, viewer: User | None, q: str) -> list[dict[str, Any]]:
     """Returns the free-text credits that match `q`, the most used first."""
     credited_murals = Mural.objects.filter_listed(viewer).exclude(artist_key="")
-    matches = credited_murals.filter(match_text("search_vector", q, ARTIST_WEIGHT))
+    matches = credited_murals.filter(match_text(build_weighted_vector(ARTIST_WEIGHT), q))
     artists = (
         Mural.objects.filter(id__in=matches.values("id")[:MAX_SCANNED_MURAL_COUNT])
         .values("artist_key")

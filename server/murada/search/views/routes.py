@@ -7,11 +7,13 @@ from murada.accounts.viewer import get_viewer
 from murada.common.serializers import validate_input
 from murada.routes.serializers.summary import RouteSummarySerializer
 from murada.routes.views.collection import RouteCollectionView
+from murada.search.pagination import IndexOrderPagination
 from murada.search.selectors.routes import search_routes
 from murada.search.serializers.queries import RouteQuerySerializer
 
 
 class RouteSearchView(RouteCollectionView, GenericAPIView):
+    pagination_class = IndexOrderPagination
     serializer_class = RouteSummarySerializer
 
     @extend_schema(

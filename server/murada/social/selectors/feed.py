@@ -5,7 +5,8 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Value
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, Func, OuterRef, Q, QuerySet, Subquery, Value
 
 from murada.accounts.models import User, UserFollow
 from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility
@@ -92,11 +93,15 @@ def _select_keys(
     """Selects the newest `row_count` items whose `user_field` is a followed user.
 
     One index probe a follow finds that user's newest item. Only the `row_count` users with the
-    newest of those can contribute to the page, so nobody else's items are read.
+    newest of those can contribute to the page, each with at most `row_count` items.
     """
     user_items = items.filter(**{user_field: OuterRef("followee_id")})
     newest_key = Subquery(user_items.values(key=Row(F("published_at"), F("id")))[:1])
     recent_follows = follows.order_by(newest_key.desc(nulls_last=True))[:row_count]
-    page_items = items.filter(**{f"{user_field}__in": recent_follows.values("followee_id")})
+    newest_ids = Func(ArraySubquery(user_items.values("id")[:row_count]), function="unnest")
+    candidate_ids = UserFollow.objects.filter(id__in=recent_follows.values("id")).values(
+        item_id=newest_ids
+    )
+    page_items = items.filter(id__any=candidate_ids)
     is_credit = Value(user_field == "artist_id")
     return page_items.values_list("published_at", "id", Value(kind.value), is_credit)[:row_count]
