@@ -1,11 +1,13 @@
 import math
 from collections.abc import Mapping
+from copy import copy, deepcopy
 from typing import Any
 
 from rest_framework import serializers
 from rest_framework.fields import Field
 
 COORDINATE_DECIMALS = 6
+CONTAINER_FIELD_TYPES = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
 
 
 class OutputSerializer(serializers.Serializer):
@@ -13,7 +15,11 @@ class OutputSerializer(serializers.Serializer):
     # would become the schema description of every subclass.
 
     def get_fields(self) -> dict[str, Field]:
-        fields = super().get_fields()
+        # DRF's deep copy runs each field's constructor again, which only a container needs.
+        fields = {
+            name: deepcopy(field) if isinstance(field, CONTAINER_FIELD_TYPES) else copy(field)
+            for name, field in self._declared_fields.items()
+        }
         for field in fields.values():
             field.read_only = True
         return fields

@@ -11,7 +11,8 @@ from murada.routes.selectors.summaries import select_stop_covers
 # The badge shows "99+" past this count, so counting stops there.
 MAX_UNREAD_COUNT = 100
 NOTIFICATION_FIELDS = (
-    *("type", "actor", "is_read", "created_at", "route__title"),
+    *("type", "is_read", "created_at", "route__title"),
+    *(f"actor__{name}" for name in (*USER_SUMMARY_FIELDS, "profile_public")),
     *("mural__title", "mural__owner", "mural__artist"),
     *(f"mural__cover_photo__{name}" for name in PHOTO_SUMMARY_FIELDS),
 )
@@ -19,18 +20,16 @@ NOTIFICATION_FIELDS = (
 
 def list_notifications(*, recipient: User) -> NotificationQuerySet:
     newest_body = Subquery(filter_actor_comments().order_by("-created_at").values("body")[:1])
-    actors = User.objects.only(*USER_SUMMARY_FIELDS, "profile_public").annotate(
-        follow_status=build_follow_status(recipient)
-    )
     stops = select_stop_covers(RouteStop.objects.filter_visible(recipient))
     return (
         Notification.objects.filter_visible(recipient)
-        .select_related("mural__cover_photo", "route")
+        .select_related("actor", "mural__cover_photo", "route")
         .only(*NOTIFICATION_FIELDS)
-        .prefetch_related(
-            Prefetch("actor", actors), Prefetch("route__stops", stops[:1], "first_stops")
+        .prefetch_related(Prefetch("route__stops", stops[:1], "first_stops"))
+        .annotate(
+            comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)),
+            actor_follow_status=build_follow_status(recipient, "actor_id"),
         )
-        .annotate(comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)))
         .order_by("-created_at", "-id")
     )
 

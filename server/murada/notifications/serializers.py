@@ -26,6 +26,11 @@ class NotificationSerializer(PhotoContainerSerializer):
     read = serializers.BooleanField(source="is_read")
     created_at = serializers.DateTimeField()
 
+    def to_representation(self, notification: Any) -> dict[str, Any]:
+        # select_related cannot annotate the actor itself.
+        notification.actor.follow_status = notification.actor_follow_status
+        return super().to_representation(notification)
+
     def get_target_title(self, notification: Notification) -> str:
         target = notification.mural or notification.route
         return target.title if target else ""

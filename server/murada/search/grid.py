@@ -65,6 +65,18 @@ def choose_level(box: BoundingBox, zoom: float) -> int:
     return level
 
 
+def count_inner_murals(cells: list[CellTotal], box: BoundingBox, level: int) -> int:
+    """Counts the murals of the cells that lie inside `box` without touching its edge."""
+    cell_size = get_cell_size(level)
+    return sum(
+        cell.mural_count
+        for (west, east), (north, south) in list_cell_ranges(box, level)
+        for cell in cells
+        if west < cell.grid_x_sum // cell.mural_count // cell_size < east
+        and north < cell.grid_y_sum // cell.mural_count // cell_size < south
+    )
+
+
 def _count_cells(box: BoundingBox, level: int) -> int:
     return sum(cell_range.cell_count for cell_range in list_cell_ranges(box, level))
 

@@ -33,7 +33,10 @@ class UserFollow(models.Model):
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["follower", "followee"], name="user_follow_unique"),
+            # With the status, the index alone answers whom a viewer follows.
+            models.UniqueConstraint(
+                fields=["follower", "followee"], include=["status"], name="user_follow_unique"
+            ),
             models.CheckConstraint(
                 condition=~Q(follower=F("followee")), name="user_follow_not_self"
             ),

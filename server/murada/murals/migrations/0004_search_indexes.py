@@ -10,51 +10,91 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('murals', '0003_search_columns'),
+        ("murals", "0003_search_columns"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
         migrations.RemoveIndex(
-            model_name='mural',
-            name='mural_grid_position',
+            model_name="mural",
+            name="mural_grid_position",
         ),
         migrations.RemoveIndex(
-            model_name='mural',
-            name='mural_owner_non_public',
+            model_name="mural",
+            name="mural_owner_non_public",
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('public_location'), django.db.models.expressions.CombinedExpression(django.db.models.expressions.CombinedExpression(models.F('like_count'), '+', django.db.models.expressions.CombinedExpression(models.Value(2), '*', models.F('save_count'))), '+', models.F('comment_count')), name='mural_engaging_location'),
+            model_name="mural",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("public_location"),
+                django.db.models.expressions.CombinedExpression(
+                    django.db.models.expressions.CombinedExpression(
+                        models.F("like_count"),
+                        "+",
+                        django.db.models.expressions.CombinedExpression(
+                            models.Value(2), "*", models.F("save_count")
+                        ),
+                    ),
+                    "+",
+                    models.F("comment_count"),
+                ),
+                name="mural_engaging_location",
+            ),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=django.contrib.postgres.indexes.GinIndex(models.Func('search_vector', models.Value('{A}'), function='ts_filter', output_field=django.contrib.postgres.search.SearchVectorField()), name='mural_artist_words'),
+            model_name="mural",
+            index=django.contrib.postgres.indexes.GinIndex(
+                models.Func(
+                    "search_vector",
+                    models.Value("{A}"),
+                    function="ts_filter",
+                    output_field=django.contrib.postgres.search.SearchVectorField(),
+                ),
+                name="mural_artist_words",
+            ),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=django.contrib.postgres.indexes.GinIndex(models.Func('search_vector', models.Value('{B}'), function='ts_filter', output_field=django.contrib.postgres.search.SearchVectorField()), name='mural_tag_words'),
+            model_name="mural",
+            index=django.contrib.postgres.indexes.GinIndex(
+                models.Func(
+                    "search_vector",
+                    models.Value("{B}"),
+                    function="ts_filter",
+                    output_field=django.contrib.postgres.search.SearchVectorField(),
+                ),
+                name="mural_tag_words",
+            ),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=models.Index(fields=['-published_at', '-id'], name='mural_newest'),
+            model_name="mural",
+            index=models.Index(fields=["-published_at", "-id"], name="mural_newest"),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=models.Index(fields=['-popularity_rank', '-id'], name='mural_popular'),
+            model_name="mural",
+            index=models.Index(fields=["-popularity_rank", "-id"], name="mural_popular"),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=models.Index(django.db.models.functions.comparison.Coalesce('created_date', django.db.models.functions.datetime.TruncDate('published_at')), name='mural_work_date'),
+            model_name="mural",
+            index=models.Index(
+                django.db.models.functions.comparison.Coalesce(
+                    "created_date", django.db.models.functions.datetime.TruncDate("published_at")
+                ),
+                name="mural_work_date",
+            ),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=django.contrib.postgres.indexes.HashIndex(fields=['grid_x'], name='mural_grid_x'),
+            model_name="mural",
+            index=django.contrib.postgres.indexes.HashIndex(fields=["grid_x"], name="mural_grid_x"),
         ),
         migrations.AddIndex(
-            model_name='mural',
-            index=models.Index(condition=models.Q(('published_at__isnull', False), ('status', 'active'), ('gone_at__isnull', True)), fields=['owner', 'visibility', 'grid_x', 'grid_y'], name='mural_owner_grid'),
+            model_name="mural",
+            index=models.Index(
+                condition=models.Q(
+                    ("published_at__isnull", False), ("status", "active"), ("gone_at__isnull", True)
+                ),
+                fields=["owner", "visibility", "grid_x", "grid_y"],
+                name="mural_owner_grid",
+            ),
         ),
     ]

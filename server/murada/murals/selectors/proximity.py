@@ -3,14 +3,13 @@ from difflib import SequenceMatcher
 from uuid import UUID
 
 from django.contrib.gis.db.models.functions import GeometryDistance
-from django.db.models import Case, Value, When
 
 from murada.accounts.models import User
 from murada.common.geometry import EARTH_RADIUS_M, Position, compute_haversine_m
 from murada.common.text import STOP_WORDS, split_search_words
 from murada.murals.models import Mural
 from murada.murals.models.mural import MuralQuerySet
-from murada.murals.selectors.summaries import select_mural_summaries
+from murada.murals.selectors.summaries import load_mural_summaries
 
 NEARBY_RADIUS_M = 2000
 NEARBY_COUNT = 8
@@ -76,9 +75,7 @@ def _load_summaries(
     distances: list[tuple[float, UUID]], viewer: User | None, *, radius_m: float, limit: int
 ) -> list[Mural]:
     """Loads the nearest of the `(distance_m, id)` pairs, annotated with `distance_m`."""
-    nearest = [(meters, pk) for meters, pk in sorted(distances)[:limit] if meters <= radius_m]
-    if not nearest:
-        return []
-    distance = Case(*(When(id=pk, then=Value(round(meters, 1))) for meters, pk in nearest))
-    murals = select_mural_summaries(Mural.objects.filter(id__in=[pk for _, pk in nearest]), viewer)
-    return list(murals.annotate(distance_m=distance).order_by(distance, "id"))
+    nearest = {
+        pk: round(meters, 1) for meters, pk in sorted(distances)[:limit] if meters <= radius_m
+    }
+    return load_mural_summaries(nearest, viewer)

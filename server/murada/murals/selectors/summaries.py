@@ -1,9 +1,13 @@
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID
+
 from django.db.models import F, Model, Value
 from django.db.models.lookups import IsNull
 
 from murada.accounts.models import User
 from murada.common.queries import SelectColumn
-from murada.murals.models import Like, MuralSave, Sighting
+from murada.murals.models import Like, Mural, MuralSave, Sighting
 from murada.murals.models.mural import MuralQuerySet
 
 USER_SUMMARY_FIELDS = ("handle", "display_name", "avatar_id", "is_artist")
@@ -28,6 +32,17 @@ def select_mural_summaries(
         is_saved=build_has_reaction(viewer, MuralSave),
         is_seen=build_is_seen(viewer),
     )
+
+
+def load_mural_summaries(
+    distances_by_id: Mapping[UUID, float | None], viewer: User | None
+) -> list[Mural]:
+    """Loads murals that the caller has found visible, in the mapping's order, with `distance_m`."""
+    summaries = select_mural_summaries(Mural.objects.all(), viewer)
+    murals_by_id: dict[UUID, Any] = summaries.in_bulk(distances_by_id)
+    for mural_id, mural in murals_by_id.items():
+        mural.distance_m = distances_by_id[mural_id]
+    return [murals_by_id[mural_id] for mural_id in distances_by_id if mural_id in murals_by_id]
 
 
 def build_has_reaction(

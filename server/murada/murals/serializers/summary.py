@@ -66,7 +66,7 @@ class MuralSummarySerializer(OutputSerializer):
     is_saved = serializers.BooleanField()
     is_seen = serializers.BooleanField()
 
-    @property
+    @cached_property
     def viewer(self) -> User | None:
         return get_viewer(self.context["request"])
 

@@ -120,9 +120,7 @@ def _load_popular(murals: MuralQuerySet, start: Position, reach_m: float) -> lis
     # Degrees of longitude are the shorter ones, so this radius covers reach_m in every direction.
     radius = math.degrees(reach_m / EARTH_RADIUS_M) / math.cos(math.radians(start.lat))
     murals = murals.filter(public_location__dwithin=(start.to_point(), radius))
-    index_distance = IndexDistance(
-        ENGAGEMENT, Value(RANK_CEILING), output_field=IntegerField()
-    )
+    index_distance = IndexDistance(ENGAGEMENT, Value(RANK_CEILING), output_field=IntegerField())
     return _load_candidates(murals.order_by(index_distance), POPULAR_CANDIDATE_COUNT)
 
 

@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from django.db.models import Count, F, Q, Sum
 
 from murada.accounts.models import User
-from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility, match_audience
+from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility
 from murada.accounts.models.relationships import match_blocked, select_followee_ids
 from murada.common.queries import SelectColumn, UnionAll
 from murada.common.spatial import BoundingBox
@@ -51,10 +51,14 @@ def read_stored_cells(*, viewer: User | None, box: BoundingBox, level: int) -> l
 
 
 def _filter_non_public(murals: MuralQuerySet, viewer: User) -> MuralQuerySet:
-    # match_audience decides; the rest lets PostgreSQL read only a part of mural_owner_grid.
+    """Keeps what match_audience adds to the public murals, with conditions of mural_owner_grid.
+
+    match_audience itself would search the list of followed users again for each row.
+    """
     own_id = SelectColumn(User, "id", id=viewer.id)
     return murals.filter(
-        match_audience(viewer),
+        Q(visibility=Visibility.FOLLOWERS) | Q(owner_id=viewer.id),
+        ~match_blocked("owner_id", viewer.id),
         owner_id__any=UnionAll(select_followee_ids(viewer.id), own_id),
         visibility__in=[Visibility.FOLLOWERS, Visibility.PRIVATE],
     )

@@ -24,7 +24,7 @@ from murada.murals.models.ranking import (
     build_weighted_vector,
     build_work_date,
 )
-from murada.murals.selectors.summaries import select_mural_summaries
+from murada.murals.selectors.summaries import load_mural_summaries
 from murada.routes.models import Route, RouteStop
 from murada.search.filters import SearchFilters, SearchSort, SearchTab
 from murada.search.selectors.conditions import match_shared_filters
@@ -83,12 +83,7 @@ def search_murals(*, viewer: User | None, filters: SearchFilters) -> QuerySet[Mu
 
 def load_matches(*, viewer: User | None, matches: list[Any]) -> list[Mural]:
     """Loads the summaries of one page of `search_murals`, in its order."""
-    summaries = select_mural_summaries(Mural.objects.all(), viewer)
-    murals_by_id: dict[Any, Any] = summaries.in_bulk([match.id for match in matches])
-    existing_matches = [match for match in matches if match.id in murals_by_id]
-    for match in existing_matches:
-        murals_by_id[match.id].distance_m = match.distance_m
-    return [murals_by_id[match.id] for match in existing_matches]
+    return load_mural_summaries({match.id: match.distance_m for match in matches}, viewer)
 
 
 def _match_query(viewer: User | None, filters: SearchFilters) -> Q:
@@ -108,7 +103,5 @@ def _build_index_distance(filters: SearchFilters) -> F | IndexDistance | None:
     if not (filters.bbox or filters.radius_m):
         return None
     if filters.sort == SearchSort.POPULAR:
-        return IndexDistance(
-            "popularity_rank", Value(RANK_CEILING), output_field=FloatField()
-        )
+        return IndexDistance("popularity_rank", Value(RANK_CEILING), output_field=FloatField())
     return IndexDistance("published_at", Value(DATE_CEILING), output_field=DurationField())

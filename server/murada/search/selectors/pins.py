@@ -1,4 +1,5 @@
 from dataclasses import replace
+from operator import attrgetter
 from typing import Any, NamedTuple
 
 from murada.accounts.models import User
@@ -7,7 +8,7 @@ from murada.murals.models import MuralSave
 from murada.murals.models.mural import MuralQuerySet
 from murada.murals.selectors.summaries import build_has_reaction, build_is_seen
 from murada.search.filters import SearchFilters
-from murada.search.grid import MAX_STORED_LEVEL, CellTotal, choose_level
+from murada.search.grid import MAX_STORED_LEVEL, CellTotal, choose_level, count_inner_murals
 from murada.search.selectors.cells import count_murals_by_cell, read_stored_cells
 from murada.search.selectors.murals import filter_murals
 
@@ -16,7 +17,7 @@ PIN_COLUMNS = (
     *("id", "title", "owner_id", "artist__handle", "artist_name", "cover_photo_id"),
     *("lat", "lng", "public_lat", "public_lng", "grid_x", "grid_y"),
     *("address", "address_without_number", "is_location_hidden"),
-    *("like_count", "photo_count", "gone_at", "is_saved", "is_seen"),
+    *("like_count", "photo_count", "gone_at", "popularity_rank", "is_saved", "is_seen"),
 )
 
 
@@ -30,15 +31,15 @@ def get_map_content(
     *, viewer: User | None, filters: SearchFilters, box: BoundingBox, zoom: float
 ) -> MapContent:
     """Returns each matching mural as a pin, or one feature a cell when there are too many."""
-    murals = filter_murals(viewer=viewer, filters=filters)
-    if not murals[MAX_PIN_COUNT:].exists():
-        return MapContent(pins=_load_pins(murals, viewer), clusters=[])
-
     level = choose_level(box, zoom)
-    if filters.is_default_map and level <= MAX_STORED_LEVEL:
-        cells = read_stored_cells(viewer=viewer, box=box, level=level)
-    else:
-        cells = count_murals_by_cell(murals=murals, level=level)
+    has_stored_cells = filters.is_default_map and level <= MAX_STORED_LEVEL
+    cells = read_stored_cells(viewer=viewer, box=box, level=level) if has_stored_cells else []
+    if count_inner_murals(cells, box, level) <= MAX_PIN_COUNT:
+        murals = filter_murals(viewer=viewer, filters=filters)
+        pins = _load_pins(murals[: MAX_PIN_COUNT + 1], viewer)
+        if len(pins) <= MAX_PIN_COUNT:
+            return MapContent(pins=pins, clusters=[])
+        cells = cells or count_murals_by_cell(murals=murals, level=level)
     # A stored cell can reach past the box, and so can its only mural.
     unbounded_filters = replace(filters, bbox=None)
     return MapContent(
@@ -61,7 +62,8 @@ def _load_single_murals(
 
 
 def _load_pins(murals: MuralQuerySet, viewer: User | None) -> list[Any]:
-    pins = murals.annotate(
+    rows = murals.annotate(
         is_saved=build_has_reaction(viewer, MuralSave), is_seen=build_is_seen(viewer)
-    ).order_by("-popularity_rank", "-id")
-    return list(pins.values_list(*PIN_COLUMNS, named=True))
+    ).values_list(*PIN_COLUMNS, named=True)
+    # ORDER BY would make PostgreSQL read every match before it applies a limit.
+    return sorted(rows, key=attrgetter("popularity_rank", "id"), reverse=True)

@@ -1,23 +1,23 @@
 """The feed, merged at read time from each followed user's index of newest items."""
 
 from dataclasses import dataclass
-from datetime import datetime
-from typing import NamedTuple
+from datetime import UTC, datetime
+from pathlib import Path
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, Func, OuterRef, Q, QuerySet, Subquery, Value
+from django.db import connection
 
-from murada.accounts.models import User, UserFollow
-from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility
-from murada.common.pagination import Row, encode_cursor, filter_after_cursor
+from murada.accounts.models import User
+from murada.common.pagination import decode_cursor, encode_cursor
 from murada.murals.models import Mural
 from murada.murals.selectors.summaries import select_mural_summaries
 from murada.routes.models import Route
 from murada.routes.selectors.summaries import select_route_summaries
 from murada.social.models import ContentKind
 
-NEWEST_FIRST = ("-published_at", "-id")
+SELECT_KEYS_SQL = (Path(__file__).parent / "select_feed_keys.sql").read_text(encoding="utf-8")
+FIRST_PAGE_CURSOR = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
 
 class FeedKey(NamedTuple):
@@ -63,45 +63,19 @@ def _load_routes(viewer: User, route_ids: list[UUID]) -> dict[UUID, Route]:
 def _list_feed_keys(viewer: User, cursor: str | None, *, row_count: int) -> list[FeedKey]:
     """Returns the newest candidates: at least `row_count` of them, if as many exist.
 
-    The filters here only narrow the search. filter_listed decides when the rows are loaded.
+    The query only narrows the search. filter_listed decides when the rows are loaded.
     """
-    is_shared = IS_LIVE & ~Q(visibility=Visibility.PRIVATE)
-    murals: QuerySet = Mural.objects.filter(is_shared).order_by(*NEWEST_FIRST)
-    routes: QuerySet = Route.objects.filter(is_shared).filter_complete().order_by(*NEWEST_FIRST)
-    if cursor is not None:
-        murals, routes = filter_after_cursor(murals, cursor), filter_after_cursor(routes, cursor)
-    public_murals = murals.filter(IS_PUBLIC).exclude(owner=viewer)
-    follows = UserFollow.objects.filter_accepted().filter(follower=viewer)
-    posted_murals = _select_keys(murals, ContentKind.MURAL, "owner_id", follows, row_count)
-    credited_murals = _select_keys(
-        public_murals, ContentKind.MURAL, "artist_id", follows, row_count
-    )
-    posted_routes = _select_keys(routes, ContentKind.ROUTE, "owner_id", follows, row_count)
-    rows = posted_murals.union(credited_murals, posted_routes, all=True)
-    # For a mural whose owner and artist are both followed, the post sorts last and is kept.
-    keys = sorted(map(FeedKey._make, rows), reverse=True)
+    cursor_fields: list[Any] = [Mural._meta.get_field(name) for name in ("published_at", "id")]
+    published_at, item_id = decode_cursor(cursor, cursor_fields) if cursor else FIRST_PAGE_CURSOR
+    parameters = {
+        "viewer_id": viewer.id,
+        "cursor_published_at": published_at,
+        "cursor_id": item_id,
+        # A mural appears twice when its owner and artist are both followed.
+        "row_count": 2 * row_count,
+    }
+    with connection.cursor() as database_cursor:
+        database_cursor.execute(SELECT_KEYS_SQL, parameters)
+        keys = map(FeedKey._make, database_cursor.fetchall())
+    # Of the two, the post sorts last and is kept.
     return list({key.id: key for key in keys}.values())
-
-
-def _select_keys(
-    items: QuerySet,
-    kind: ContentKind,
-    user_field: str,
-    follows: QuerySet[UserFollow],
-    row_count: int,
-) -> QuerySet:
-    """Selects the newest `row_count` items whose `user_field` is a followed user.
-
-    One index probe a follow finds that user's newest item. Only the `row_count` users with the
-    newest of those can contribute to the page, each with at most `row_count` items.
-    """
-    user_items = items.filter(**{user_field: OuterRef("followee_id")})
-    newest_key = Subquery(user_items.values(key=Row(F("published_at"), F("id")))[:1])
-    recent_follows = follows.order_by(newest_key.desc(nulls_last=True))[:row_count]
-    newest_ids = Func(ArraySubquery(user_items.values("id")[:row_count]), function="unnest")
-    candidate_ids = UserFollow.objects.filter(id__in=recent_follows.values("id")).values(
-        item_id=newest_ids
-    )
-    page_items = items.filter(id__any=candidate_ids)
-    is_credit = Value(user_field == "artist_id")
-    return page_items.values_list("published_at", "id", Value(kind.value), is_credit)[:row_count]
