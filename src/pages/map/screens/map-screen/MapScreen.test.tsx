@@ -61,6 +61,15 @@ beforeEach(() => {
   resetFilters();
 });
 
+it("selects no mural by default when the whole city is in view", async () => {
+  await openMap();
+
+  await moveMap({ ...buildRegion(CENTER), zoom: 10 });
+  await flushTasks();
+
+  expect(screen.getByRole("button", { name: /^Koi/ })).not.toBeSelected();
+});
+
 describe("opening view", () => {
   it("is the user's position when the permission is granted", async () => {
     useLastAreaStore.setState({ area: { center: MADRID, zoom: 12 } });

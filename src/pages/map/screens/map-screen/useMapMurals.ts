@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { isInBounds } from "@/lib/geo/coordinates";
 import { usePinParameters } from "@/shared/filters/usePinParameters";
-import type { MapRegion } from "@/shared/map/camera";
+import { type MapRegion, ZOOM } from "@/shared/map/camera";
 import { listPinsAt, type MuralPin, sortByDistance } from "@/shared/map/mural-pins/mural-pin";
 import { usePinsInRegion } from "@/shared/map/mural-pins/usePinsInRegion";
 
@@ -25,7 +25,9 @@ export const useMapMurals = (region: MapRegion | undefined) => {
     ({ id }, index) => index < MAXIMUM_STRIP_CARDS || id === selection?.id,
   );
   const openPin = selection?.isOpen ? pins.find(({ id }) => id === selection.id) : undefined;
-  const selectedPin = openPin ?? stripPins.find(({ id }) => id === selection?.id) ?? stripPins[0];
+  // From afar, a pin that the user has not chosen would only cover a cluster's count.
+  const defaultPin = region && region.zoom > ZOOM.city ? stripPins[0] : undefined;
+  const selectedPin = openPin ?? stripPins.find(({ id }) => id === selection?.id) ?? defaultPin;
 
   return {
     ...query,

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isNotFoundError } from "@/lib/api/errors";
 import { OwnLinks } from "@/pages/profile/components/own-links/OwnLinks";
@@ -35,7 +35,7 @@ export const ProfileScreen = ({ handle, isTab = false }: ProfileScreenProps) => 
           onCoverVisibilityChange={setIsCoverVisible}
         />
       ) : (
-        <View style={{ flex: 1, paddingTop: top }}>
+        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top }}>
           <QueryPlaceholder
             query={query}
             skeleton={<ProfileSkeleton />}
@@ -47,7 +47,7 @@ export const ProfileScreen = ({ handle, isTab = false }: ProfileScreenProps) => 
               <OwnLinks requestCount={0} />
             </View>
           )}
-        </View>
+        </ScrollView>
       )}
     </Screen>
   );

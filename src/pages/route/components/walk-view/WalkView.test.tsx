@@ -3,12 +3,14 @@ import { fakeApi, restartDataLayer, setConnection, signIn } from "@dev/testing/d
 import { buildRoute } from "@dev/testing/factories";
 import { dropConnection } from "@dev/testing/fake-api";
 import { setDevicePosition } from "@dev/testing/location";
+import { loadMaps } from "@dev/testing/map";
 import { buildStops, openPath, pressButton } from "@dev/testing/routes";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
+import { useLocationStore } from "@/lib/geo/user-location";
 import { estimateLine } from "@/lib/geo/walking-line";
 
 jest.mock("expo-keep-awake");
@@ -202,6 +204,22 @@ describe("walk from here", () => {
       is_loop: true,
     });
   });
+
+  it.each([
+    { position: origin, expectedCount: 0 },
+    { position: OWL, expectedCount: 1 },
+  ])(
+    "draws $expectedCount origin markers for a user at $position.lat",
+    async ({ position, expectedCount }) => {
+      await openPlanner();
+      await pressButton("Find my walk");
+      await loadMaps();
+
+      act(() => useLocationStore.setState({ position }));
+
+      expect(screen.queryAllByLabelText("Starting point")).toHaveLength(expectedCount);
+    },
+  );
 
   it("routes only the gap that a dropped stop leaves", async () => {
     const leg = { ...estimateLine([KOI, OWL]).legs[0], distance_m: 1889 };
