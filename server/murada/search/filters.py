@@ -40,8 +40,12 @@ class SearchFilters:
     sort: str = SearchSort.NEWEST
 
     @property
-    def is_default_map(self) -> bool:
-        """Tells whether the search keeps every standing mural in `bbox`."""
+    def has_stored_cells(self) -> bool:
+        """Tells whether the search keeps every standing mural in `bbox`, or every unseen one."""
         return self == SearchFilters(
-            bbox=self.bbox, origin=self.origin, tab=self.tab, sort=self.sort
+            bbox=self.bbox,
+            origin=self.origin,
+            tab=self.tab,
+            sort=self.sort,
+            only_unseen=self.only_unseen,
         )

@@ -10,7 +10,7 @@ from murada.accounts.models.content import IS_LIVE, IS_PUBLIC, Visibility
 from murada.accounts.models.relationships import match_blocked, select_followee_ids
 from murada.common.queries import SelectColumn, UnionAll
 from murada.common.spatial import BoundingBox
-from murada.murals.models import Mural
+from murada.murals.models import Mural, Sighting
 from murada.murals.models.mural import MuralQuerySet
 from murada.search.grid import CellTotal, get_cell_size, list_cell_ranges
 from murada.search.models import PinCell
@@ -23,10 +23,13 @@ def count_murals_by_cell(*, murals: MuralQuerySet, level: int) -> list[CellTotal
     return _sum_rows(added_rows=_group_by_cell(murals, level))
 
 
-def read_stored_cells(*, viewer: User | None, box: BoundingBox, level: int) -> list[CellTotal]:
+def read_stored_cells(
+    *, viewer: User | None, box: BoundingBox, level: int, only_unseen: bool
+) -> list[CellTotal]:
     """Returns the cells that touch `box`, from the stored counts of public murals.
 
-    It adds the non-public murals that `viewer` sees, and subtracts those of blocked users.
+    It adds the non-public murals that `viewer` sees, and subtracts those of blocked users and,
+    with `only_unseen`, those that `viewer` has seen in person.
     """
     is_in_box = Q()
     is_mural_in_box = Q()
@@ -44,9 +47,14 @@ def read_stored_cells(*, viewer: User | None, box: BoundingBox, level: int) -> l
         return _sum_rows(added_rows=stored_rows)
     murals = Mural.objects.filter(IS_LIVE, is_mural_in_box, gone_at=None)
     blocked_murals = murals.filter(IS_PUBLIC, match_blocked("owner_id", viewer.id))
+    subtracted_rows = _group_by_cell(blocked_murals, level)
+    if only_unseen:
+        seen_ids = Sighting.objects.filter(user=viewer, seen_at__isnull=False).values("mural_id")
+        seen_murals = murals.filter_listed(viewer).filter(id__any=seen_ids)
+        subtracted_rows += _group_by_cell(seen_murals, level)
     return _sum_rows(
         added_rows=[*stored_rows, *_group_by_cell(_filter_non_public(murals, viewer), level)],
-        subtracted_rows=_group_by_cell(blocked_murals, level),
+        subtracted_rows=subtracted_rows,
     )
 
 

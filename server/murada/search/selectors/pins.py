@@ -32,8 +32,11 @@ def get_map_content(
 ) -> MapContent:
     """Returns each matching mural as a pin, or one feature a cell when there are too many."""
     level = choose_level(box, zoom)
-    has_stored_cells = filters.is_default_map and level <= MAX_STORED_LEVEL
-    cells = read_stored_cells(viewer=viewer, box=box, level=level) if has_stored_cells else []
+    cells = []
+    if filters.has_stored_cells and level <= MAX_STORED_LEVEL:
+        cells = read_stored_cells(
+            viewer=viewer, box=box, level=level, only_unseen=filters.only_unseen
+        )
     if count_inner_murals(cells, box, level) <= MAX_PIN_COUNT:
         murals = filter_murals(viewer=viewer, filters=filters)
         pins = _load_pins(murals[: MAX_PIN_COUNT + 1], viewer)

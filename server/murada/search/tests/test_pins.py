@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from murada.accounts.tests.factories import BlockFactory, UserFollowFactory
-from murada.murals.models import Mural
+from murada.murals.models import Mural, Sighting
 from murada.murals.tests.factories import MuralFactory
 from murada.search.models import PinCell
 from murada.search.selectors.pins import MAX_PIN_COUNT
@@ -106,6 +106,25 @@ class TestClusters:
         MuralFactory(owner=BlockFactory(blocked=user).blocker)
 
         assert count_murals(user_client) == CLUSTERED_COUNT
+
+    def test_count_adds_the_viewers_private_murals_only(self, user, user_client):
+        MuralFactory(owner=user, visibility="private")
+        MuralFactory(owner=UserFollowFactory(follower=user).followee, visibility="private")
+
+        assert count_murals(user_client) == CLUSTERED_COUNT + 1
+
+    def test_only_unseen_subtracts_the_seen_murals_that_are_listed(self, user, user_client):
+        for mural in (MuralFactory(), MuralFactory(visibility="private")):
+            Sighting.objects.create(user=user, mural=mural, state="seen", seen_at=timezone.now())
+
+        assert count_murals(user_client, only_unseen=True) == CLUSTERED_COUNT
+
+    def test_murals_of_an_edge_cell_outside_the_box_leave_its_pins_unclustered(self, guest_client):
+        MuralFactory(lng=2.25)
+
+        features = list_features(guest_client, {"bbox": "2.21,41,3,42", "zoom": 5})
+
+        assert [feature["properties"]["mural_count"] for feature in features] == [1]
 
     def test_count_applies_filters(self, guest_client):
         MuralFactory(style="mosaic")
