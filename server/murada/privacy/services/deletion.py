@@ -37,7 +37,8 @@ def _release_identifiers(user: User) -> None:
         user=user,
         status=UserStatus.DELETED,
         email=f"{user.id}@deleted.invalid",
-        handle=user.id.hex[:30],
+        # User ids are public. No user can choose a handle with a hyphen, so this one is free.
+        handle=f"-{user.id.hex[:29]}",
         display_name="",
         bio="",
         avatar_id=None,

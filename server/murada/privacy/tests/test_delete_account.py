@@ -68,6 +68,15 @@ def test_address_starts_new_account_before_job_runs(user, user_client):
     assert get_or_create_user(email=user.email).id != user.id
 
 
+@pytest.mark.parametrize("prefix", ["", "-"])
+def test_another_users_handle_cannot_prevent_deletion(user, delete_account, create_client, prefix):
+    create_client(UserFactory()).patch("/me", {"handle": f"{prefix}{user.id.hex}"[:30]})
+
+    delete_account()
+
+    assert not User.objects.filter(id=user.id).exists()
+
+
 def test_default_erases_user_murals_and_files(user, delete_account):
     photo_key = create_stored_mural(owner=user).cover_photo.storage_key
     avatar_key = get_avatar_key(set_avatar(user=user, file=build_upload()).avatar_id)
