@@ -13,7 +13,6 @@ from murada.routes.models import Route
 
 def announce_mural(*, mural: Mural) -> None:
     _start_fan_out(NotificationType.NEW_MURAL, actor_id=mural.owner_id, mural_id=mural.id)
-    announce_credit(mural=mural)
 
 
 def announce_credit(*, mural: Mural) -> None:

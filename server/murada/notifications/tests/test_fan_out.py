@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
 from murada.murals.models import Mural
+from murada.murals.services.publishing import apply_photo_states
 from murada.murals.signals import mural_credited, mural_published
 from murada.murals.tests.factories import MuralFactory
 from murada.notifications.models import FanOut, Notification
@@ -19,13 +20,13 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def publish_mural(run_jobs):
-    def publish(**fields):
+    def publish_mural_with(**fields):
+        mural = MuralFactory(published_at=None, **fields)
         with run_jobs():
-            mural = MuralFactory(**fields)
-            mural_published.send(Mural, mural=mural)
+            apply_photo_states(mural=mural)
         return mural
 
-    return publish
+    return publish_mural_with
 
 
 def list_notified_users(notification_type="new_mural"):
@@ -89,6 +90,12 @@ def test_artists_followers_outside_the_audience_are_skipped(user, publish_mural)
     publish_mural(artist=follow.followee, visibility="followers")
 
     assert list_notified_users() == []
+
+
+def test_publishing_starts_one_fan_out_for_the_artist(user):
+    apply_photo_states(mural=MuralFactory(published_at=None, artist=user))
+
+    assert FanOut.objects.filter(actor=user).count() == 1
 
 
 def test_repeated_credit_notifies_followers_once(publish_mural, run_jobs):
