@@ -4,7 +4,7 @@ from django.dispatch import Signal
 
 # mural: Mural. Sent once, when its last declared photo has been processed.
 mural_published = Signal()
-# mural: Mural. A published mural got a linked artist.
+# mural: Mural. A published mural got a linked artist, or has one and changed its visibility.
 mural_credited = Signal()
 # mural_ids: list[UUID]. They were created or published, or their text, tags, credit, position,
 # visibility, status or gone state changed.

@@ -46,14 +46,16 @@ def update_mural(*, owner: User, mural_id: UUID, **values: Any) -> None:
     """Applies the given `values`, which are as in PATCH /murals/{id}."""
     mural = lock_visible_mural(viewer=owner, mural_id=mural_id)
     require_ownership(mural, owner)
-    previous_artist_id = mural.artist_id
+    previous_credit = (mural.artist_id, mural.visibility)
     tags = values["tags"] if "tags" in values else list_free_tags(mural)
     _assign_values(mural, owner, values)
     mural.is_auto_hide_exempt = False
     mural.updated_at = timezone.now()
     mural.save()
     set_mural_tags(mural=mural, tags=tags)
-    if mural.published_at is not None and mural.artist_id not in (None, previous_artist_id):
+    # A new visibility can show the credit to the artist and their followers for the first time.
+    has_new_credit = mural.artist_id and (mural.artist_id, mural.visibility) != previous_credit
+    if mural.published_at is not None and has_new_credit:
         mural_credited.send(Mural, mural=mural)
     if "photo_ids" in values:
         declare_photos(mural=mural, photo_ids=values["photo_ids"])

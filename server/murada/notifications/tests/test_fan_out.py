@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
 from murada.murals.models import Mural
+from murada.murals.services.murals import update_mural
 from murada.murals.services.publishing import apply_photo_states
 from murada.murals.signals import mural_credited, mural_published
 from murada.murals.tests.factories import MuralFactory
@@ -96,6 +97,14 @@ def test_publishing_starts_one_fan_out_for_the_artist(user):
     apply_photo_states(mural=MuralFactory(published_at=None, artist=user))
 
     assert FanOut.objects.filter(actor=user).count() == 1
+
+
+def test_artist_is_notified_when_a_private_mural_becomes_public(user, publish_mural):
+    mural = publish_mural(artist=user, visibility="private")
+
+    update_mural(owner=mural.owner, mural_id=mural.id, visibility="public")
+
+    assert list_notified_users("credit") == [user]
 
 
 def test_repeated_credit_notifies_followers_once(publish_mural, run_jobs):
