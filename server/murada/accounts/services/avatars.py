@@ -8,6 +8,7 @@ from PIL import ImageOps
 from murada.accounts.models import User
 from murada.accounts.services.users import update_user
 from murada.common.images import decode_image, encode_jpeg, read_image_upload
+from murada.common.locks import lock_row
 from murada.common.media import write_file
 
 AVATAR_EDGE_PX = 400
@@ -34,7 +35,7 @@ def remove_avatar(*, user: User) -> User:
 
 def _replace_avatar(user: User, avatar_id: UUID | None) -> User:
     with transaction.atomic():
-        previous_id = User.objects.select_for_update(no_key=True).get(id=user.id).avatar_id
+        previous_id = lock_row(User.objects.all(), user.id).avatar_id
         user = update_user(user=user, avatar_id=avatar_id)
     if previous_id is not None:
         default_storage.delete(get_avatar_key(previous_id))

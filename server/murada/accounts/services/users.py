@@ -6,6 +6,7 @@ from murada.accounts.models import User
 from murada.accounts.models.user import normalize_email
 from murada.accounts.signals import user_changed
 from murada.common.errors import ApiError
+from murada.common.locks import lock_row
 
 REPORTABLE_FIELDS = {"avatar_id", "bio", "display_name", "handle"}
 
@@ -29,7 +30,7 @@ def get_or_create_user(*, email: str, **defaults: Any) -> User:
 @transaction.atomic
 def update_user(*, user: User, **values: Any) -> User:
     """Stores the `values` that differ, and returns the updated user."""
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    user = lock_row(User.objects.all(), user.id)
     changes = {name: value for name, value in values.items() if getattr(user, name) != value}
     if not changes:
         return user

@@ -7,6 +7,7 @@ from murada.accounts.models import User
 from murada.accounts.models.content import ContentStatus
 from murada.accounts.models.user import UserStatus
 from murada.accounts.services.users import update_user
+from murada.common.locks import lock_row
 from murada.moderation.models import ReportTargetType, Target
 from murada.murals.models import Comment, Mural
 from murada.murals.services.murals import set_mural_hidden
@@ -26,7 +27,7 @@ def lock_target(*, target_type: str, target_id: UUID, viewer: User | None = None
     """With a `viewer`, raises ObjectDoesNotExist for an item that they may not see."""
     manager = MODEL_BY_TARGET_TYPE[target_type].objects
     targets = manager.filter_visible(viewer) if viewer else manager.all()
-    target: Target = targets.select_for_update(no_key=True, of=["self"]).get(id=target_id)
+    target: Target = lock_row(targets, target_id)
     return target
 
 

@@ -3,15 +3,16 @@ from uuid import UUID
 from rest_framework.exceptions import PermissionDenied
 
 from murada.accounts.models import User
+from murada.common.locks import lock_row
 from murada.murals.models import Mural
 
 
 def lock_mural(*, mural_id: UUID) -> Mural:
-    return Mural.objects.select_for_update(no_key=True).get(id=mural_id)
+    return lock_row(Mural.objects.all(), mural_id)
 
 
 def lock_visible_mural(*, viewer: User, mural_id: UUID) -> Mural:
-    return Mural.objects.filter_visible(viewer).select_for_update(no_key=True).get(id=mural_id)
+    return lock_row(Mural.objects.filter_visible(viewer), mural_id)
 
 
 def require_ownership(mural: Mural, user: User) -> None:

@@ -9,6 +9,7 @@ from murada.accounts.models import User
 from murada.accounts.models.content import ContentStatus
 from murada.common.idempotency import find_replayed_row
 from murada.common.jobs import enqueue_on_commit
+from murada.common.locks import lock_row
 from murada.geo.selectors import GeocodedAddress, reverse_geocode
 from murada.murals.models import Mural
 from murada.murals.services.credits import assign_credit
@@ -31,7 +32,7 @@ def create_mural(
     if mural := find_replayed_row(Mural, row_id=mural_id, owner_id=owner.id):
         return mural, False
     # The lock orders this write with a concurrent change of show_location.
-    owner = User.objects.select_for_update(no_key=True).get(id=owner.id)
+    owner = lock_row(User.objects.all(), owner.id)
     mural = Mural(id=mural_id, owner=owner, is_location_hidden=not owner.show_location)
     _assign_values(mural, owner, values)
     mural.save(force_insert=True)

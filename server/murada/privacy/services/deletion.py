@@ -5,6 +5,7 @@ from murada.accounts.models.user import UserStatus
 from murada.accounts.services.sessions import end_user_sessions
 from murada.accounts.services.users import update_user
 from murada.common.jobs import enqueue_on_commit
+from murada.common.locks import lock_row
 from murada.privacy import tasks
 from murada.privacy.models import AccountDeletion
 from murada.privacy.services.erasure import withdraw_content
@@ -13,7 +14,7 @@ from murada.privacy.services.erasure import withdraw_content
 @transaction.atomic
 def delete_account(*, user: User, mural_disposal: str) -> None:
     """Removes the account from every response now, and leaves files and counters to a job."""
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    user = lock_row(User.objects.all(), user.id)
     if user.status == UserStatus.DELETED:
         return
     revocable_identities = user.identities.exclude(revocation_token="")

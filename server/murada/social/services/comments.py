@@ -9,11 +9,12 @@ from murada.accounts.models import User
 from murada.accounts.models.user import NotificationType
 from murada.common.errors import ApiError
 from murada.common.idempotency import find_replayed_row
-from murada.murals.models import Comment, Mural
+from murada.common.locks import lock_row
+from murada.murals.models import Comment
 from murada.murals.models.comment import COMMENT_EDIT_WINDOW, CommentStatus
+from murada.murals.services.locks import lock_mural, lock_visible_mural
 from murada.notifications.services.direct import create_notification
 from murada.realtime.events import get_mural_group, publish_messages
-from murada.social.services.reactions import lock_item
 
 
 @transaction.atomic
@@ -21,7 +22,7 @@ def create_comment(*, comment_id: UUID, author: User, mural_id: UUID, body: str)
     comment = find_replayed_row(Comment, row_id=comment_id, author_id=author.id, mural_id=mural_id)
     if comment is not None:
         return comment
-    mural = lock_item(Mural.objects.filter_visible(author), mural_id)
+    mural = lock_visible_mural(viewer=author, mural_id=mural_id)
     comment = Comment.objects.create(id=comment_id, mural=mural, author=author, body=body)
     recount_comments(mural_id=mural.id)
     create_notification(
@@ -68,7 +69,7 @@ def delete_comment(*, comment_id: UUID, author: User) -> None:
 @transaction.atomic
 def set_comment_hidden(*, comment_id: UUID, is_hidden: bool) -> None:
     """Hides or restores a comment for moderation. A deleted comment stays deleted."""
-    comment = Comment.objects.select_for_update(no_key=True).get(id=comment_id)
+    comment = lock_row(Comment.objects.all(), comment_id)
     if comment.is_deleted:
         return
     comment.status = CommentStatus.HIDDEN if is_hidden else CommentStatus.VISIBLE
@@ -80,14 +81,13 @@ def set_comment_hidden(*, comment_id: UUID, is_hidden: bool) -> None:
 @transaction.atomic
 def recount_comments(*, mural_id: UUID) -> None:
     """Sets the mural's comment_count to the number of its visible comments."""
-    mural = lock_item(Mural.objects.all(), mural_id)
+    mural = lock_mural(mural_id=mural_id)
     mural.comment_count = mural.comments.filter(status=CommentStatus.VISIBLE).count()
     mural.save(update_fields=["comment_count"])
 
 
 def _lock_own_comment(comment_id: UUID, author: User) -> Comment:
-    comments = Comment.objects.filter_visible(author).select_for_update(no_key=True, of=["self"])
-    comment = comments.get(id=comment_id)
+    comment = lock_row(Comment.objects.filter_visible(author), comment_id)
     if comment.author_id != author.id:
         message = f"Comment {comment_id} belongs to another user."
         raise ApiError("permission_denied", message, status_code=403)

@@ -7,9 +7,10 @@ from django.db import transaction
 from django.db.models import Model
 
 from murada.accounts.models import User
-from murada.accounts.models.content import ContentQuerySet, ContentT
 from murada.accounts.models.user import NotificationType
+from murada.common.locks import lock_row
 from murada.murals.models import Like, Mural, MuralSave
+from murada.murals.services.locks import lock_visible_mural
 from murada.notifications.services.direct import create_notification
 from murada.routes.models import Route, RouteFollow, RouteSave
 from murada.social.services.receipts import record_toggle
@@ -20,15 +21,10 @@ class ToggleState(NamedTuple):
     total_count: int
 
 
-def lock_item(items: ContentQuerySet[ContentT], item_id: UUID) -> ContentT:
-    # FOR NO KEY UPDATE does not conflict with the lock that a foreign key check takes.
-    return items.select_for_update(no_key=True, of=["self"]).get(id=item_id)
-
-
 @transaction.atomic
 def set_like(*, write_id: UUID, user: User, mural_id: UUID, is_liked: bool) -> ToggleState:
     is_new = record_toggle(write_id=write_id, user=user, signature=f"like:{mural_id}:{is_liked}")
-    mural = lock_item(Mural.objects.filter_visible(user), mural_id)
+    mural = lock_visible_mural(viewer=user, mural_id=mural_id)
     if not is_new:
         return ToggleState(Like.objects.filter(user=user, mural=mural).exists(), mural.like_count)
     count_change = _set_row_presence(Like, is_liked, user=user, mural=mural)
@@ -46,7 +42,7 @@ def set_like(*, write_id: UUID, user: User, mural_id: UUID, is_liked: bool) -> T
 @transaction.atomic
 def set_mural_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: bool) -> ToggleState:
     is_new = record_toggle(write_id=write_id, user=user, signature=f"save:{target_id}:{is_saved}")
-    mural = lock_item(Mural.objects.filter_visible(user), target_id)
+    mural = lock_visible_mural(viewer=user, mural_id=target_id)
     if is_new:
         count_change = _set_row_presence(MuralSave, is_saved, user=user, mural=mural)
         _change_counter(mural, "save_count", count_change)
@@ -56,7 +52,7 @@ def set_mural_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: boo
 @transaction.atomic
 def set_route_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: bool) -> ToggleState:
     is_new = record_toggle(write_id=write_id, user=user, signature=f"save:{target_id}:{is_saved}")
-    route = lock_item(Route.objects.filter_visible(user), target_id)
+    route = lock_row(Route.objects.filter_visible(user), target_id)
     if is_new:
         _set_row_presence(RouteSave, is_saved, user=user, route=route)
     saves = RouteSave.objects.filter(route=route)
@@ -66,7 +62,7 @@ def set_route_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: boo
 @transaction.atomic
 def follow_route(*, write_id: UUID, user: User, route_id: UUID) -> ToggleState:
     is_new = record_toggle(write_id=write_id, user=user, signature=f"follow:{route_id}")
-    route = lock_item(Route.objects.filter_visible(user), route_id)
+    route = lock_row(Route.objects.filter_visible(user), route_id)
     if is_new:
         count_change = _set_row_presence(RouteFollow, True, user=user, route=route)
         _change_counter(route, "follower_count", count_change)
