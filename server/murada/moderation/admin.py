@@ -4,9 +4,9 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from murada.common.admin import ReadOnlyMixin
 from murada.moderation.models import Report
 from murada.moderation.services.decisions import dismiss_reports, hide_reported_item, undo_hide
-from murada.murals.admin import ReadOnlyMixin
 
 
 def apply_decision(decide: Callable[..., None], reports: QuerySet[Report]) -> None:

@@ -1,21 +1,9 @@
 """Look-up pages for operators. Changes go through the services, which notify the other apps."""
 
 from django.contrib import admin
-from django.db.models import Model
-from django.http import HttpRequest
 
+from murada.common.admin import ReadOnlyMixin
 from murada.murals.models import Mural, Photo, Tag
-
-
-class ReadOnlyMixin:
-    def has_add_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
 
 
 class PhotoInline(ReadOnlyMixin, admin.TabularInline):

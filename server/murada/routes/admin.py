@@ -1,6 +1,6 @@
 from django.contrib import admin
 
-from murada.murals.admin import ReadOnlyMixin
+from murada.common.admin import ReadOnlyMixin
 from murada.routes.models import Route, RouteStop
 
 

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponseBase
@@ -12,6 +11,7 @@ from rest_framework.views import APIView
 from murada.accounts.viewer import get_signed_in_user, get_viewer
 from murada.common.media import ImageUploadParser, build_jpeg_response
 from murada.common.serializers import validate_input
+from murada.common.views import FileView
 from murada.murals.models import Photo
 from murada.murals.selectors.detail import get_served_photo
 from murada.murals.serializers.detail import PhotoUploadSerializer
@@ -38,11 +38,7 @@ class PhotoUploadView(APIView):
         return Response(PhotoUploadSerializer(photo).data, status.HTTP_201_CREATED)
 
 
-class PhotoFileView(APIView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # Image loaders send `Accept: image/*`, which the JSON renderer would answer with 406.
-        return super().perform_content_negotiation(request, force=True)
-
+class PhotoFileView(FileView):
     def get_storage_key(self, photo: Photo) -> str:
         return photo.storage_key
 

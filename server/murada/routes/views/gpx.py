@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -6,20 +5,16 @@ from django.utils.http import content_disposition_header
 from django.utils.text import slugify
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
-from rest_framework.views import APIView
 
 from murada.accounts.viewer import get_viewer
+from murada.common.views import FileView
 from murada.routes.gpx import render_gpx
 from murada.routes.selectors.details import get_route_detail
 
 GPX_CONTENT_TYPE = "application/gpx+xml"
 
 
-class RouteGpxView(APIView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # A client that accepts only GPX still gets its errors as JSON.
-        return super().perform_content_negotiation(request, force=True)
-
+class RouteGpxView(FileView):
     @extend_schema(operation_id="export_route_gpx", responses={(200, GPX_CONTENT_TYPE): str})
     def get(self, request: Request, route_id: UUID) -> HttpResponse:
         """The stops as waypoints, and the line as a track."""
