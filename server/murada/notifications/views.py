@@ -14,7 +14,7 @@ from murada.notifications.serializers import (
     NotificationSerializer,
     UnreadCountSerializer,
 )
-from murada.notifications.services.direct import mark_notifications_read
+from murada.notifications.services.read_state import mark_notifications_read
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_notifications"))

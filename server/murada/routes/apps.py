@@ -7,4 +7,4 @@ class RoutesConfig(AppConfig):
     name = "murada.routes"
 
     def ready(self) -> None:
-        import_module("murada.routes.receivers")
+        import_module(f"{self.name}.receivers")

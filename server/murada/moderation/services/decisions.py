@@ -34,7 +34,10 @@ def dismiss_reports(*, target_type: str, target_id: UUID) -> None:
 
 @transaction.atomic
 def undo_hide(*, target_type: str, target_id: UUID) -> None:
-    """Reverses a Hide. A reinstated user's posts return, unless they were hidden themselves."""
+    """Reverses a Hide. A reinstated user's posts return, except those with upheld reports.
+
+    A suspension upholds the open reports of the user's posts.
+    """
     target = lock_target(target_type=target_type, target_id=target_id)
     if not _close_reports(target, ReportState.HIDDEN, ReportState.DISMISSED):
         return

@@ -1,6 +1,5 @@
 """Notifications with a single recipient."""
 
-from datetime import datetime
 from uuid import UUID
 
 from murada.accounts.models import User
@@ -50,10 +49,3 @@ def notify_credited_artist(*, mural: Mural) -> None:
             actor_id=mural.owner_id,
             mural=mural,
         )
-
-
-def mark_notifications_read(*, recipient: User, until: datetime | None = None) -> None:
-    notifications = Notification.objects.filter(recipient=recipient, is_read=False)
-    if until is not None:
-        notifications = notifications.filter(created_at__lte=until)
-    notifications.update(is_read=True)

@@ -24,7 +24,7 @@ from murada.social.services.follows import end_follow
 
 logger = logging.getLogger(__name__)
 
-STALLED_AFTER = timedelta(minutes=2)
+STALL_TIMEOUT = timedelta(minutes=2)
 REVOCATION_RETRY_PERIOD = timedelta(days=7)
 
 
@@ -50,7 +50,7 @@ def erase_account(*, deletion_id: int) -> None:
 
 
 def list_stalled_deletion_ids() -> list[int]:
-    deletions = AccountDeletion.objects.filter(created_at__lt=timezone.now() - STALLED_AFTER)
+    deletions = AccountDeletion.objects.filter(created_at__lt=timezone.now() - STALL_TIMEOUT)
     return list(deletions.values_list("id", flat=True))
 
 

@@ -22,20 +22,50 @@ def download_archive(client):
     return ZipFile(io.BytesIO(b"".join(read_chunks(client.get("/me/export")))))
 
 
-def test_archive_holds_own_records_and_photos(user, create_client):
-    mural = create_stored_mural(owner=user, title="Tom & Jerry <3", visibility="private")
+def download_records(client, name):
+    return json.loads(download_archive(client).read(f"{name}.json"))
+
+
+def test_archive_holds_the_profile(user, user_client):
+    assert download_records(user_client, "profile")["email"] == user.email
+
+
+def test_archive_holds_private_murals_at_their_exact_position(user, user_client):
+    mural = create_stored_mural(
+        owner=user, title="Tom & Jerry <3", visibility="private", is_location_hidden=True
+    )
+
+    [record] = download_records(user_client, "murals")
+
+    assert (record["title"], record["lat"]) == ("Tom & Jerry <3", mural.lat)
+
+
+def test_archive_holds_the_photos_that_a_mural_record_names(user, user_client):
+    mural = create_stored_mural(owner=user)
+
+    archive = download_archive(user_client)
+
+    [record] = json.loads(archive.read("murals.json"))
+    assert archive.read(f"photos/{mural.id}/{record['photo_ids'][0]}.jpg") == b"photo"
+
+
+def test_archive_holds_routes_with_their_stops(user, user_client):
+    mural = create_stored_mural(owner=user, visibility="private")
     RouteFactory(owner=user, murals=[mural], visibility="private")
+
+    assert download_records(user_client, "routes")[0]["mural_ids"] == [str(mural.id)]
+
+
+def test_archive_holds_comments(user, user_client):
     comment = CommentFactory(author=user)
 
-    archive = download_archive(create_client(set_avatar(user=user, file=build_upload())))
+    assert download_records(user_client, "comments")[0]["body"] == comment.body
 
-    [exported_mural] = json.loads(archive.read("murals.json"))
-    assert (exported_mural["title"], exported_mural["lat"]) == ("Tom & Jerry <3", mural.lat)
-    assert archive.read(f"photos/{mural.id}/{exported_mural['photo_ids'][0]}.jpg") == b"photo"
-    assert json.loads(archive.read("routes.json"))[0]["mural_ids"] == [str(mural.id)]
-    assert json.loads(archive.read("comments.json"))[0]["body"] == comment.body
-    assert json.loads(archive.read("profile.json"))["email"] == user.email
-    assert "avatar.jpg" in archive.namelist()
+
+def test_archive_holds_the_avatar(user, create_client):
+    client = create_client(set_avatar(user=user, file=build_upload()))
+
+    assert "avatar.jpg" in download_archive(client).namelist()
 
 
 def test_archive_holds_no_data_of_other_users_but_handles(user, user_client):
@@ -64,7 +94,7 @@ def test_photos_are_streamed_in_bounded_chunks(user, user_client):
 def test_deleted_murals_are_left_out(user, user_client):
     MuralFactory(owner=user, status="deleted")
 
-    assert json.loads(download_archive(user_client).read("murals.json")) == []
+    assert download_records(user_client, "murals") == []
 
 
 def test_guest_gets_401(guest_client):
