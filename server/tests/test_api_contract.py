@@ -23,6 +23,7 @@ from murada.accounts.services.sessions import start_session
 from murada.accounts.tests.factories import UserFactory, UserFollowFactory
 from murada.common.media import write_file
 from murada.common.tests.images import encode_image
+from murada.common.tests.rows import list_ids
 from murada.geo.tests.grid import import_grid
 from murada.moderation.tests.reports import add_reports
 from murada.murals.models import Photo
@@ -77,20 +78,20 @@ def stored_values(moderator):
     set_route_save(write_id=uuid4(), user=moderator, target_id=routes[1].id, is_saved=True)
     add_reports(murals[2], report_count=1)
     return {
-        "artist_id": list_ids(artist),
+        "artist_id": list_ids([artist]),
         "bbox": ["2.1,41.3,2.3,41.5"],
-        "comment_id": list_ids(comment),
+        "comment_id": list_ids([comment]),
         "handle": [artist.handle, moderator.handle],
         "lat": [murals[0].lat],
         "lng": [murals[0].lng],
-        "mural_id": list_ids(murals[0], murals[2]),
-        "mural_ids": [list_ids(*murals)],
-        "photo_id": list_ids(murals[0].cover_photo),
+        "mural_id": list_ids([murals[0], murals[2]]),
+        "mural_ids": [list_ids(murals)],
+        "photo_id": list_ids([murals[0].cover_photo]),
         "points": [[{"lat": mural.lat, "lng": mural.lng} for mural in murals]],
         "q": ["mural", "user", "route", "carrer"],
-        "route_id": list_ids(*routes),
-        "target_id": list_ids(murals[2], routes[1], artist, comment),
-        "user_id": list_ids(artist, moderator),
+        "route_id": list_ids(routes),
+        "target_id": list_ids([murals[2], routes[1], artist, comment]),
+        "user_id": list_ids([artist, moderator]),
     }
 
 
@@ -100,10 +101,6 @@ def store_photo_files():
         photo.save()
         for storage_key in (photo.storage_key, photo.thumbnail_key):
             write_file(storage_key, encode_image())
-
-
-def list_ids(*rows):
-    return [str(row.id) for row in rows]
 
 
 @st.composite

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from murada.accounts.tests.factories import UserFactory
+from murada.common.tests.rows import reload_row
 from murada.moderation.services.reports import create_report
 
 
@@ -15,4 +16,4 @@ def add_reports(target, report_count=3):
 
 
 def get_status(target):
-    return type(target).objects.get(id=target.id).status
+    return reload_row(target).status

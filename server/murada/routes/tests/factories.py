@@ -43,9 +43,5 @@ def create_grid_murals(count, **fields):
     return [create_grid_mural(column, 0, **fields) for column in range(count)]
 
 
-def list_ids(items):
-    return [str(item.id) for item in items]
-
-
 def list_stop_ids(response):
     return [stop["id"] for stop in response.json()["stops"]]

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from murada.accounts.tests.factories import UserFollowFactory
+from murada.common.tests.rows import list_ids
 from murada.murals.tests.factories import MuralFactory
 from murada.routes.models import Route
 from murada.routes.signals import route_published
@@ -11,7 +12,6 @@ from murada.routes.tests.factories import (
     RouteFactory,
     create_grid_mural,
     create_grid_murals,
-    list_ids,
     list_stop_ids,
 )
 from murada.routes.throttles import RoutingThrottle

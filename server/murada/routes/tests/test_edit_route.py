@@ -1,5 +1,6 @@
 import pytest
 
+from murada.common.tests.rows import list_ids
 from murada.murals.tests.factories import MuralFactory
 from murada.routes.models import Route, RouteFollow
 from murada.routes.services.status import erase_user_routes, set_route_status
@@ -7,7 +8,6 @@ from murada.routes.tests.factories import (
     RouteFactory,
     create_grid_mural,
     create_grid_murals,
-    list_ids,
     list_stop_ids,
 )
 

@@ -5,14 +5,10 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from murada.accounts.tests.factories import BlockFactory
+from murada.common.tests.rows import list_ids
 from murada.geo.tests.grid import build_grid, get_grid_position, import_document
 from murada.murals.models import Sighting
-from murada.routes.tests.factories import (
-    create_grid_mural,
-    create_grid_murals,
-    list_ids,
-    list_stop_ids,
-)
+from murada.routes.tests.factories import create_grid_mural, create_grid_murals, list_stop_ids
 
 pytestmark = pytest.mark.django_db
 

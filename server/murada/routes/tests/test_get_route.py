@@ -2,12 +2,12 @@ import polyline
 import pytest
 
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
+from murada.common.tests.rows import list_ids
 from murada.routes.models import RouteFollow
 from murada.routes.tests.factories import (
     RouteFactory,
     create_grid_mural,
     create_grid_murals,
-    list_ids,
     list_stop_ids,
 )
 

@@ -24,11 +24,3 @@ def post_comment(client, mural, body="Great colours", *, comment_id=None):
 
 def list_result_ids(client, path, **parameters):
     return [row["id"] for row in client.get(path, parameters).json()["results"]]
-
-
-def get_ids(*rows):
-    return [str(row.id) for row in rows]
-
-
-def reload_row(row):
-    return type(row).objects.get(id=row.id)

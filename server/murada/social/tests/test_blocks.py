@@ -2,8 +2,9 @@ import pytest
 
 from murada.accounts.models import Block, UserFollow
 from murada.accounts.tests.factories import BlockFactory, UserFactory
+from murada.common.tests.rows import list_ids, reload_row
 from murada.routes.tests.factories import RouteFactory
-from murada.social.tests.helpers import get_ids, list_result_ids, post_follow, reload_row
+from murada.social.tests.helpers import list_result_ids, post_follow
 
 pytestmark = pytest.mark.django_db
 
@@ -51,5 +52,5 @@ def test_list_holds_only_own_blocks_newest_first(user, user_client):
     older_block, newer_block = BlockFactory.create_batch(2, blocker=user)
     BlockFactory(blocked=user)
 
-    expected_ids = get_ids(newer_block.blocked, older_block.blocked)
+    expected_ids = list_ids([newer_block.blocked, older_block.blocked])
     assert list_result_ids(user_client, "/blocks") == expected_ids

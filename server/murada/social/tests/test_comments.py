@@ -5,8 +5,9 @@ import pytest
 from django.utils import timezone
 
 from murada.accounts.tests.factories import BlockFactory
+from murada.common.tests.rows import list_ids, reload_row
 from murada.murals.tests.factories import CommentFactory, MuralFactory
-from murada.social.tests.helpers import get_ids, list_result_ids, post_comment, reload_row
+from murada.social.tests.helpers import list_result_ids, post_comment
 
 pytestmark = pytest.mark.django_db
 
@@ -92,7 +93,7 @@ def test_list_is_newest_first_without_blocked_authors(user, user_client):
     older_comment, newer_comment = CommentFactory.create_batch(2, mural=mural)
     CommentFactory(mural=mural, author=BlockFactory(blocker=user).blocked)
 
-    expected_ids = get_ids(newer_comment, older_comment)
+    expected_ids = list_ids([newer_comment, older_comment])
     assert list_result_ids(user_client, f"/murals/{mural.id}/comments") == expected_ids
 
 

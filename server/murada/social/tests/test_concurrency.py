@@ -8,9 +8,10 @@ from django.db import connection
 
 from murada.accounts.models import User, UserFollow
 from murada.accounts.tests.factories import UserFactory
+from murada.common.tests.rows import reload_row
 from murada.murals.tests.factories import MuralFactory
 from murada.notifications.models import Notification
-from murada.social.tests.helpers import post_comment, post_follow, put_like, reload_row
+from murada.social.tests.helpers import post_comment, post_follow, put_like
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

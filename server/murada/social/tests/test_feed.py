@@ -2,9 +2,10 @@ import pytest
 from django.utils import timezone
 
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
+from murada.common.tests.rows import list_ids
 from murada.murals.tests.factories import MuralFactory
 from murada.routes.tests.factories import RouteFactory
-from murada.social.tests.helpers import get_ids, list_result_ids
+from murada.social.tests.helpers import list_result_ids
 
 pytestmark = pytest.mark.django_db
 
@@ -27,7 +28,7 @@ def list_all_pages(client, *, limit):
 def test_merges_murals_and_routes_newest_first(user_client, followee):
     items = [factory(owner=followee) for factory in (MuralFactory, RouteFactory, MuralFactory)]
 
-    assert list_result_ids(user_client, "/feed") == get_ids(*reversed(items))
+    assert list_result_ids(user_client, "/feed") == list_ids(reversed(items))
 
 
 def test_includes_a_work_credited_to_a_followed_artist(user_client, followee):
@@ -47,7 +48,7 @@ def test_mural_of_a_followed_owner_and_artist_appears_once_as_a_post(user_client
 def test_includes_followers_only_murals(user_client, followee):
     mural = MuralFactory(owner=followee, visibility="followers")
 
-    assert list_result_ids(user_client, "/feed") == get_ids(mural)
+    assert list_result_ids(user_client, "/feed") == list_ids([mural])
 
 
 def test_omits_items_outside_the_viewers_audience(user, user_client, followee):
@@ -73,7 +74,7 @@ def test_pages_return_tied_items_of_many_users_exactly_once(user, user_client, l
         items.append(MuralFactory(owner=owner, artist=owners[0], published_at=published_at))
         items.append(RouteFactory(owner=owner, published_at=published_at))
 
-    assert list_all_pages(user_client, limit=limit) == sorted(get_ids(*items), reverse=True)
+    assert list_all_pages(user_client, limit=limit) == sorted(list_ids(items), reverse=True)
 
 
 def test_invalid_cursor_gets_400(user_client):

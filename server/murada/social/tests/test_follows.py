@@ -3,9 +3,10 @@ import pytest
 from murada.accounts.models import User, UserFollow
 from murada.accounts.signals import user_changed
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
+from murada.common.tests.rows import list_ids, reload_row
 from murada.routes.tests.factories import RouteFactory
 from murada.social.tasks import approve_pending_follows
-from murada.social.tests.helpers import get_ids, list_result_ids, post_follow, reload_row
+from murada.social.tests.helpers import list_result_ids, post_follow
 
 pytestmark = pytest.mark.django_db
 
@@ -95,7 +96,7 @@ class TestFollowRequests:
     def test_lists_only_pending_followers(self, user, user_client, requester):
         UserFollowFactory(followee=user)
 
-        assert list_result_ids(user_client, "/me/follow-requests") == get_ids(requester)
+        assert list_result_ids(user_client, "/me/follow-requests") == list_ids([requester])
 
     def test_repeated_approval_is_counted_once(self, user, user_client, requester):
         user_client.put(f"/me/follow-requests/{requester.id}")

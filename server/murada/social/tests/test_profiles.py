@@ -2,10 +2,11 @@ import pytest
 from django.utils import timezone
 
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
+from murada.common.tests.rows import list_ids
 from murada.murals.models import Sighting
 from murada.murals.tests.factories import MuralFactory
 from murada.routes.tests.factories import RouteFactory
-from murada.social.tests.helpers import get_ids, list_result_ids
+from murada.social.tests.helpers import list_result_ids
 
 pytestmark = pytest.mark.django_db
 
@@ -71,7 +72,7 @@ def test_credited_works_lead_across_pages(guest_client):
     remaining_ids = list_result_ids(guest_client, path, cursor=first_page["next_cursor"])
 
     ids = [first_page["results"][0]["id"], *remaining_ids]
-    assert ids == get_ids(credited_mural, posted_mural)
+    assert ids == list_ids([credited_mural, posted_mural])
 
 
 def test_incomplete_route_is_not_listed_for_others(user, guest_client):
@@ -126,4 +127,4 @@ def test_followers_continue_after_the_cursor(user, guest_client):
     path = f"/users/{user.handle}/followers"
     cursor = guest_client.get(path, {"limit": 1}).json()["next_cursor"]
 
-    assert list_result_ids(guest_client, path, cursor=cursor) == get_ids(older_follow.follower)
+    assert list_result_ids(guest_client, path, cursor=cursor) == list_ids([older_follow.follower])

@@ -1,9 +1,10 @@
 import pytest
 
 from murada.accounts.tests.factories import UserFactory
+from murada.common.tests.rows import list_ids
 from murada.murals.tests.factories import MuralFactory
 from murada.routes.tests.factories import RouteFactory
-from murada.social.tests.helpers import get_ids, list_result_ids, put_save
+from murada.social.tests.helpers import list_result_ids, put_save
 
 pytestmark = [
     pytest.mark.django_db,
@@ -27,7 +28,7 @@ def test_list_holds_own_saves_latest_first(user_client, create_client, factory, 
     put_save(user_client, newer_item)
     put_save(user_client, older_item)
 
-    assert list_result_ids(user_client, list_path) == get_ids(older_item, newer_item)
+    assert list_result_ids(user_client, list_path) == list_ids([older_item, newer_item])
 
 
 def test_unsaved_item_leaves_the_list(user_client, factory, list_path):
