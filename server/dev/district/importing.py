@@ -38,7 +38,7 @@ def build_district() -> OsmDocument:
     _add_parks(document)
     _add_coast(document)
     for name, outline in layout.NEIGHBOURHOODS.items():
-        document.add_area(_convert(outline), {"place": "quarter", "name": name})
+        document.add_area(_convert_to_positions(outline), {"place": "quarter", "name": name})
     return document
 
 
@@ -52,19 +52,21 @@ def _add_streets(document: OsmDocument) -> None:
             points = [(column, start), (column, start + 0.5), (column, end)]
             _add_block_side(document, points, layout.find_street(names, start)[0])
     for name, avenue_points in layout.AVENUES.items():
-        document.add_way(_convert(avenue_points), {"highway": "primary", "name": name})
+        document.add_way(_convert_to_positions(avenue_points), {"highway": "primary", "name": name})
 
 
 def _add_block_side(document: OsmDocument, points: list[GridPoint], name: str) -> None:
     """points holds the midpoint too, where the Diagonal can cross."""
     street_tags = {"highway": layout.HIGHWAY_VALUES.get(name, "residential"), "name": name}
     is_park_path = layout.is_inside_park(points[1])
-    document.add_way(_convert(points), {"highway": "footway"} if is_park_path else street_tags)
+    document.add_way(
+        _convert_to_positions(points), {"highway": "footway"} if is_park_path else street_tags
+    )
 
 
 def _add_buildings(document: OsmDocument) -> None:
     for outline in list_building_outlines():
-        document.add_area(_convert(outline), {"building": "yes"})
+        document.add_area(_convert_to_positions(outline), {"building": "yes"})
     for facade in list_facades():
         address_tags = {"addr:street": facade.street, "addr:housenumber": str(facade.house_number)}
         document.add_node(convert_to_position(facade.point), address_tags)
@@ -75,21 +77,23 @@ def _add_parks(document: OsmDocument) -> None:
         outline = build_rectangle(
             left + PARK_INSET, bottom + PARK_INSET, right - PARK_INSET, top - PARK_INSET
         )
-        document.add_area(_convert(outline), {"leisure": "park", "name": name})
-    document.add_area(_convert(layout.LAKE), {"natural": "water"})
+        document.add_area(_convert_to_positions(outline), {"leisure": "park", "name": name})
+    document.add_area(_convert_to_positions(layout.LAKE), {"natural": "water"})
 
 
 def _add_coast(document: OsmDocument) -> None:
-    document.add_way(_convert(layout.COASTLINE), {"natural": "coastline"})
+    document.add_way(_convert_to_positions(layout.COASTLINE), {"natural": "coastline"})
     promenade = [(column, layout.PROMENADE_ROW) for column in sorted(layout.COLUMN_NAMES)]
-    document.add_way(_convert(promenade), {"highway": "pedestrian", "name": layout.PROMENADE_NAME})
+    document.add_way(
+        _convert_to_positions(promenade), {"highway": "pedestrian", "name": layout.PROMENADE_NAME}
+    )
     for column, row in promenade:
         ramp = [(column, layout.FIRST_ROW), (column, row)]
-        document.add_way(_convert(ramp), {"highway": "footway"})
+        document.add_way(_convert_to_positions(ramp), {"highway": "footway"})
     beach_start = (layout.BEACH_SHORE[0][0], layout.PROMENADE_ROW)
     beach = [beach_start, *layout.BEACH_SHORE, promenade[-1]]
-    document.add_area(_convert(beach), {"natural": "beach"})
+    document.add_area(_convert_to_positions(beach), {"natural": "beach"})
 
 
-def _convert(points: Iterable[GridPoint]) -> list[Position]:
+def _convert_to_positions(points: Iterable[GridPoint]) -> list[Position]:
     return [convert_to_position(point) for point in points]

@@ -4,8 +4,8 @@ import zipfile
 from io import BytesIO
 
 from tests.access import rules
+from tests.access.dataset import LAT, LNG, MARKER
 from tests.access.probes import WRITE_ID, Probe, is_successful
-from tests.access.scene import LAT, LNG, MARKER
 
 BBOX = f"{LNG - 0.001},{LAT - 0.001},{LNG + 0.001},{LAT + 0.001}"
 POSITION = f"lat={LAT}&lng={LNG}"
@@ -14,21 +14,21 @@ ROUTE_TARGET = {"id": WRITE_ID, "target_type": "route", "target_id": "{route.id}
 
 
 def has_positive_count(name):
-    return lambda response, scene: response.json().get(name, 0) > 0
+    return lambda response, dataset: response.json().get(name, 0) > 0
 
 
 def has_result_for(name):
-    def find_result(response, scene):
-        return str(getattr(scene, name).id).encode() in response.body
+    def find_result(response, dataset):
+        return str(getattr(dataset, name).id).encode() in response.body
 
     return find_result
 
 
-def has_archived_mural(response, scene):
+def has_archived_mural(response, dataset):
     if response.status_code != 200:
         return False
     archive = zipfile.ZipFile(BytesIO(response.body))
-    photo_id = str(scene.mural.cover_photo_id)
+    photo_id = str(dataset.mural.cover_photo_id)
     return any(photo_id in name for name in archive.namelist())
 
 

@@ -1,7 +1,7 @@
 """Who is shown an item in each state, written out independently of the querysets."""
 
 LISTED_ROLES_BY_STATE = {
-    "public": {"guest", "stranger", "pending_follower", "follower", "owner", "moderator"},
+    "public": {"guest", "non_follower", "pending_follower", "follower", "owner", "moderator"},
     "followers": {"follower", "owner"},
     "private": {"owner"},
     "unpublished": set(),

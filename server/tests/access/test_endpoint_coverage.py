@@ -2,7 +2,7 @@ import pytest
 from django.urls import get_resolver
 
 from tests.access.content_probes import CONTENT_PROBES
-from tests.access.scene import create_scene
+from tests.access.dataset import create_dataset
 from tests.access.test_ownership import MODERATOR_PROBES, OWNER_PROBES
 from tests.access.test_user_visibility import USER_PROBES
 
@@ -51,9 +51,9 @@ def iterate_endpoints(patterns, prefix=""):
 
 @pytest.mark.django_db
 def test_every_endpoint_is_in_an_access_matrix():
-    scene = create_scene("owner", "public")
+    dataset = create_dataset("owner", "public")
     probes = CONTENT_PROBES + USER_PROBES + OWNER_PROBES + MODERATOR_PROBES
 
     endpoints = set(iterate_endpoints(get_resolver("config.urls").url_patterns))
 
-    assert endpoints - {probe.get_endpoint(scene) for probe in probes} == set()
+    assert endpoints - {probe.get_endpoint(dataset) for probe in probes} == set()

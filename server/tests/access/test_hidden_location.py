@@ -7,8 +7,8 @@ from django.utils import timezone
 from murada.murals.models import Mural
 from murada.murals.signals import murals_changed
 from tests.access.content_probes import CONTENT_PROBES
+from tests.access.dataset import LAT, LNG, ROLES, create_dataset
 from tests.access.probes import Probe
-from tests.access.scene import LAT, LNG, ROLES, create_scene
 
 pytestmark = pytest.mark.django_db
 
@@ -24,22 +24,22 @@ PROBES = [
 ]
 
 
-def list_probes_changed_by_a_move(client, scene):
+def list_probes_changed_by_a_move(client, dataset):
     with time_machine.travel(timezone.now(), tick=False):
-        bodies = [probe.send_request(client, scene).body for probe in PROBES]
-        Mural.objects.filter(id=scene.mural.id).update(
+        bodies = [probe.send_request(client, dataset).body for probe in PROBES]
+        Mural.objects.filter(id=dataset.mural.id).update(
             lat=41.399611, lng=2.197622, address="Carrer de Pallars, 87"
         )
-        murals_changed.send(Mural, mural_ids=[scene.mural.id])
+        murals_changed.send(Mural, mural_ids=[dataset.mural.id])
         return [
             str(probe)
             for probe, body in zip(PROBES, bodies, strict=True)
-            if probe.send_request(client, scene).body != body
+            if probe.send_request(client, dataset).body != body
         ]
 
 
-def create_hidden_location_scene(role):
-    return create_scene(
+def create_hidden_location_dataset(role):
+    return create_dataset(
         role,
         "public",
         is_location_hidden=True,
@@ -50,14 +50,14 @@ def create_hidden_location_scene(role):
 
 @pytest.mark.parametrize("role", [role for role in ROLES if role != "owner"])
 def test_exact_position_changes_no_response_to_another_user(create_client, role):
-    scene = create_hidden_location_scene(role)
+    dataset = create_hidden_location_dataset(role)
 
-    assert list_probes_changed_by_a_move(create_client(scene.viewer), scene) == []
+    assert list_probes_changed_by_a_move(create_client(dataset.viewer), dataset) == []
 
 
 def test_exact_position_changes_the_owners_detail(create_client):
-    scene = create_hidden_location_scene("owner")
+    dataset = create_hidden_location_dataset("owner")
 
-    changed_probes = list_probes_changed_by_a_move(create_client(scene.viewer), scene)
+    changed_probes = list_probes_changed_by_a_move(create_client(dataset.viewer), dataset)
 
     assert "GET /murals/{mural.id}" in changed_probes

@@ -2,8 +2,8 @@ import pytest
 
 from murada.common.tests.images import build_upload
 from murada.murals.models import Comment, Mural
+from tests.access.dataset import ROLES, create_dataset
 from tests.access.probes import Probe
-from tests.access.scene import ROLES, create_scene
 
 pytestmark = pytest.mark.django_db
 
@@ -41,25 +41,25 @@ MODERATOR_PROBES = [
 ]
 
 
-def list_accepted_probes(probes, client, scene):
-    return [str(probe) for probe in probes if probe.send_request(client, scene).status_code < 300]
+def list_accepted_probes(probes, client, dataset):
+    return [str(probe) for probe in probes if probe.send_request(client, dataset).status_code < 300]
 
 
 @pytest.mark.parametrize("role", ROLES)
 def test_only_the_owner_changes_an_item(create_client, role):
-    scene = create_scene(role, "public")
-    Comment.objects.update(author=scene.owner)
-    Mural.objects.filter(id=scene.neighbour.id).update(artist=scene.owner)
+    dataset = create_dataset(role, "public")
+    Comment.objects.update(author=dataset.owner)
+    Mural.objects.filter(id=dataset.neighbour.id).update(artist=dataset.owner)
 
-    accepted_probes = list_accepted_probes(OWNER_PROBES, create_client(scene.viewer), scene)
+    accepted_probes = list_accepted_probes(OWNER_PROBES, create_client(dataset.viewer), dataset)
 
     assert accepted_probes == ([str(probe) for probe in OWNER_PROBES] if role == "owner" else [])
 
 
 @pytest.mark.parametrize("role", ROLES)
 def test_only_a_moderator_decides_on_reports(create_client, role):
-    scene = create_scene(role, "hidden")
+    dataset = create_dataset(role, "hidden")
 
-    accepted_probes = list_accepted_probes(MODERATOR_PROBES, create_client(scene.viewer), scene)
+    accepted_probes = list_accepted_probes(MODERATOR_PROBES, create_client(dataset.viewer), dataset)
 
     assert len(accepted_probes) == (len(MODERATOR_PROBES) if role == "moderator" else 0)

@@ -6,8 +6,8 @@ from murada.accounts.tests.factories import UserFollowFactory
 from murada.murals.tests.factories import CommentFactory
 from murada.notifications.models import Notification
 from tests.access.content_probes import CONTENT_PROBES
+from tests.access.dataset import ROLES, create_dataset
 from tests.access.probes import Probe
-from tests.access.scene import ROLES, create_scene
 
 pytestmark = pytest.mark.django_db
 
@@ -26,60 +26,64 @@ PRIVATE_PROFILE_PROBES = [
 USER_PROBES = PROFILE_PROBES + PRIVATE_PROFILE_PROBES
 
 
-def create_user_scene(role, **owner_fields):
+def create_user_dataset(role, **owner_fields):
     """The owner and the third user follow each other."""
-    scene = create_scene(role, "public")
-    UserFollowFactory(follower=scene.owner, followee=scene.neighbour.owner)
-    UserFollowFactory(follower=scene.neighbour.owner, followee=scene.owner)
-    user_changed.send(User, user=scene.owner, changed_fields={"handle"})
-    User.objects.filter(id=scene.owner.id).update(**owner_fields)
-    return scene
+    dataset = create_dataset(role, "public")
+    UserFollowFactory(follower=dataset.owner, followee=dataset.neighbour.owner)
+    UserFollowFactory(follower=dataset.neighbour.owner, followee=dataset.owner)
+    user_changed.send(User, user=dataset.owner, changed_fields={"handle"})
+    User.objects.filter(id=dataset.owner.id).update(**owner_fields)
+    return dataset
 
 
-def list_bodies(probes, client, scene):
-    return [probe.send_request(client, scene).body.decode(errors="ignore") for probe in probes]
+def list_bodies(probes, client, dataset):
+    return [probe.send_request(client, dataset).body.decode(errors="ignore") for probe in probes]
 
 
 @pytest.mark.parametrize("status", ["active", "suspended", "deleted"])
 @pytest.mark.parametrize("role", [role for role in ROLES if role != "owner"])
 def test_user_is_shown_unless_blocked_or_disabled(create_client, role, status):
-    scene = create_user_scene(role, status=status)
+    dataset = create_user_dataset(role, status=status)
 
-    bodies = list_bodies(PROFILE_PROBES, create_client(scene.viewer), scene)
+    bodies = list_bodies(PROFILE_PROBES, create_client(dataset.viewer), dataset)
 
     is_expected = status == "active" and role != "blocked"
-    assert {str(scene.owner.id) in body for body in bodies} == {is_expected}
+    assert {str(dataset.owner.id) in body for body in bodies} == {is_expected}
 
 
 @pytest.mark.parametrize("role", ROLES)
 def test_private_profile_lists_are_for_followers(create_client, role):
-    scene = create_user_scene(role, profile_public=False)
+    dataset = create_user_dataset(role, profile_public=False)
 
-    bodies = list_bodies(PRIVATE_PROFILE_PROBES, create_client(scene.viewer), scene)
+    bodies = list_bodies(PRIVATE_PROFILE_PROBES, create_client(dataset.viewer), dataset)
 
     assert {'"id"' in body for body in bodies} == {role in ("follower", "owner")}
 
 
 @pytest.mark.parametrize("role", ["guest", "follower", "moderator"])
 def test_no_response_holds_another_users_email_or_home(create_client, role):
-    scene = create_user_scene(role, home_city="Hometown", home_lat=12.345678, home_lng=1)
+    dataset = create_user_dataset(role, home_city="Hometown", home_lat=12.345678, home_lng=1)
 
-    text = "".join(list_bodies(CONTENT_PROBES + USER_PROBES, create_client(scene.viewer), scene))
+    text = "".join(
+        list_bodies(CONTENT_PROBES + USER_PROBES, create_client(dataset.viewer), dataset)
+    )
 
-    assert [value for value in (scene.owner.email, "Hometown", "12.345678") if value in text] == []
+    assert [
+        value for value in (dataset.owner.email, "Hometown", "12.345678") if value in text
+    ] == []
 
 
 def test_blocked_users_comment_and_like_are_absent(create_client):
-    scene = create_scene("blocked", "public")
-    CommentFactory(mural=scene.neighbour, author=scene.owner)
+    dataset = create_dataset("blocked", "public")
+    CommentFactory(mural=dataset.neighbour, author=dataset.owner)
     Notification.objects.create(
-        recipient=scene.viewer, actor=scene.owner, type="like", mural=scene.neighbour
+        recipient=dataset.viewer, actor=dataset.owner, type="like", mural=dataset.neighbour
     )
     probes = [
         Probe("GET", path)
         for path in ("/murals/{neighbour.id}", "/murals/{neighbour.id}/comments", "/notifications")
     ]
 
-    text = "".join(list_bodies(probes, create_client(scene.viewer), scene))
+    text = "".join(list_bodies(probes, create_client(dataset.viewer), dataset))
 
-    assert str(scene.owner.id) not in text
+    assert str(dataset.owner.id) not in text

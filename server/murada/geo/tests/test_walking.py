@@ -20,10 +20,12 @@ ROUNDING_M = 1.5
 junction_indexes = st.integers(0, 4)
 offsets = st.integers(0, 40).map(lambda tenths: tenths / 10)
 street_cells = st.tuples(junction_indexes, offsets) | st.tuples(offsets, junction_indexes)
-stop_lists = st.lists(street_cells, min_size=2, max_size=8).map(lambda cells: locate(*cells))
+stop_lists = st.lists(street_cells, min_size=2, max_size=8).map(
+    lambda cells: list_cell_positions(*cells)
+)
 
 
-def locate(*cells):
+def list_cell_positions(*cells):
     return [Position(*get_grid_position(*cell)) for cell in cells]
 
 
@@ -79,7 +81,7 @@ def test_best_order_is_never_longer_than_the_given_order(stops):
 
 
 def test_best_order_keeps_the_first_stop_and_removes_backtracking():
-    order, walk = compute_best_walk(locate((1, 0), (4, 0), (2, 0), (3, 0)))
+    order, walk = compute_best_walk(list_cell_positions((1, 0), (4, 0), (2, 0), (3, 0)))
 
     assert (order, walk.distance_m) == ([0, 2, 3, 1], 300)
 
@@ -91,47 +93,51 @@ def test_best_order_works_without_streets():
 
 
 def test_stops_on_one_edge_are_joined_without_a_spike_to_its_junction():
-    assert compute_walk(locate((0.7, 0.1), (0.3, -0.1))).distance_m == 40
+    assert compute_walk(list_cell_positions((0.7, 0.1), (0.3, -0.1))).distance_m == 40
 
 
 def test_stops_that_snap_to_one_point_give_a_line_of_two_vertices():
-    [leg] = compute_walk(locate((-0.2, -0.1), (-0.1, -0.2))).legs
+    [leg] = compute_walk(list_cell_positions((-0.2, -0.1), (-0.1, -0.2))).legs
 
     assert (len(decode_line(leg.geometry)), leg.distance_m) == (2, 0)
 
 
 def test_stop_over_200_m_from_a_way_gives_the_approximate_line():
-    walk = compute_walk(locate((0, 0), (0, -2.1)))
+    walk = compute_walk(list_cell_positions((0, 0), (0, -2.1)))
 
     assert (walk.is_approximate, walk.should_retry, walk.distance_m) == (True, False, 210)
 
 
 def test_unreachable_leg_gives_the_approximate_line():
     document = build_grid()
-    document.add_way(locate((6, 0), (6, 25)), {"highway": "residential"})
+    document.add_way(list_cell_positions((6, 0), (6, 25)), {"highway": "residential"})
     import_document(document)
 
-    assert compute_walk(locate((4, 0), (6, 0))).is_approximate
+    assert compute_walk(list_cell_positions((4, 0), (6, 0))).is_approximate
 
 
 def test_detour_beyond_the_first_search_margin_is_found():
     document = build_grid()
     for corners in pairwise([(4, 4), (4, 15), (7, 15), (7, 0)]):
-        document.add_way(locate(*corners), {"highway": "residential"})
+        document.add_way(list_cell_positions(*corners), {"highway": "residential"})
     import_document(document)
 
-    assert compute_walk(locate((4, 0), (7, 0))).distance_m == pytest.approx(3300, abs=2)
+    assert compute_walk(list_cell_positions((4, 0), (7, 0))).distance_m == pytest.approx(
+        3300, abs=2
+    )
 
 
 def test_shortcut_beyond_the_first_search_margin_beats_a_winding_way():
     document = build_grid()
     zigzag = [(4 + index / 4, -3 * (index % 2)) for index in range(13)]
-    document.add_way(locate(*zigzag), {"highway": "path"})
+    document.add_way(list_cell_positions(*zigzag), {"highway": "path"})
     for corners in pairwise([(4, 4), (4, 6), (7, 6), (7, 0)]):
-        document.add_way(locate(*corners), {"highway": "residential"})
+        document.add_way(list_cell_positions(*corners), {"highway": "residential"})
     import_document(document)
 
-    assert compute_walk(locate((4, 0), (7, 0))).distance_m == pytest.approx(1500, abs=2)
+    assert compute_walk(list_cell_positions((4, 0), (7, 0))).distance_m == pytest.approx(
+        1500, abs=2
+    )
 
 
 def test_timeout_gives_the_approximate_line_and_asks_for_a_retry(monkeypatch):
@@ -142,13 +148,13 @@ def test_timeout_gives_the_approximate_line_and_asks_for_a_retry(monkeypatch):
         lambda *args, **kwargs: connection.cursor().execute("SELECT pg_sleep(5)"),
     )
 
-    walk = compute_walk(locate((0, 0), (3, 4)))
+    walk = compute_walk(list_cell_positions((0, 0), (3, 4)))
 
     assert (walk.is_approximate, walk.should_retry, walk.distance_m) == (True, True, 500)
 
 
 def test_timeout_setting_does_not_outlast_the_routing():
-    compute_walk(locate((0, 0), (3, 4)))
+    compute_walk(list_cell_positions((0, 0), (3, 4)))
 
     with connection.cursor() as cursor:
         cursor.execute("SHOW statement_timeout")
@@ -156,7 +162,7 @@ def test_timeout_setting_does_not_outlast_the_routing():
 
 
 def test_reorder_routes_only_the_new_legs(find_legs_spy):
-    a, b, c, d = locate((0, 0), (1, 1), (2, 2), (3, 3))
+    a, b, c, d = list_cell_positions((0, 0), (1, 1), (2, 2), (3, 3))
     compute_walk([a, b, c, d])
 
     compute_walk([a, b, d, c])
@@ -165,7 +171,7 @@ def test_reorder_routes_only_the_new_legs(find_legs_spy):
 
 
 def test_reimport_invalidates_the_cached_legs():
-    stops = locate((0, 0), (1, 1))
+    stops = list_cell_positions((0, 0), (1, 1))
     compute_walk(stops)
     document = build_grid()
     document.add_way(stops, {"highway": "footway"})
@@ -181,4 +187,4 @@ def test_routing_works_while_redis_is_down():
     )
 
     with mock.patch.object(leg_cache, "cache", broken_cache):
-        assert compute_walk(locate((0, 0), (1, 1))).distance_m == 200
+        assert compute_walk(list_cell_positions((0, 0), (1, 1))).distance_m == 200

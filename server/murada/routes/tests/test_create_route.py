@@ -79,7 +79,7 @@ def test_invalid_stops_get_a_code_that_names_the_cause(user_client, mural_ids, e
 @pytest.mark.parametrize(
     ("route_visibility", "mural_visibility", "relation", "expected_code"),
     [
-        ("public", "public", "stranger", None),
+        ("public", "public", "non_follower", None),
         ("public", "followers", "owner", "stop_not_visible_to_audience"),
         ("public", "private", "owner", "stop_not_visible_to_audience"),
         ("followers", "followers", "owner", None),
@@ -87,7 +87,7 @@ def test_invalid_stops_get_a_code_that_names_the_cause(user_client, mural_ids, e
         ("followers", "private", "owner", "stop_not_visible_to_audience"),
         ("private", "private", "owner", None),
         ("private", "followers", "follower", None),
-        ("private", "followers", "stranger", "stop_not_found"),
+        ("private", "followers", "non_follower", "stop_not_found"),
         ("private", "private", "follower", "stop_not_found"),
     ],
 )

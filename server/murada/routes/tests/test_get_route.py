@@ -17,7 +17,7 @@ pytestmark = pytest.mark.django_db
 @pytest.mark.parametrize(
     ("fields", "expected_roles"),
     [
-        ({"visibility": "public"}, {"guest", "stranger", "follower", "owner"}),
+        ({"visibility": "public"}, {"guest", "non_follower", "follower", "owner"}),
         ({"visibility": "followers"}, {"follower", "owner"}),
         ({"visibility": "private"}, {"owner"}),
         ({"status": "hidden"}, {"owner"}),
@@ -29,7 +29,7 @@ def test_only_the_audience_opens_a_route(create_client, fields, expected_roles, 
     route = RouteFactory(murals=create_grid_murals(2), **fields)
     viewers = {
         "guest": None,
-        "stranger": UserFactory(),
+        "non_follower": UserFactory(),
         "follower": UserFollowFactory(followee=route.owner).follower,
         "blocked": BlockFactory(blocker=route.owner).blocked,
         "owner": route.owner,

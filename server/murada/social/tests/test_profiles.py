@@ -92,7 +92,7 @@ def test_private_profile_hides_its_content_from_a_pending_follower(user, user_cl
 
 
 @pytest.mark.parametrize("list_name", LIST_NAMES)
-def test_private_profile_list_is_empty_for_a_stranger(user_client, private_user, list_name):
+def test_private_profile_list_is_empty_for_a_non_follower(user_client, private_user, list_name):
     assert list_result_ids(user_client, f"/users/{private_user.handle}/{list_name}") == []
 
 

@@ -17,7 +17,7 @@ from murada.notifications.models import Notification
 from murada.routes.models import Route, RouteSave
 from murada.routes.tests.factories import RouteFactory
 
-ROLES = ["guest", "stranger", "pending_follower", "follower", "blocked", "owner", "moderator"]
+ROLES = ["guest", "non_follower", "pending_follower", "follower", "blocked", "owner", "moderator"]
 FIELDS_BY_STATE = {
     "public": {},
     "followers": {"visibility": "followers"},
@@ -32,7 +32,7 @@ LAT, LNG = 41.400123, 2.198456
 
 
 @dataclass
-class Scene:
+class Dataset:
     viewer: User | None
     owner: User
     mural: Mural
@@ -57,12 +57,12 @@ def create_viewer(role, owner):
     return viewer
 
 
-def create_scene(role, state, **mural_fields):
+def create_dataset(role, state, **mural_fields):
     owner, third_user = UserFactory.create_batch(2)
     viewer = create_viewer(role, owner)
     neighbours = [MuralFactory(owner=third_user, lat=LAT + step) for step in (0.002, 0.004)]
     mural = _create_marked_mural(owner, **mural_fields)
-    scene = Scene(
+    dataset = Dataset(
         viewer=viewer,
         owner=owner,
         mural=mural,
@@ -73,9 +73,9 @@ def create_scene(role, state, **mural_fields):
         viewer_route=viewer and RouteFactory(owner=viewer, visibility="private", murals=neighbours),
     )
     if viewer:
-        _connect_viewer(scene, actor=third_user)
-    _apply_state(scene, state)
-    return scene
+        _connect_viewer(dataset, actor=third_user)
+    _apply_state(dataset, state)
+    return dataset
 
 
 def _create_marked_mural(owner, **fields):
@@ -90,8 +90,8 @@ def _create_marked_mural(owner, **fields):
     return mural
 
 
-def _connect_viewer(scene, actor):
-    viewer, mural, route = scene.viewer, scene.mural, scene.route
+def _connect_viewer(dataset, actor):
+    viewer, mural, route = dataset.viewer, dataset.mural, dataset.route
     MuralSave.objects.create(user=viewer, mural=mural)
     RouteSave.objects.create(user=viewer, route=route)
     Sighting.objects.create(user=viewer, mural=mural, state="seen", seen_at=timezone.now())
@@ -99,9 +99,9 @@ def _connect_viewer(scene, actor):
     Notification.objects.create(recipient=viewer, actor=actor, type="new_route", route=route)
 
 
-def _apply_state(scene, state):
-    for item in (scene.mural, scene.route):
+def _apply_state(dataset, state):
+    for item in (dataset.mural, dataset.route):
         type(item).objects.filter(id=item.id).update(**FIELDS_BY_STATE[state])
         if state == "hidden":
             add_reports(item)
-    murals_changed.send(Mural, mural_ids=[scene.mural.id])
+    murals_changed.send(Mural, mural_ids=[dataset.mural.id])
