@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from murada.accounts.models import User
+from murada.accounts.models.content import match_audience
 from murada.accounts.models.user import NotificationType
 from murada.murals.models import Mural
 from murada.notifications.models import Notification
@@ -42,7 +43,8 @@ def create_notification(
 def notify_credited_artist(*, mural: Mural) -> None:
     if mural.artist is None or mural.owner_id is None:
         return
-    if Mural.objects.filter_listed(mural.artist).filter(id=mural.id).exists():
+    # The status does not matter: the list omits the notification while the mural is hidden.
+    if Mural.objects.filter(match_audience(mural.artist), id=mural.id).exists():
         create_notification(
             recipient_id=mural.artist_id,
             notification_type=NotificationType.CREDIT,

@@ -3,9 +3,10 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from murada.accounts.services.users import update_user
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
 from murada.murals.models import Mural
-from murada.murals.services.murals import update_mural
+from murada.murals.services.murals import set_mural_hidden, update_mural
 from murada.murals.services.publishing import apply_photo_states
 from murada.murals.signals import mural_credited, mural_published
 from murada.murals.tests.factories import MuralFactory
@@ -105,6 +106,19 @@ def test_artist_is_notified_when_a_private_mural_becomes_public(user, publish_mu
     update_mural(owner=mural.owner, mural_id=mural.id, visibility="public")
 
     assert list_notified_users("credit") == [user]
+
+
+@pytest.mark.parametrize(("is_hidden", "expected_count"), [(True, 0), (False, 1)])
+def test_credit_set_on_a_hidden_mural_is_listed_once_it_is_restored(
+    user_client, user, is_hidden, expected_count
+):
+    update_user(user=user, is_artist=True)
+    mural = MuralFactory(status="hidden")
+    update_mural(owner=mural.owner, mural_id=mural.id, artist_id=user.id)
+
+    set_mural_hidden(mural_id=mural.id, is_hidden=is_hidden)
+
+    assert len(user_client.get("/notifications").json()["results"]) == expected_count
 
 
 def test_repeated_credit_notifies_followers_once(publish_mural, run_jobs):
