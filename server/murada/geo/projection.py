@@ -9,12 +9,22 @@ MERCATOR_RADIUS_M = 6_378_137
 MAX_MERCATOR_LAT = 85.051129
 
 
-def project_point(*, lat: float, lng: float) -> Point:
-    """Project a WGS 84 position, clamping lat to the range that Mercator covers."""
+def project_lat(lat: float) -> float:
+    """Return y on the unit sphere, from -pi to pi, clamping lat to the range of Mercator."""
     clamped_lat = max(-MAX_MERCATOR_LAT, min(MAX_MERCATOR_LAT, lat))
+    return math.asinh(math.tan(math.radians(clamped_lat)))
+
+
+def unproject_lat(y: float) -> float:
+    """The inverse of project_lat."""
+    return math.degrees(math.atan(math.sinh(y)))
+
+
+def project_point(*, lat: float, lng: float) -> Point:
+    """Project a WGS 84 position."""
     return Point(
         MERCATOR_RADIUS_M * math.radians(lng),
-        MERCATOR_RADIUS_M * math.asinh(math.tan(math.radians(clamped_lat))),
+        MERCATOR_RADIUS_M * project_lat(lat),
         srid=MERCATOR_SRID,
     )
 
@@ -22,7 +32,7 @@ def project_point(*, lat: float, lng: float) -> Point:
 def unproject_point(point: Point) -> tuple[float, float]:
     """Return the (lat, lng) of a Mercator point."""
     return (
-        math.degrees(math.atan(math.sinh(point.y / MERCATOR_RADIUS_M))),
+        unproject_lat(point.y / MERCATOR_RADIUS_M),
         math.degrees(point.x / MERCATOR_RADIUS_M),
     )
 

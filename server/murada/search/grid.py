@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from murada.common.geometry import Position
 from murada.common.spatial import BoundingBox
-from murada.geo.projection import MAX_MERCATOR_LAT
+from murada.geo.projection import project_lat, unproject_lat
 from murada.murals.models.ranking import GRID_BITS, GRID_SIZE
 
 # A 512 pt tile holds 8 x 8 cells of 64 pt.
@@ -38,7 +38,7 @@ class CellTotal:
     def centroid(self) -> Position:
         x_fraction = self.grid_x_sum / self.mural_count / GRID_SIZE
         y_fraction = self.grid_y_sum / self.mural_count / GRID_SIZE
-        lat = math.degrees(math.atan(math.sinh(math.pi * (1 - 2 * y_fraction))))
+        lat = unproject_lat(math.pi * (1 - 2 * y_fraction))
         return Position(round(lat, 6), round(x_fraction * 360 - 180, 6))
 
 
@@ -86,8 +86,7 @@ def _get_column(lng: float, level: int) -> int:
 
 
 def _get_row(lat: float, level: int) -> int:
-    clamped_lat = max(-MAX_MERCATOR_LAT, min(MAX_MERCATOR_LAT, lat))
-    return _get_index((1 - math.asinh(math.tan(math.radians(clamped_lat))) / math.pi) / 2, level)
+    return _get_index((1 - project_lat(lat) / math.pi) / 2, level)
 
 
 def _get_index(fraction: float, level: int) -> int:
