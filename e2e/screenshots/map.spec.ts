@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { listMurals } from "@/lib/api/generated/sdk.gen";
 import { createAccount, startSession } from "../support/accounts";
 import { createEmptyArea, POBLENOU, publishMural } from "../support/content";
 import { defineScreenshots } from "../support/screenshots";
@@ -9,20 +10,26 @@ const buildMapUrl = ({ lat, lng }: typeof POBLENOU, zoom: number) =>
 defineScreenshots("map", async ({ openApp, t, capture }) => {
   const account = await startSession("marta@example.com");
   const page = await openApp("/", { account, position: POBLENOU });
-  const pins = page.getByRole("button", { name: t("map.pin", { name: "" }) });
-  await expect(pins.first()).toBeVisible();
+  const query = { ...POBLENOU, sort: "nearest" } as const;
+  const [nearestMural] = (await listMurals({ client: account.client, query })).data.results;
+  const nearestPin = page.getByRole("button", {
+    name: t("map.pin", { name: nearestMural?.title }),
+  });
+  await expect(nearestPin).toBeVisible();
   await capture(page, "map");
 
-  await page.getByRole("button", { name: t("map.routes"), exact: true }).click();
-  await expect(page.getByRole("group", { name: t("map.routesInView") })).toBeVisible();
-  await capture(page, "map-routes");
-
-  await page.getByRole("button", { name: t("map.routes"), exact: true }).click();
-  await pins.first().click();
+  await nearestPin.click();
   await capture(page, "map-card");
 
   await page.context().setOffline(true);
   await capture(page, "map-card-offline");
+});
+
+defineScreenshots("map of routes", async ({ openApp, t, capture }) => {
+  const page = await openApp("/", { position: POBLENOU });
+  await page.getByRole("button", { name: t("map.routes"), exact: true }).click();
+  await expect(page.getByRole("group", { name: t("map.routesInView") })).toBeVisible();
+  await capture(page, "map-routes");
 });
 
 defineScreenshots("map of the city", async ({ openApp, t, capture }) => {

@@ -15,10 +15,12 @@ const requestMail = async (page: Page) => {
   return readSignInMail(email);
 };
 
-// A title field's example can equal the title of a sample route, which is not a label.
+// Another test's route can bear an example or a default title, which is content and not a label.
+const CONTENT_KEYS = ["titlePlaceholder", "yourWalk"];
+
 const listTexts = (catalog: object): string[] =>
   Object.entries(catalog)
-    .filter(([key]) => key !== "titlePlaceholder")
+    .filter(([key]) => !CONTENT_KEYS.includes(key))
     .flatMap(([, value]) => (typeof value === "string" ? value : listTexts(value)));
 
 /** Returns the page's texts, accessible labels and placeholders that exist only in English. */
