@@ -18,6 +18,7 @@ PROFILE_FIELDS = (
     *("profile_public", "show_location", "disabled_notification_types"),
 )
 CONTENT_FIELDS = ("id", "title", "description", "theme", "visibility", "status", "created_at")
+REPORT_FIELDS = ("target_type", "target_id", "reason", "note", "created_at")
 MURAL_FIELDS = ("lat", "lng", "address", "style", "artist_name", "created_date", "published_at")
 
 
@@ -46,6 +47,7 @@ def get_record_lists(user: User) -> dict[str, Iterator[Any]]:
         "following": following.values("status", "created_at", handle=F("followee__handle")),
         "followers": followers.values("status", "created_at", handle=F("follower__handle")),
         "blocked": user.outgoing_blocks.values("created_at", handle=F("blocked__handle")),
+        "reports": user.sent_reports.values(*REPORT_FIELDS),
         "sessions": user.sessions.values("created_at", "refreshed_at"),
     }
     return {

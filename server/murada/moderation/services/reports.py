@@ -32,8 +32,11 @@ def create_report(
     report = target.reports.create(
         id=report_id, reporter=reporter, target_type=target_type, reason=reason, note=note
     )
-    target.open_report_count = target.reports.filter(state=ReportState.OPEN).count()
+    open_reports = target.reports.filter(state=ReportState.OPEN)
+    target.open_report_count = open_reports.count()
     target.save(update_fields=["open_report_count"])
-    if target.open_report_count >= AUTO_HIDE_REPORT_COUNT and not target.is_auto_hide_exempt:
+    # A deleted account does not count, or one address could report again after each new sign-up.
+    reporter_count = open_reports.filter(reporter__isnull=False).count()
+    if reporter_count >= AUTO_HIDE_REPORT_COUNT and not target.is_auto_hide_exempt:
         set_target_hidden(target=target, is_hidden=True)
     return report

@@ -74,3 +74,13 @@ def test_reports_past_the_rate_get_429(user_client, monkeypatch):
     post_report(user_client, MuralFactory())
 
     assert post_report(user_client, MuralFactory()).status_code == 429
+
+
+def test_reports_of_deleted_accounts_do_not_count_towards_hiding(user_client):
+    mural = MuralFactory()
+    add_reports(mural, 2)
+    Report.objects.update(reporter=None)
+
+    post_report(user_client, mural)
+
+    assert get_status(mural) == "active"

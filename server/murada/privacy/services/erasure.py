@@ -65,6 +65,8 @@ def _erase_user(user: User, mural_disposal: str) -> None:
         _remove_reaction(MuralSave, "save_count", user, mural_id)
     for mural_id in user.comments.values_list("mural_id", flat=True).distinct():
         recount_comments(mural_id=mural_id)
+    # The reports stay, without their reporter, so that the moderators' queue loses no item.
+    user.sent_reports.update(note="")
     user.delete()
 
 

@@ -165,3 +165,12 @@ def test_command_deletes_account_by_email(user, run_jobs):
         call_command("delete_account", user.email.upper(), "--murals=delete")
 
     assert not User.objects.exists()
+
+
+def test_sent_reports_lose_their_reporter_and_note(user, delete_account):
+    mural = MuralFactory()
+    user.sent_reports.create(target_type="mural", mural=mural, reason="spam", note="My neighbour")
+
+    delete_account()
+
+    assert list(mural.reports.values_list("reporter", "note")) == [(None, "")]

@@ -99,3 +99,9 @@ def test_deleted_murals_are_left_out(user, user_client):
 
 def test_guest_gets_401(guest_client):
     assert guest_client.get("/me/export").status_code == 401
+
+
+def test_archive_holds_the_users_reports(user, user_client):
+    user.sent_reports.create(target_type="mural", mural=MuralFactory(), reason="spam", note="Ad")
+
+    assert [record["note"] for record in download_records(user_client, "reports")] == ["Ad"]
