@@ -8,30 +8,29 @@ import {
   updateRouteAction,
 } from "@/lib/outbox/actions/route-actions";
 import { discardWrite, enqueueWrite } from "@/lib/outbox/outbox";
+import { removeWrite, sendReadyWrites } from "@/lib/outbox/outbox-sender";
 import { getEntityKey, getWrites, type PendingWrite } from "@/lib/outbox/outbox-store";
 
 export const selectRouteWrites = (writes: PendingWrite[], routeId: string): PendingWrite[] =>
   writes.filter((write) => getEntityKey(write) === getRouteEntityKey({ routeId }));
 
-const discardWrites = (writes: PendingWrite[]) =>
-  Promise.all(writes.map(({ id }) => discardWrite(id)));
-
 /** Saves a whole route. It replaces the route's refused writes, which the user has corrected. */
 export const enqueueRouteSave = async (payload: SaveRoutePayload, isNew: boolean) => {
-  const refusedWrites = selectRouteWrites(getWrites(), payload.routeId).filter(
-    ({ failure }) => failure?.isRefusal,
-  );
-  const needsCreate =
-    isNew || refusedWrites.some(({ action }) => action === createRouteAction.name);
-  await discardWrites(refusedWrites);
-  await enqueueWrite(needsCreate ? createRouteAction : updateRouteAction, payload);
+  const writes = selectRouteWrites(getWrites(), payload.routeId);
+  const refusedWrites = writes.filter(({ failure }) => failure?.isRefusal);
+  const isCreateRefused = refusedWrites.some(({ action }) => action === createRouteAction.name);
+  // Stored first: if the disk is full, the refused writes must remain.
+  await enqueueWrite(isNew || isCreateRefused ? createRouteAction : updateRouteAction, payload);
+  await Promise.all((isCreateRefused ? writes : refusedWrites).map(removeWrite));
+  sendReadyWrites();
 };
 
 /** Drops the route's unsent writes, so that a route deleted offline is never published. */
 export const enqueueRouteDeletion = async ({ id, title }: Pick<RouteSummary, "id" | "title">) => {
-  await discardWrites(
-    selectRouteWrites(getWrites(), id).filter(({ state }) => state !== "sending"),
+  const unsentWrites = selectRouteWrites(getWrites(), id).filter(
+    ({ state }) => state !== "sending",
   );
+  await Promise.all(unsentWrites.map((write) => discardWrite(write.id)));
   await enqueueWrite(deleteRouteAction, { routeId: id, title });
   removeFromCachedLists(id);
 };
