@@ -6,6 +6,7 @@ import type { Failure } from "@/lib/api/errors";
 import { retryWrite } from "@/lib/outbox/outbox";
 import type { PendingWrite } from "@/lib/outbox/outbox-store";
 import { confirmDiscard } from "@/shared/offline/confirm-discard";
+import { getCorrectionPath } from "@/shared/offline/write-status/correction-path";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
@@ -15,7 +16,7 @@ type FailedWriteActionsProps = { write: PendingWrite; failure: Failure };
 
 export const FailedWriteActions = ({ write, failure }: FailedWriteActionsProps) => {
   const { t } = useTranslation();
-  const { editPath } = write.definition.describe(write.payload, t);
+  const correctionPath = getCorrectionPath(write);
 
   return (
     <Column gap="sm">
@@ -23,11 +24,11 @@ export const FailedWriteActions = ({ write, failure }: FailedWriteActionsProps) 
         {t("offline.status.failed", { reason: getFailureMessage(failure) })}
       </Text>
       <Row shouldWrap>
-        {failure.isRefusal && editPath ? (
+        {correctionPath ? (
           <Button
             isCompact
             label={t("common.edit")}
-            onPress={() => router.push(editPath as Href)}
+            onPress={() => router.push(correctionPath as Href)}
           />
         ) : null}
         <Button

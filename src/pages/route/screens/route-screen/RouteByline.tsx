@@ -13,8 +13,10 @@ import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 
+type RouteBylineProps = { route: RouteDetail; canEdit: boolean };
+
 /** The creator and follower count, beside follow or edit, save and share. */
-export const RouteByline = ({ route }: { route: RouteDetail }) => {
+export const RouteByline = ({ route, canEdit }: RouteBylineProps) => {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const { isFollowing, followerCount, toggle: toggleFollow } = useRouteFollow(route);
@@ -37,7 +39,7 @@ export const RouteByline = ({ route }: { route: RouteDetail }) => {
             onPress={toggleFollow}
           />
         )}
-        {route.can_edit && (
+        {canEdit && (
           <Button isCompact label={t("common.edit")} onPress={() => openRouteEditor(route.id)} />
         )}
         <IconButton

@@ -7,6 +7,7 @@ import { RouteByline } from "@/pages/route/screens/route-screen/RouteByline";
 import { RouteNotices } from "@/pages/route/screens/route-screen/RouteNotices";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { OfflineRouteBadge } from "@/shared/offline/offline-route-badge/OfflineRouteBadge";
+import { getCorrectionPath } from "@/shared/offline/write-status/correction-path";
 import { WriteStatus } from "@/shared/offline/write-status/WriteStatus";
 import { Column } from "@/shared/ui/column/Column";
 import { Stat } from "@/shared/ui/stat/Stat";
@@ -21,6 +22,7 @@ export const RouteOverview = ({ route, writes: [nextWrite] }: RouteOverviewProps
   const { t } = useTranslation();
   const styles = useStyles();
   const { theme, visibility } = route;
+  const hasStatusEditButton = Boolean(nextWrite && getCorrectionPath(nextWrite));
 
   return (
     <Column gap="md" style={styles.overview}>
@@ -38,7 +40,7 @@ export const RouteOverview = ({ route, writes: [nextWrite] }: RouteOverviewProps
         </Text>
       </Column>
       {nextWrite && <WriteStatus write={nextWrite} />}
-      <RouteByline route={route} />
+      <RouteByline route={route} canEdit={route.can_edit && !hasStatusEditButton} />
       <LineStats line={route} style={styles.stats}>
         <Stat value={String(route.stop_count)} label={t("route.stats.stops")} />
       </LineStats>
