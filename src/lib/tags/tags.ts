@@ -1,5 +1,5 @@
 /** Splits typed text at commas and `#`, into names in the form that the server stores. */
-export const parseTags = (text: string): string[] =>
+const parseTags = (text: string): string[] =>
   text
     .split(/[,#]/)
     .map((name) => name.trim().toLowerCase().replace(/\s+/g, " "))
@@ -8,3 +8,12 @@ export const parseTags = (text: string): string[] =>
 export const appendTags = (tags: string[], text: string): string[] => [
   ...new Set([...tags, ...parseTags(text)]),
 ];
+
+/** Returns the name of the first limit in `limits` that `tags` exceed, if any. */
+export const findExceededTagLimit = (
+  tags: string[],
+  limits: { tagCount: number; tagLength: number },
+) => {
+  if (tags.length > limits.tagCount) return "tagCount";
+  return tags.some((name) => name.length > limits.tagLength) ? "tagLength" : undefined;
+};

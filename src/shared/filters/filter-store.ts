@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { requireAccount } from "@/lib/auth/guest-prompt";
 import { subscribeToUserChange } from "@/lib/auth/session-store";
+import { toggleMember } from "@/lib/collections/toggle-member";
 import {
   DEFAULT_FILTERS,
   FILTER_NAMES,
@@ -27,9 +28,6 @@ export const useFilterStore = create<FilterState>(() => ({
 export const useFilters = (): Filters => useFilterStore((state) => state.filters);
 
 const getFilters = (): Filters => useFilterStore.getState().filters;
-
-const toggleMember = <Member>(members: Member[], member: Member): Member[] =>
-  members.includes(member) ? members.filter((other) => other !== member) : [...members, member];
 
 export const updateFilters = (changes: Partial<Filters>): void =>
   useFilterStore.setState({ filters: { ...getFilters(), ...changes } });

@@ -1,9 +1,9 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import Plus from "lucide-react-native/icons/plus";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
-import { appendTags } from "@/lib/tags/tags";
+import { toggleMember } from "@/lib/collections/toggle-member";
+import { appendTags, findExceededTagLimit } from "@/lib/tags/tags";
 import {
   listNeighbourhoodTags,
   ROUTE_LIMITS,
@@ -12,9 +12,13 @@ import {
 } from "@/pages/route/draft/route-draft";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { Column } from "@/shared/ui/column/Column";
-import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
-import { TextField } from "@/shared/ui/text-field/TextField";
+import { TagInput } from "@/shared/ui/tag-input/TagInput";
+
+const LIMIT_MESSAGE_KEYS = {
+  tagCount: "route.form.tagLimit",
+  tagLength: "route.form.tagTooLong",
+} as const;
 
 type AreasFieldProps = { control: Control<RouteFormValues>; stops: MuralSummary[] };
 
@@ -23,13 +27,10 @@ export const AreasField = ({ control, stops }: AreasFieldProps) => {
   const { t } = useTranslation();
   const { value: chosenTags, onChange: setTags } = useController({ control, name: "tags" }).field;
   const tags = resolveTags(chosenTags, stops);
-  const { tagCount, tagLength } = ROUTE_LIMITS;
 
   const findProblem = (text: string) => {
-    const names = appendTags(tags, text);
-    if (names.length > tagCount) return t("route.form.tagLimit", { count: tagCount });
-    const hasLongName = names.some((name) => name.length > tagLength);
-    return hasLongName ? t("route.form.tagTooLong", { count: tagLength }) : undefined;
+    const limit = findExceededTagLimit(appendTags(tags, text), ROUTE_LIMITS);
+    return limit && t(LIMIT_MESSAGE_KEYS[limit], { count: ROUTE_LIMITS[limit] });
   };
   const { field } = useController({ control, name: "tagText", rules: { validate: findProblem } });
   const { ref: inputRef, value: text, onChange: setText } = field;
@@ -40,32 +41,20 @@ export const AreasField = ({ control, stops }: AreasFieldProps) => {
     setTags(appendTags(tags, text));
     setText("");
   };
-  const toggleTag = (name: string) =>
-    setTags(tags.includes(name) ? tags.filter((tag) => tag !== name) : [...tags, name]);
+  const toggleTag = (name: string) => setTags(toggleMember(tags, name));
 
   return (
     <Column gap="sm">
-      <TextField
+      <TagInput
         ref={inputRef}
         icon={MapPin}
         label={t("route.form.areas")}
         placeholder={t("route.form.areaPlaceholder")}
         error={problem}
         value={text}
-        autoCapitalize="none"
-        returnKeyType="done"
+        addLabel={t("route.form.addArea")}
         onChangeText={setText}
-        onSubmitEditing={addTypedTags}
-        trailing={
-          text ? (
-            <IconButton
-              variant="plain"
-              icon={Plus}
-              label={t("route.form.addArea")}
-              onPress={addTypedTags}
-            />
-          ) : null
-        }
+        onAdd={addTypedTags}
       />
       <Row shouldWrap>
         {[...new Set([...listNeighbourhoodTags(stops), ...tags])].map((name) => (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { GenerateWalkRequest } from "@/lib/api/generated/types.gen";
 import { requireAccount } from "@/lib/auth/guest-prompt";
+import { toggleMember } from "@/lib/collections/toggle-member";
 import { STYLES, THEMES } from "@/lib/i18n/categories";
 import { DurationPicker } from "@/pages/route/screens/walk-planner-screen/DurationPicker";
 import { ResumeWalkRow } from "@/pages/route/screens/walk-planner-screen/ResumeWalkRow";
@@ -34,9 +35,6 @@ type WalkOptionsFormProps = {
   onChange: (options: WalkOptions) => void;
   onSubmit: () => void;
 };
-
-const toggleValue = <Value,>(values: Value[], value: Value) =>
-  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
 export const WalkOptionsForm = ({
   options,
@@ -75,13 +73,13 @@ export const WalkOptionsForm = ({
           label={t("walk.plan.styles")}
           options={STYLES.map((value) => ({ value, label: t(`common.styles.${value}`) }))}
           values={options.styles}
-          onToggle={(style) => changeOptions({ styles: toggleValue(options.styles, style) })}
+          onToggle={(style) => changeOptions({ styles: toggleMember(options.styles, style) })}
         />
         <ChipToggles
           label={t("walk.plan.themes")}
           options={THEMES.map((value) => ({ value, label: t(`common.themes.${value}`) }))}
           values={options.themes}
-          onToggle={(theme) => changeOptions({ themes: toggleValue(options.themes, theme) })}
+          onToggle={(theme) => changeOptions({ themes: toggleMember(options.themes, theme) })}
         />
       </ScrollBody>
       <Footer>

@@ -4,19 +4,17 @@ import { useTranslation } from "react-i18next";
 import { useTagsField } from "@/pages/upload/components/tags-field/useTagsField";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { Column } from "@/shared/ui/column/Column";
-import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
-import { TextField } from "@/shared/ui/text-field/TextField";
+import { TagInput } from "@/shared/ui/tag-input/TagInput";
 
 export const TagsField = () => {
   const { t } = useTranslation();
   const { tags, text, inputRef, error, suggestions, changeText, addTags, removeTag } =
     useTagsField();
-  const addTypedTags = () => addTags(text);
 
   return (
     <Column gap="sm">
-      <TextField
+      <TagInput
         ref={inputRef}
         icon={Hash}
         label={t("upload.details.tags")}
@@ -24,22 +22,9 @@ export const TagsField = () => {
         hint={tags.length === 0 ? t("upload.details.tagsHint") : undefined}
         error={error}
         value={text}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-        submitBehavior={text ? "submit" : "blurAndSubmit"}
+        addLabel={t("upload.details.addTag")}
         onChangeText={changeText}
-        onSubmitEditing={addTypedTags}
-        trailing={
-          text ? (
-            <IconButton
-              variant="plain"
-              icon={Plus}
-              label={t("upload.details.addTag")}
-              onPress={addTypedTags}
-            />
-          ) : null
-        }
+        onAdd={() => addTags(text)}
       />
       <Row shouldWrap>
         {tags.map((name) => (

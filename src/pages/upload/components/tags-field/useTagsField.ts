@@ -2,12 +2,16 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { listTagsOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
-import { appendTags } from "@/lib/tags/tags";
+import { appendTags, findExceededTagLimit } from "@/lib/tags/tags";
 import { MURAL_LIMITS, type MuralFormValues } from "@/pages/upload/form/mural-form";
 import { useMuralForm, useMuralValue } from "@/pages/upload/hooks/useMuralForm";
 import { useSuggestionQuery } from "@/pages/upload/hooks/useSuggestionQuery";
 
 const MAX_SUGGESTION_COUNT = 6;
+const LIMIT_MESSAGE_KEYS = {
+  tagCount: "upload.details.tagLimit",
+  tagLength: "upload.details.tagTooLong",
+} as const;
 
 const useTagSuggestions = (text: string): string[] => {
   const recentTags = useMuralValue("recentTags");
@@ -26,10 +30,8 @@ export const useTagsField = () => {
   const tags = useMuralValue("tags");
 
   const findProblem = (names: string[]) => {
-    const { tagCount, tagLength } = MURAL_LIMITS;
-    if (names.length > tagCount) return t("upload.details.tagLimit", { count: tagCount });
-    const hasLongName = names.some((name) => name.length > tagLength);
-    return hasLongName ? t("upload.details.tagTooLong", { count: tagLength }) : undefined;
+    const limit = findExceededTagLimit(names, MURAL_LIMITS);
+    return limit && t(LIMIT_MESSAGE_KEYS[limit], { count: MURAL_LIMITS[limit] });
   };
 
   const { field, fieldState } = useController<MuralFormValues, "tagText">({
