@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { getDistanceOrigin } from "@/lib/geo/last-area-store";
+import { getDistanceOrigin } from "@/lib/geo/distance-origin";
 import { WalkPlannerScreen } from "@/pages/route/screens/walk-planner-screen/WalkPlannerScreen";
 
 const WalkPlannerRoute = () => {

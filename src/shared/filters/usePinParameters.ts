@@ -1,6 +1,6 @@
+import { useDistanceOrigin } from "@/lib/geo/distance-origin";
 import { buildMuralParameters, type MuralParameters } from "@/shared/filters/filter-parameters";
 import { useFilterStore } from "@/shared/filters/filter-store";
-import { useDistanceOrigin } from "@/shared/filters/useDistanceOrigin";
 
 /** The shared filters and the map's search as the query of `listMuralPins`, less bbox and zoom. */
 export const usePinParameters = (): Omit<MuralParameters, "sort"> => {

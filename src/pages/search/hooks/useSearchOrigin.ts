@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { type Coordinates, calculateDistance } from "@/lib/geo/coordinates";
-import { useDistanceOrigin } from "@/shared/filters/useDistanceOrigin";
+import { useDistanceOrigin } from "@/lib/geo/distance-origin";
 import { useUserLocation } from "@/shared/hooks/useUserLocation";
 
 const MINIMUM_MOVE_METERS = 30;

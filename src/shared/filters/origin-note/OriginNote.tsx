@@ -2,7 +2,7 @@ import Crosshair from "lucide-react-native/icons/locate-fixed";
 import MapIcon from "lucide-react-native/icons/map";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { useDistanceOrigin } from "@/shared/filters/useDistanceOrigin";
+import { useDistanceOrigin } from "@/lib/geo/distance-origin";
 import { locateUser } from "@/shared/map/locate-button/locate-user";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Row } from "@/shared/ui/row/Row";

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { RouteSummary } from "@/lib/api/generated/types.gen";
+import { useDistanceOrigin } from "@/lib/geo/distance-origin";
 import { NEARBY_DISTANCE_KM } from "@/pages/search/components/browse-list/useBrowseQueries";
 import { Rail } from "@/pages/search/components/rail/Rail";
 import { SectionTitle } from "@/pages/search/components/section-title/SectionTitle";
 import { RouteCard } from "@/shared/cards/route-card/RouteCard";
-import { useDistanceOrigin } from "@/shared/filters/useDistanceOrigin";
 
 const MAXIMUM_ROUTE_COUNT = 6;
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import { searchPlacesOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
-import { getDistanceOrigin } from "@/lib/geo/last-area-store";
+import { getDistanceOrigin } from "@/lib/geo/distance-origin";
 import { useLanguage } from "@/lib/i18n/language-store";
 import type { HomeCity } from "@/pages/settings/form/home-city";
 import { ListRow } from "@/shared/ui/list-row/ListRow";

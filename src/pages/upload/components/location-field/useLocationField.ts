@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Coordinates } from "@/lib/geo/coordinates";
-import { getDistanceOrigin } from "@/lib/geo/last-area-store";
+import { getDistanceOrigin } from "@/lib/geo/distance-origin";
 import { requestUserPosition } from "@/lib/geo/user-location";
 import {
   findPhotoPosition,

@@ -1,7 +1,10 @@
 import { useShallow } from "zustand/react/shallow";
 import type { Coordinates } from "@/lib/geo/coordinates";
-import { DEFAULT_AREA, useLastAreaStore } from "@/lib/geo/last-area-store";
+import { type Area, DEFAULT_AREA, useLastAreaStore } from "@/lib/geo/last-area-store";
 import { useLocationStore } from "@/lib/geo/user-location";
+
+const selectOrigin = (position: Coordinates | null, area: Area | null): Coordinates =>
+  position ?? (area ?? DEFAULT_AREA).center;
 
 // Four decimals are 11 m, so GPS jitter rarely changes a query key.
 const roundCoordinates = ({ lat, lng }: Coordinates): Coordinates => ({
@@ -10,12 +13,16 @@ const roundCoordinates = ({ lat, lng }: Coordinates): Coordinates => ({
 });
 
 /** The point that distances are measured from: the user's position, or else the map's centre. */
+export const getDistanceOrigin = (): Coordinates =>
+  selectOrigin(useLocationStore.getState().position, useLastAreaStore.getState().area);
+
+/** Subscribes to the distance origin, rounded for use in a query key. */
 export const useDistanceOrigin = (): { origin: Coordinates; isUserPosition: boolean } => {
   const position = useLocationStore(
     useShallow((state) => state.position && roundCoordinates(state.position)),
   );
-  const mapCenter = useLastAreaStore(
-    useShallow((state) => position ?? roundCoordinates((state.area ?? DEFAULT_AREA).center)),
+  const origin = useLastAreaStore(
+    useShallow(({ area }) => roundCoordinates(selectOrigin(position, area))),
   );
-  return { origin: position ?? mapCenter, isUserPosition: position !== null };
+  return { origin, isUserPosition: position !== null };
 };
