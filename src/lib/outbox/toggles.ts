@@ -8,6 +8,8 @@ import { usePendingPayload } from "@/lib/outbox/usePendingWrites";
 
 type Target = { id: string; title: string };
 
+export type SaveTarget = Target & { is_saved: boolean };
+
 /** Corrects a fetched count for the viewer's own pending change. */
 const adjustCount = (count: number, wasOn: boolean, isOn: boolean) =>
   Math.max(0, count + Number(isOn) - Number(wasOn));
@@ -26,7 +28,7 @@ export const useLike = (mural: Target & { is_liked: boolean; like_count: number 
   };
 };
 
-export const useSave = (targetType: ContentKind, target: Target & { is_saved: boolean }) => {
+export const useSave = (targetType: ContentKind, target: SaveTarget) => {
   const { id, title } = target;
   const pending = usePendingPayload(saveAction, ({ targetId }) => targetId === id);
   const isSaved = pending?.isSaved ?? target.is_saved;
@@ -34,7 +36,6 @@ export const useSave = (targetType: ContentKind, target: Target & { is_saved: bo
 
   return {
     isSaved,
-    isPending: pending !== undefined,
     toggle: () => requireAccount(() => enqueueAndReport(saveAction, payload), "save"),
   };
 };
@@ -46,7 +47,6 @@ const useFollow = (targetType: "user" | "route", { id, title }: Target, wasFollo
 
   return {
     isFollowing,
-    isPending: pending !== undefined,
     toggle: () => requireAccount(() => enqueueAndReport(followAction, payload), "follow"),
   };
 };
@@ -71,7 +71,7 @@ type FollowableUser = {
 export const useUserFollow = (user: FollowableUser) => {
   const wasFollowing = user.follow_status !== "none";
   const target = { id: user.id, title: user.display_name };
-  const { isFollowing, isPending, toggle } = useFollow("user", target, wasFollowing);
+  const { isFollowing, toggle } = useFollow("user", target, wasFollowing);
 
   const expectedStatus = user.profile_public === false ? "pending" : "accepted";
   const followedStatus = wasFollowing ? user.follow_status : expectedStatus;
@@ -81,5 +81,5 @@ export const useUserFollow = (user: FollowableUser) => {
     user.follow_status === "accepted",
     status === "accepted",
   );
-  return { status, followerCount, isPending, toggle };
+  return { status, followerCount, toggle };
 };

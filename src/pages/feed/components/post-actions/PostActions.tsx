@@ -7,9 +7,8 @@ import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { useFormatters } from "@/lib/i18n/formatters";
-import { useSave } from "@/lib/outbox/toggles";
 import { useAnimatedLike } from "@/shared/hooks/useAnimatedLike";
-import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { useSaveWithHaptic } from "@/shared/hooks/useSaveWithHaptic";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Text } from "@/shared/ui/text/Text";
@@ -20,14 +19,9 @@ export const PostActions = ({ mural }: { mural: MuralSummary }) => {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const like = useAnimatedLike(mural);
-  const save = useSave("mural", mural);
+  const { isSaved, toggleSave } = useSaveWithHaptic("mural", mural);
   const { title } = mural;
   const likeColor = like.isLiked ? "accentText" : "textPrimary";
-
-  const toggleSave = () => {
-    playHaptic("save");
-    save.toggle();
-  };
 
   return (
     <View style={styles.actions}>
@@ -56,8 +50,8 @@ export const PostActions = ({ mural }: { mural: MuralSummary }) => {
         variant="plain"
         icon={Bookmark}
         label={t("feed.save", { title })}
-        isSelected={save.isSaved}
-        isFilled={save.isSaved}
+        isSelected={isSaved}
+        isFilled={isSaved}
         onPress={toggleSave}
       />
     </View>

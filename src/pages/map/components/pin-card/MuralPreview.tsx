@@ -4,13 +4,12 @@ import Navigation from "lucide-react-native/icons/navigation";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { openDirections } from "@/lib/geo/directions";
-import { useSave } from "@/lib/outbox/toggles";
 import { MuralFacts } from "@/pages/map/components/pin-card/MuralFacts";
 import { MuralCover } from "@/shared/cards/mural-cover/MuralCover";
+import { useSaveWithHaptic } from "@/shared/hooks/useSaveWithHaptic";
 import type { MuralPin } from "@/shared/map/mural-pins/mural-pin";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
-import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
@@ -18,14 +17,10 @@ import { screenMargin, spacing } from "@/theme/scales";
 
 export const MuralPreview = ({ pin }: { pin: MuralPin }) => {
   const { t } = useTranslation();
-  const { isSaved, toggle } = useSave("mural", pin);
+  const { isSaved, toggleSave } = useSaveWithHaptic("mural", pin);
   const isPending = pin.published_at === null;
 
   const openMural = () => router.push(`/m/${pin.id}`);
-  const toggleSave = () => {
-    playHaptic("save");
-    toggle();
-  };
 
   return (
     <Column gap="lg" style={styles.preview}>

@@ -4,25 +4,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { useFormatters } from "@/lib/i18n/formatters";
-import { useSave } from "@/lib/outbox/toggles";
 import { useCommentCount } from "@/pages/mural/comments/useComments";
 import { LikeButton } from "@/pages/mural/components/action-row/LikeButton";
 import { openComments } from "@/pages/mural/mural-links";
+import { useSaveWithHaptic } from "@/shared/hooks/useSaveWithHaptic";
 import { Button } from "@/shared/ui/button/Button";
-import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { Row } from "@/shared/ui/row/Row";
 import { spacing } from "@/theme/scales";
 
 export const ActionRow = ({ mural }: { mural: MuralDetail }) => {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const { isSaved, toggle } = useSave("mural", mural);
+  const { isSaved, toggleSave } = useSaveWithHaptic("mural", mural);
   const commentCount = useCommentCount(mural);
-
-  const toggleSave = () => {
-    playHaptic("save");
-    toggle();
-  };
 
   return (
     <Row align="stretch">

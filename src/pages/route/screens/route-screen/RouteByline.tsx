@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { RouteDetail } from "@/lib/api/generated/types.gen";
 import { useFormatters } from "@/lib/i18n/formatters";
-import { useRouteFollow, useSave } from "@/lib/outbox/toggles";
+import { useRouteFollow } from "@/lib/outbox/toggles";
 import { openRouteEditor } from "@/pages/route/screens/route-screen/route-menu";
 import { getCanShare, shareRoute } from "@/pages/route/share-route";
 import { UserRow } from "@/shared/cards/user-row/UserRow";
+import { useSaveWithHaptic } from "@/shared/hooks/useSaveWithHaptic";
 import { Button } from "@/shared/ui/button/Button";
-import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 
@@ -20,7 +20,7 @@ export const RouteByline = ({ route, canEdit }: RouteBylineProps) => {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const { isFollowing, followerCount, toggle: toggleFollow } = useRouteFollow(route);
-  const { isSaved, toggle: toggleSave } = useSave("route", route);
+  const { isSaved, toggleSave } = useSaveWithHaptic("route", route);
   const followerText = t("route.detail.followers", {
     count: followerCount,
     total: formatCount(followerCount),
@@ -48,10 +48,7 @@ export const RouteByline = ({ route, canEdit }: RouteBylineProps) => {
           isSelected={isSaved}
           isFilled={isSaved}
           label={t("common.save")}
-          onPress={() => {
-            playHaptic("save");
-            toggleSave();
-          }}
+          onPress={toggleSave}
         />
         {getCanShare(route) && (
           <IconButton
