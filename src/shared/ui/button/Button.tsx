@@ -1,11 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { buttonLayout } from "@/shared/ui/button/button-layout";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable, type TouchableProps } from "@/shared/ui/touchable/Touchable";
 import type { ColorName } from "@/theme/colors";
-import { borderWidth, controlHeight, radius, spacing } from "@/theme/scales";
+import { borderWidth, controlHeight, spacing } from "@/theme/scales";
 import { useTheme } from "@/theme/useTheme";
 
 const variants = {
@@ -83,15 +84,11 @@ export const Button = ({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
+    ...buttonLayout,
     gap: spacing.sm,
-    minHeight: controlHeight.regular,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderWidth,
-    borderRadius: radius.control,
   },
   compact: { minHeight: controlHeight.compact, paddingHorizontal: spacing.md },
   flexible: { flex: 1, paddingHorizontal: spacing.sm },

@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 import type { SignInButtonProps } from "@/services/sign-in-provider/types";
+import { buttonLayout } from "@/shared/ui/button/button-layout";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { controlHeight, radius, spacing } from "@/theme/scales";
+import { spacing } from "@/theme/scales";
 
 type VendorButtonProps = SignInButtonProps & {
   label: string;
@@ -42,14 +43,10 @@ export const VendorButton = ({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
+    ...buttonLayout,
     gap: spacing.md,
-    minHeight: controlHeight.regular,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderRadius: radius.control,
   },
   label: { flexShrink: 1 },
 });
