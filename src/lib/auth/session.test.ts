@@ -24,7 +24,7 @@ import { enqueueWrite } from "@/lib/outbox/outbox";
 
 const OTHER_USER_ID = "00000000-0000-4000-8000-000000000002";
 const like = { muralId: "mural-1", title: "La veïna", isLiked: true };
-const muralOptions = () => getMuralOptions({ path: { mural_id: "mural-1" } });
+const buildMuralOptions = () => getMuralOptions({ path: { mural_id: "mural-1" } });
 
 /** Makes `GET /me` reject the current access token, and accept the one that a refresh returns. */
 const expireAccessToken = () => {
@@ -130,7 +130,7 @@ describe("a second user", () => {
   });
 
   it("sees and sends nothing of the user who signed out", async () => {
-    await queryClient.fetchQuery(muralOptions());
+    await queryClient.fetchQuery(buildMuralOptions());
     await loadPhoto(buildPhoto().url, "full");
     await setConnection({ isOnline: false });
     await enqueueWrite(likeAction, like, { "photo.jpg": "file:///picked.jpg" });
@@ -141,7 +141,7 @@ describe("a second user", () => {
     await restartDataLayer();
     await flushTasks();
 
-    expect(queryClient.getQueryData(muralOptions().queryKey)).toBeUndefined();
+    expect(queryClient.getQueryData(buildMuralOptions().queryKey)).toBeUndefined();
     expect(fakeApi.getRequests("PUT /likes")).toEqual([]);
     expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining(USER_ID));
     expect([...getDataFakes().documentFiles.paths, ...getDataFakes().cacheFiles.paths]).toEqual([]);

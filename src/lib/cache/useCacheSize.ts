@@ -17,10 +17,10 @@ export const useCacheSize = () => {
     measureCache().then(setByteCount, () => undefined);
   }, []);
 
-  const clear = async (): Promise<void> => {
+  const clearAndMeasureCache = async (): Promise<void> => {
     await clearCache();
     setByteCount(await measureCache());
   };
 
-  return { byteCount, clear };
+  return { byteCount, clearAndMeasureCache };
 };

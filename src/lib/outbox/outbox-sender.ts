@@ -30,11 +30,11 @@ export const cancelRetryDelay = (id: string): void => {
 
 const scheduleRetry = (id: string, delayMs: number): void => {
   patchWrite(id, { isWaitingToRetry: true });
-  const retry = () => {
+  const endRetryDelay = () => {
     cancelRetryDelay(id);
     sendReadyWrites();
   };
-  retryTimers.set(id, setTimeout(retry, delayMs));
+  retryTimers.set(id, setTimeout(endRetryDelay, delayMs));
 };
 
 export const updateWrite = async (id: string, patch: Partial<OutboxItem>): Promise<void> => {

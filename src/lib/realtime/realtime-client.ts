@@ -78,15 +78,18 @@ export const watchMural = (muralId: string): (() => void) => {
 
 /** Keeps a socket open for the signed-in user, and polls while it is closed. */
 export const startRealtime = (): (() => void) => {
-  const restart = () => {
+  const restartConnection = () => {
     failureCount = 0;
     reconnect();
   };
   const pollTimer = setInterval(() => {
     if (openedAt === null && getCanConnect()) pullNotifications();
   }, POLL_INTERVAL_MS);
-  const unsubscribers = [subscribeToUserChange(restart), subscribeToResume(restart)];
-  restart();
+  const unsubscribers = [
+    subscribeToUserChange(restartConnection),
+    subscribeToResume(restartConnection),
+  ];
+  restartConnection();
 
   return () => {
     for (const unsubscribe of unsubscribers) unsubscribe();

@@ -24,7 +24,7 @@ export const createSqliteRecordStorage = (): RecordStorage => {
     return result;
   };
 
-  const execute = async (statement: string, ...parameters: string[]) => {
+  const executeStatement = async (statement: string, ...parameters: string[]) => {
     await runInOrder((opened) => opened.runAsync(statement, parameters));
   };
 
@@ -38,8 +38,9 @@ export const createSqliteRecordStorage = (): RecordStorage => {
       );
       return rows.map(({ key, value }) => [key, value]);
     },
-    write: (key, value) => execute("REPLACE INTO records (key, value) VALUES (?, ?)", key, value),
-    remove: (key) => execute("DELETE FROM records WHERE key = ?", key),
-    clear: () => execute("DELETE FROM records"),
+    write: (key, value) =>
+      executeStatement("REPLACE INTO records (key, value) VALUES (?, ?)", key, value),
+    remove: (key) => executeStatement("DELETE FROM records WHERE key = ?", key),
+    clear: () => executeStatement("DELETE FROM records"),
   };
 };

@@ -7,8 +7,9 @@ import { queryClient } from "@/lib/cache/query-client";
 import { i18n } from "@/lib/i18n/i18n";
 import { draftRecord, type RouteDraft } from "@/pages/route/draft/route-draft";
 import { createStopFromMural } from "@/pages/route/draft/stop-conversion";
-import { findAdditionProblem, showProblem } from "@/pages/route/draft/stop-rules";
+import { findAdditionError } from "@/pages/route/draft/stop-rules";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
+import { showValidationError } from "@/shared/ui/toast/error-toast";
 
 /** Only a `new` route's draft is stored. A `walk` is a generated one, on its way to be a route. */
 export type DraftMode = "new" | "edit" | "walk";
@@ -59,15 +60,15 @@ export const refreshStop = async ({ id, title, published_at }: MuralSummary): Pr
     // A mural that waits in the outbox is not on the server yet.
     if (!isNotFoundError(error) || published_at === null || !getIsInDraft()) return;
     removeStop(id);
-    showProblem(i18n.t("route.builder.stopUnavailable", { title }));
+    showValidationError(i18n.t("route.builder.stopUnavailable", { title }));
   }
 };
 
 /** Appends `stop`, or shows why it cannot. Returns whether it did. */
 export const addStop = (stop: MuralSummary): boolean => {
-  const problem = findAdditionProblem(getStops(), stop.id);
-  if (problem) {
-    showProblem(problem);
+  const errorMessage = findAdditionError(getStops(), stop.id);
+  if (errorMessage) {
+    showValidationError(errorMessage);
     return false;
   }
   playHaptic("selection");

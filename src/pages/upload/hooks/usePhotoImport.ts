@@ -19,13 +19,14 @@ export const usePhotoImport = (storePhoto: StorePhoto = async (photo) => photo) 
   const { t } = useTranslation();
   const { getValues, setValue } = useMuralForm();
   const [pendingCount, setPendingCount] = useState(0);
-  const [problem, setProblem] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
   const limitMessage = t("upload.photos.limit", { count: MURAL_LIMITS.photoCount });
 
-  const countFreeSlots = () => MURAL_LIMITS.photoCount - getValues("photos").length - pendingCount;
+  const countRemainingPhotos = () =>
+    MURAL_LIMITS.photoCount - getValues("photos").length - pendingCount;
 
-  const reportProblem = (message: string) => {
-    setProblem(message);
+  const reportError = (message: string) => {
+    setErrorMessage(message);
     playHaptic("error");
     AccessibilityInfo.announceForAccessibility(message);
   };
@@ -33,12 +34,12 @@ export const usePhotoImport = (storePhoto: StorePhoto = async (photo) => photo) 
   const appendPhoto = (photo: FormPhoto) =>
     storePhoto(photo).then(
       (stored) => setValue("photos", [...getValues("photos"), stored], { shouldValidate: true }),
-      (error) => reportProblem(getErrorMessage(error)),
+      (error) => reportError(getErrorMessage(error)),
     );
 
   const importAssets = async (assets: ImagePickerAsset[]) => {
-    const acceptedAssets = assets.slice(0, countFreeSlots());
-    if (acceptedAssets.length < assets.length) reportProblem(limitMessage);
+    const acceptedAssets = assets.slice(0, countRemainingPhotos());
+    if (acceptedAssets.length < assets.length) reportError(limitMessage);
     setPendingCount((count) => count + acceptedAssets.length);
     let unreadableCount = 0;
     // One at a time, because each decoded photo takes a large share of a phone's memory.
@@ -48,21 +49,20 @@ export const usePhotoImport = (storePhoto: StorePhoto = async (photo) => photo) 
       else unreadableCount += 1;
       setPendingCount((count) => count - 1);
     }
-    if (unreadableCount > 0)
-      reportProblem(t("upload.photos.unreadable", { count: unreadableCount }));
+    if (unreadableCount > 0) reportError(t("upload.photos.unreadable", { count: unreadableCount }));
   };
 
   const addPhotos = async (source: PhotoSource): Promise<void> => {
-    if (countFreeSlots() <= 0) return reportProblem(limitMessage);
-    setProblem(undefined);
-    const result = await pickPhotos(source, countFreeSlots());
-    if (result === "failed") return reportProblem(t(`upload.sources.${source}.failed`));
+    if (countRemainingPhotos() <= 0) return reportError(limitMessage);
+    setErrorMessage(undefined);
+    const result = await pickPhotos(source, countRemainingPhotos());
+    if (result === "failed") return reportError(t(`upload.sources.${source}.failed`));
     if (result !== "denied") return importAssets(result);
     const otherSource = await explainDenial(source);
     if (otherSource) await addPhotos(otherSource);
   };
 
-  const clearProblem = () => setProblem(undefined);
+  const clearError = () => setErrorMessage(undefined);
 
-  return { pendingCount, problem, addPhotos, importAssets, clearProblem };
+  return { pendingCount, errorMessage, addPhotos, importAssets, clearError };
 };

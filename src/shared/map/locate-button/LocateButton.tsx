@@ -15,7 +15,7 @@ export const LocateButton = ({ onLocate, style }: LocateButtonProps) => {
   const { t } = useTranslation();
   const [isLocating, setIsLocating] = useState(false);
 
-  const locate = async () => {
+  const handlePress = async () => {
     setIsLocating(true);
     const position = await locateUser();
     setIsLocating(false);
@@ -28,7 +28,7 @@ export const LocateButton = ({ onLocate, style }: LocateButtonProps) => {
       color={isLocating ? "userPosition" : undefined}
       label={t("map.locate")}
       aria-busy={isLocating}
-      onPress={isLocating ? undefined : locate}
+      onPress={isLocating ? undefined : handlePress}
       style={style}
     />
   );

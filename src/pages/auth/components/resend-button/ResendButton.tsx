@@ -24,7 +24,7 @@ export const ResendButton = ({ email, onResent }: { email: string; onResent: () 
     return () => clearInterval(timer);
   }, [isCoolingDown]);
 
-  const resend = () =>
+  const resendLink = () =>
     linkRequest.mutate(email, {
       onSuccess: () => {
         setRemainingSeconds(COOLDOWN_S);
@@ -44,7 +44,7 @@ export const ResendButton = ({ email, onResent }: { email: string; onResent: () 
       }
       isDisabled={isCoolingDown}
       isLoading={linkRequest.isPending}
-      onPress={resend}
+      onPress={resendLink}
     />
   );
 };

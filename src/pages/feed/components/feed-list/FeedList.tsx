@@ -8,7 +8,7 @@ import { listFeedInfiniteOptions } from "@/lib/api/generated/@tanstack/react-que
 import type { FeedItem } from "@/lib/api/generated/types.gen";
 import { usePagedQuery } from "@/lib/api/usePagedQuery";
 import { EmptyFeed } from "@/pages/feed/components/empty-feed/EmptyFeed";
-import { useNewItemsCue } from "@/pages/feed/components/feed-list/useNewItemsCue";
+import { useNewItemsIndicator } from "@/pages/feed/components/feed-list/useNewItemsIndicator";
 import { FeedPost } from "@/pages/feed/components/feed-post/FeedPost";
 import { FeedSkeleton } from "@/pages/feed/components/feed-skeleton/FeedSkeleton";
 import { Button } from "@/shared/ui/button/Button";
@@ -23,7 +23,7 @@ export const FeedList = () => {
   const query = usePagedQuery(listFeedInfiniteOptions());
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const [viewedIds, setViewedIds] = useState<ReadonlySet<string>>(new Set());
-  const cue = useNewItemsCue(listRef, query.data?.pages[0]?.results[0]?.id);
+  const newItemsIndicator = useNewItemsIndicator(listRef, query.data?.pages[0]?.results[0]?.id);
   useScrollToTop(listRef);
 
   return (
@@ -42,15 +42,15 @@ export const FeedList = () => {
           setViewedIds((ids) => new Set([...ids, ...viewableItems.map(({ key }) => key)]))
         }
       />
-      {cue.isVisible && (
+      {newItemsIndicator.isVisible && (
         <Button
           variant="primary"
           isCompact
           aria-live="polite"
           icon={ArrowUp}
           label={t("feed.newItems")}
-          onPress={cue.showNewItems}
-          style={styles.cue}
+          onPress={newItemsIndicator.showNewItems}
+          style={styles.newItemsIndicator}
         />
       )}
     </View>
@@ -59,5 +59,5 @@ export const FeedList = () => {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  cue: { position: "absolute", top: spacing.xxxl + spacing.lg, alignSelf: "center" },
+  newItemsIndicator: { position: "absolute", top: spacing.xxxl + spacing.lg, alignSelf: "center" },
 });

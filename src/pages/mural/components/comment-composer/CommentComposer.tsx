@@ -17,7 +17,7 @@ const COUNTER_THRESHOLD = 400;
 /** Give it the edited comment's id as its `key`, so that an edit starts with the field focused. */
 export const CommentComposer = (props: CommentComposerProps) => {
   const { t } = useTranslation();
-  const { body, length, error, changeBody, submit, cancel } = useCommentComposer(props);
+  const { body, length, error, changeBody, submitComment, cancelEdit } = useCommentComposer(props);
   const isEditing = props.editedComment !== undefined;
   const label = t(isEditing ? "mural.comments.editLabel" : "mural.comments.addLabel");
 
@@ -40,7 +40,7 @@ export const CommentComposer = (props: CommentComposerProps) => {
           icon={isEditing ? Check : SendHorizontal}
           color={length > 0 ? "accentText" : "textTertiary"}
           label={t(isEditing ? "mural.comments.saveEdit" : "mural.comments.send")}
-          onPress={submit}
+          onPress={submitComment}
           style={styles.submitButton}
         />
       }
@@ -48,7 +48,7 @@ export const CommentComposer = (props: CommentComposerProps) => {
   );
 
   return isEditing ? (
-    <Section title={label} action={{ label: t("common.cancel"), onPress: cancel }}>
+    <Section title={label} action={{ label: t("common.cancel"), onPress: cancelEdit }}>
       {field}
     </Section>
   ) : (

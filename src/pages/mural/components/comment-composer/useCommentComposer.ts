@@ -32,7 +32,7 @@ export const useCommentComposer = ({ mural, editedComment, onFinish }: CommentCo
     setSubmitError(undefined);
     setDraft(text);
   };
-  const cancel = () => {
+  const cancelEdit = () => {
     setDraft(undefined);
     onFinish();
   };
@@ -51,14 +51,14 @@ export const useCommentComposer = ({ mural, editedComment, onFinish }: CommentCo
       setSubmitError(getErrorMessage(error));
     }
   };
-  const submit = () => {
+  const submitComment = () => {
     const validationError = validateComment(body);
     setSubmitError(validationError);
     if (validationError) return;
-    if (body.trim() === editedComment?.body) cancel();
+    if (body.trim() === editedComment?.body) cancelEdit();
     else requireAccount(enqueueComment, "comment");
   };
 
   const error = length > MAX_COMMENT_LENGTH ? validateComment(body) : submitError;
-  return { body, length, error, changeBody, submit, cancel };
+  return { body, length, error, changeBody, submitComment, cancelEdit };
 };

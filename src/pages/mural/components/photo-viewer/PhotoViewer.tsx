@@ -20,7 +20,7 @@ import { createThemedStyles } from "@/theme/themed-styles";
 const MAX_SCALE = 5;
 const CLOSING_PULL_DISTANCE = 100;
 
-const closeAfterPull = ({ translateY, released }: VerticalPullOptions) => {
+const closeOnPullRelease = ({ translateY, released }: VerticalPullOptions) => {
   "worklet";
   if (released && Math.abs(translateY) > CLOSING_PULL_DISTANCE) scheduleOnRN(goBack);
 };
@@ -58,7 +58,7 @@ export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
         )}
         onIndexChange={setCurrentIndex}
         onTap={() => setHasControls((hadControls) => !hadControls)}
-        onVerticalPull={closeAfterPull}
+        onVerticalPull={closeOnPullRelease}
       />
       {hasControls && (
         <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.topBar}>

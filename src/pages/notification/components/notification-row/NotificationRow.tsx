@@ -34,7 +34,7 @@ export const NotificationRow = ({ notification }: { notification: Notification }
   const isRemovingCredit = Boolean(
     usePendingPayload(removeCreditAction, ({ muralId }) => muralId === notification.target_id),
   );
-  const sentence =
+  const messageKey =
     type === "new_mural" && notification.is_actor_artist ? "new_credited_mural" : type;
 
   return (
@@ -44,7 +44,7 @@ export const NotificationRow = ({ notification }: { notification: Notification }
           <Avatar name={actor.display_name} url={actor.avatar_url} />
           <Column isFlexible>
             <EmphasisText
-              template={t(`notification.types.${sentence}`, { skipInterpolation: true })}
+              template={t(`notification.types.${messageKey}`, { skipInterpolation: true })}
               values={{ name: actor.display_name, title }}
             />
             {commentBody ? (

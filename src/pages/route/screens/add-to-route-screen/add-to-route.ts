@@ -9,14 +9,10 @@ import { getWrites } from "@/lib/outbox/outbox-store";
 import { applyRouteWrites, omitRefusedEdits } from "@/lib/outbox/pending-routes";
 import { selectRouteWrites } from "@/lib/outbox/route-writes";
 import { createDraft, draftRecord, type RouteDraft } from "@/pages/route/draft/route-draft";
-import {
-  findAdditionProblem,
-  findAudienceProblem,
-  showProblem,
-} from "@/pages/route/draft/stop-rules";
+import { findAdditionError, findAudienceError } from "@/pages/route/draft/stop-rules";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { goBack } from "@/shared/ui/header/go-back";
-import { showErrorToast } from "@/shared/ui/toast/error-toast";
+import { showErrorToast, showValidationError } from "@/shared/ui/toast/error-toast";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 /** Offline, a route that is not cached has no known stops, and the server checks the addition. */
@@ -30,10 +26,9 @@ const fetchKnownStops = async (routeId: string): Promise<MuralSummary[]> => {
 
 export const addToRoute = async (route: RouteSummary, stop: MuralSummary): Promise<void> => {
   const { id, title, visibility } = route;
-  const problem =
-    findAudienceProblem([stop], visibility) ??
-    findAdditionProblem(await fetchKnownStops(id), stop.id);
-  if (problem) return showProblem(problem);
+  const errorMessage =
+    findAudienceError([stop], visibility) ?? findAdditionError(await fetchKnownStops(id), stop.id);
+  if (errorMessage) return showValidationError(errorMessage);
   try {
     await enqueueWrite(addRouteStopAction, { routeId: id, title, stop });
   } catch (error) {
@@ -50,8 +45,8 @@ export const addToRoute = async (route: RouteSummary, stop: MuralSummary): Promi
 /** Opens the builder even if `stop` does not fit, so that the user can make room for it. */
 export const addToDraft = async (storedDraft: RouteDraft | null, stop: MuralSummary) => {
   const draft = storedDraft ?? createDraft();
-  const problem = findAdditionProblem(draft.stops, stop.id);
-  if (problem) showProblem(problem);
+  const errorMessage = findAdditionError(draft.stops, stop.id);
+  if (errorMessage) showValidationError(errorMessage);
   else await draftRecord.write({ ...draft, stops: [...draft.stops, stop] });
   router.replace("/route-builder");
 };

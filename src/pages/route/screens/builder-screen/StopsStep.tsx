@@ -10,7 +10,6 @@ import { ApproximateNotice } from "@/pages/route/components/notice/ApproximateNo
 import { RouteMap } from "@/pages/route/components/route-map/RouteMap";
 import { useMapHeight } from "@/pages/route/components/route-map/useMapHeight";
 import type { DraftSession } from "@/pages/route/draft/draft-store";
-import { showProblem } from "@/pages/route/draft/stop-rules";
 import { useWalkingLine } from "@/pages/route/hooks/useWalkingLine";
 import { BestOrderButton } from "@/pages/route/screens/builder-screen/BestOrderButton";
 import { BuilderHeader } from "@/pages/route/screens/builder-screen/BuilderHeader";
@@ -22,6 +21,7 @@ import { Row } from "@/shared/ui/row/Row";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
+import { showValidationError } from "@/shared/ui/toast/error-toast";
 import { screenMargin, spacing } from "@/theme/scales";
 
 const openMapPicker = () => router.push("/route-builder/map");
@@ -56,7 +56,7 @@ export const StopsStep = ({ session }: { session: DraftSession }) => {
   }
 
   const openDetails = () => {
-    if (stops.length < MIN_STOP_COUNT) showProblem(t("route.errors.too_few_stops"));
+    if (stops.length < MIN_STOP_COUNT) showValidationError(t("route.errors.too_few_stops"));
     else router.push("/route-builder/details");
   };
 

@@ -28,16 +28,16 @@ export const AreasField = ({ control, stops }: AreasFieldProps) => {
   const { value: chosenTags, onChange: setTags } = useController({ control, name: "tags" }).field;
   const tags = resolveTags(chosenTags, stops);
 
-  const findProblem = (text: string) => {
+  const findTagError = (text: string) => {
     const limit = findExceededTagLimit(appendTags(tags, text), ROUTE_LIMITS);
     return limit && t(LIMIT_MESSAGE_KEYS[limit], { count: ROUTE_LIMITS[limit] });
   };
-  const { field } = useController({ control, name: "tagText", rules: { validate: findProblem } });
+  const { field } = useController({ control, name: "tagText", rules: { validate: findTagError } });
   const { ref: inputRef, value: text, onChange: setText } = field;
-  const problem = findProblem(text);
+  const errorMessage = findTagError(text);
 
   const addTypedTags = () => {
-    if (problem) return;
+    if (errorMessage) return;
     setTags(appendTags(tags, text));
     setText("");
   };
@@ -50,7 +50,7 @@ export const AreasField = ({ control, stops }: AreasFieldProps) => {
         icon={MapPin}
         label={t("route.form.areas")}
         placeholder={t("route.form.areaPlaceholder")}
-        error={problem}
+        error={errorMessage}
         value={text}
         addLabel={t("route.form.addArea")}
         onChangeText={setText}

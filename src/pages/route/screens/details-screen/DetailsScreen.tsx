@@ -4,7 +4,7 @@ import { THEMES, VISIBILITIES } from "@/lib/i18n/categories";
 import { joinDetails, useFormatters } from "@/lib/i18n/formatters";
 import type { DraftSession } from "@/pages/route/draft/draft-store";
 import { ROUTE_LIMITS } from "@/pages/route/draft/route-draft";
-import { findAudienceProblem } from "@/pages/route/draft/stop-rules";
+import { findAudienceError } from "@/pages/route/draft/stop-rules";
 import { useWalkingLine } from "@/pages/route/hooks/useWalkingLine";
 import { AreasField } from "@/pages/route/screens/details-screen/AreasField";
 import { useRouteForm } from "@/pages/route/screens/details-screen/useRouteForm";
@@ -60,12 +60,12 @@ export const DetailsScreen = ({ session }: { session: DraftSession }) => {
         <Controller
           control={control}
           name="visibility"
-          rules={{ validate: (visibility) => findAudienceProblem(stops, visibility) }}
+          rules={{ validate: (visibility) => findAudienceError(stops, visibility) }}
           render={({ field: { value, onChange } }) => (
             <ChipSelect
               label={t("route.form.visibility")}
               hint={t(`route.form.audience.${value}`)}
-              error={findAudienceProblem(stops, value)}
+              error={findAudienceError(stops, value)}
               options={VISIBILITIES.map((slug) => ({
                 value: slug,
                 label: t(`common.visibility.${slug}`),

@@ -6,9 +6,8 @@ import { enqueueRouteSave } from "@/lib/outbox/route-writes";
 import { appendTags } from "@/lib/tags/tags";
 import { type DraftSession, openDraft, updateDraft } from "@/pages/route/draft/draft-store";
 import { draftRecord, type RouteFormValues, resolveTags } from "@/pages/route/draft/route-draft";
-import { showProblem } from "@/pages/route/draft/stop-rules";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
-import { showErrorToast } from "@/shared/ui/toast/error-toast";
+import { showErrorToast, showValidationError } from "@/shared/ui/toast/error-toast";
 
 /** An edit returns to where it began. A new route takes the place of the builder's screens. */
 const leaveBuilder = ({ mode, draft }: DraftSession): void => {
@@ -19,7 +18,7 @@ const leaveBuilder = ({ mode, draft }: DraftSession): void => {
 
 /** The visibility chips cannot take the focus, so their error may be scrolled out of view. */
 const showAudienceError = ({ visibility }: FieldErrors<RouteFormValues>): void => {
-  if (visibility?.message) showProblem(visibility.message);
+  if (visibility?.message) showValidationError(visibility.message);
 };
 
 export const useRouteForm = (session: DraftSession, line: WalkingLine) => {

@@ -15,7 +15,6 @@ import { RemoveStopButton } from "@/pages/route/components/remove-stop-button/Re
 import { RouteMap } from "@/pages/route/components/route-map/RouteMap";
 import { useMapHeight } from "@/pages/route/components/route-map/useMapHeight";
 import { StopRow } from "@/pages/route/components/stop-row/StopRow";
-import { showProblem } from "@/pages/route/draft/stop-rules";
 import { usePlannedWalk } from "@/pages/route/screens/walk-planner-screen/usePlannedWalk";
 import { saveWalkAsRoute, startGeneratedWalk } from "@/pages/route/walk/generated-walk";
 import { Button } from "@/shared/ui/button/Button";
@@ -27,6 +26,7 @@ import { Screen } from "@/shared/ui/screen/Screen";
 import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { Stat } from "@/shared/ui/stat/Stat";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
+import { showValidationError } from "@/shared/ui/toast/error-toast";
 import { screenMargin, spacing } from "@/theme/scales";
 
 type WalkPlanProps = {
@@ -44,7 +44,7 @@ export const WalkPlan = ({ generatedWalk, request, onBack }: WalkPlanProps) => {
 
   const dropStop = ({ id }: MuralSummary) => {
     if (walk.stops.length > MIN_STOP_COUNT) setDroppedIds([...droppedIds, id]);
-    else showProblem(t("route.errors.too_few_stops"));
+    else showValidationError(t("route.errors.too_few_stops"));
   };
 
   return (

@@ -16,10 +16,10 @@ import { showToast } from "@/shared/ui/toast/toast-store";
 export const StorageSection = () => {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { byteCount, clear } = useCacheSize();
+  const { byteCount, clearAndMeasureCache } = useCacheSize();
   const unsentCount = useUnsentCount();
-  const clearing = useMutation({
-    mutationFn: clear,
+  const clearMutation = useMutation({
+    mutationFn: clearAndMeasureCache,
     onSuccess: () => showToast(t("settings.storage.cleared"), { tone: "success" }),
     onError: showErrorToast,
   });
@@ -35,7 +35,7 @@ export const StorageSection = () => {
       confirmLabel: t("settings.storage.clearAction"),
       isDestructive: true,
     });
-    if (isConfirmed) clearing.mutate();
+    if (isConfirmed) clearMutation.mutate();
   };
 
   return (
@@ -48,7 +48,7 @@ export const StorageSection = () => {
           <Button
             isCompact
             label={t("settings.storage.clear")}
-            isLoading={clearing.isPending}
+            isLoading={clearMutation.isPending}
             onPress={confirmClearing}
           />
         }

@@ -27,7 +27,8 @@ export const LocationField = () => {
   const { t } = useTranslation();
   const [cover] = useMuralValue("photos");
   const { mapRef, ...field } = useLocationField();
-  const { location, photoPosition, initialCamera, placePin, moveToPosition, moveToDevice } = field;
+  const { location, photoPosition, initialCamera, setPinPosition, moveToPosition, moveToDevice } =
+    field;
   const [mapCenter, setMapCenter] = useState(initialCamera.center);
 
   const searchPlace = async () => {
@@ -51,7 +52,7 @@ export const LocationField = () => {
         <MapView
           ref={mapRef}
           camera={initialCamera}
-          onPress={placePin}
+          onPress={setPinPosition}
           onRegionChange={({ center }) => setMapCenter(center)}
         >
           <UserMarker />
@@ -60,7 +61,7 @@ export const LocationField = () => {
               position={location}
               label={t("upload.location.pin")}
               photoUrl={cover?.thumbnail_url}
-              onDragEnd={placePin}
+              onDragEnd={setPinPosition}
             />
           )}
         </MapView>
@@ -86,7 +87,7 @@ export const LocationField = () => {
         <Row shouldWrap role="group" aria-label={t("upload.location.label")}>
           {photoPosition && renderSource("photo", () => moveToPosition(photoPosition, "photo"))}
           {renderSource("device", () => moveToDevice())}
-          {renderSource("manual", () => placePin(location ?? mapCenter))}
+          {renderSource("manual", () => setPinPosition(location ?? mapCenter))}
         </Row>
         <LocationNotice hasLocation={location !== null} />
       </ScrollView>

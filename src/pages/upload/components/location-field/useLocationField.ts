@@ -35,14 +35,14 @@ export const useLocationField = () => {
     };
   });
 
-  const placePin = ({ lat, lng }: Coordinates, source: LocationSource = "manual") => {
+  const setPinPosition = ({ lat, lng }: Coordinates, source: LocationSource = "manual") => {
     latestChoiceRef.current += 1;
     setIsLocating(false);
     onChange({ lat, lng, source });
   };
 
   const moveToPosition = (position: Coordinates, source: LocationSource, zoom = ZOOM.building) => {
-    placePin(position, source);
+    setPinPosition(position, source);
     mapRef.current?.moveCamera({ center: position, zoom });
   };
 
@@ -79,7 +79,7 @@ export const useLocationField = () => {
     isLocating,
     mapRef,
     initialCamera,
-    placePin,
+    setPinPosition,
     moveToPosition,
     moveToDevice,
   };

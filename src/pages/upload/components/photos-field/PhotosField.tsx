@@ -26,14 +26,14 @@ export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const previewHeight = Math.round(useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION);
-  const { pendingCount, problem, addPhotos, clearProblem } = photoImport;
+  const { pendingCount, errorMessage, addPhotos, clearError } = photoImport;
   const { photos, selectedPhoto, error, setPhotos, setSelectedId, movePhoto, removePhoto } =
     usePhotoList();
   const emptyText = t(pendingCount > 0 ? "upload.photos.preparing" : "upload.photos.empty");
 
   const handleRemove = (photo: FormPhoto) => {
     removePhoto(photo);
-    clearProblem();
+    clearError();
   };
 
   const renderPhoto = (photo: FormPhoto, index: number) => (
@@ -67,7 +67,7 @@ export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
           </PhotoSlot>
         )}
       </View>
-      <Field error={problem ?? error}>
+      <Field error={errorMessage ?? error}>
         <PhotoStrip
           photos={photos}
           pendingCount={pendingCount}

@@ -16,7 +16,7 @@ export const RestoredDraftNotice = () => {
   const { isRestored, restart } = useDraft();
   if (!isRestored) return null;
 
-  const startOver = async () => {
+  const confirmRestart = async () => {
     const isConfirmed = await confirmAction({
       title: t("common.discardDraftTitle"),
       message: t("upload.draft.discardMessage"),
@@ -32,7 +32,7 @@ export const RestoredDraftNotice = () => {
       <Text variant="caption" color="textPrimary" style={styles.text}>
         {t("upload.draft.restored")}
       </Text>
-      <TextButton label={t("common.startOver")} onPress={startOver} style={styles.action} />
+      <TextButton label={t("common.startOver")} onPress={confirmRestart} style={styles.action} />
     </Row>
   );
 };

@@ -29,14 +29,14 @@ export const useTagsField = () => {
   const { setValue, trigger } = useMuralForm();
   const tags = useMuralValue("tags");
 
-  const findProblem = (names: string[]) => {
+  const findTagError = (names: string[]) => {
     const limit = findExceededTagLimit(names, MURAL_LIMITS);
     return limit && t(LIMIT_MESSAGE_KEYS[limit], { count: MURAL_LIMITS[limit] });
   };
 
   const { field, fieldState } = useController<MuralFormValues, "tagText">({
     name: "tagText",
-    rules: { validate: (text, values) => findProblem(appendTags(values.tags, text)) },
+    rules: { validate: (text, values) => findTagError(appendTags(values.tags, text)) },
   });
   const { ref: inputRef, value: text, onChange } = field;
   const suggestions = useTagSuggestions(text).filter((name) => !tags.includes(name));
@@ -44,7 +44,7 @@ export const useTagsField = () => {
   /** Text that breaks a limit stays in the input, where the field's rule explains it. */
   const addTags = (newText: string) => {
     const names = appendTags(tags, newText);
-    if (findProblem(names)) return onChange(newText);
+    if (findTagError(names)) return onChange(newText);
     setValue("tags", names);
     onChange("");
   };

@@ -13,10 +13,10 @@ export const useLeaveWizard = () => {
   const rootNavigation = useNavigation("/");
   const { getValues } = useMuralForm();
   const { restart } = useDraft();
-  const leave = () => rootNavigation.goBack();
+  const leaveWizard = () => rootNavigation.goBack();
 
   return () => {
-    if (!hasUserContent(getValues())) return leave();
+    if (!hasUserContent(getValues())) return leaveWizard();
     void showActionMenu({
       title: t("upload.draft.leaveTitle"),
       actions: [
@@ -24,13 +24,13 @@ export const useLeaveWizard = () => {
           icon: Save,
           label: t("upload.draft.keep"),
           description: t("upload.draft.keepDescription"),
-          onPress: leave,
+          onPress: leaveWizard,
         },
         {
           icon: Trash,
           label: t("common.discardDraft"),
           isDestructive: true,
-          onPress: () => restart().finally(leave),
+          onPress: () => restart().finally(leaveWizard),
         },
       ],
     });

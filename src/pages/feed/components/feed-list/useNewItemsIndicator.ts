@@ -6,7 +6,7 @@ import { invalidateOperations } from "@/lib/cache/update-cache";
 import { useRealtimeEvent } from "@/lib/realtime/useRealtime";
 
 /** Reloads on a `feed` event if no row would move under the reader, and otherwise shows a cue. */
-export const useNewItemsCue = (
+export const useNewItemsIndicator = (
   listRef: RefObject<FlashListRef<FeedItem> | null>,
   firstItemId: string | undefined,
 ) => {
