@@ -1,3 +1,4 @@
+import { flushTasks } from "@dev/testing/async-utils";
 import { act, render } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactElement } from "react";
@@ -18,4 +19,11 @@ export const renderApp = async (initialUrl = "/") => {
   const view = renderRouter("./src/app", { initialUrl });
   await flushPromises();
   return view;
+};
+
+/** `renderApp`, with the first requests answered. */
+export const openPath = async (path: string) => {
+  const app = await renderApp(path);
+  await flushTasks();
+  return app;
 };

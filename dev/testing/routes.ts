@@ -1,7 +1,4 @@
-import { flushTasks } from "@dev/testing/async-utils";
 import { buildMuralSummary } from "@dev/testing/factories";
-import { renderApp } from "@dev/testing/render";
-import { fireEvent, screen } from "@testing-library/react-native";
 import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 
@@ -15,15 +12,3 @@ export const buildStops = <const Titles extends string[]>(...titles: Titles) =>
   titles.map((title, index) =>
     buildMuralSummary({ title, lat: 41.4 + index * DEGREES_PER_500_METERS, lng: 2.19 }),
   ) as { [Index in keyof Titles]: MuralSummary };
-
-/** `renderApp`, with the first requests answered. */
-export const openPath = async (path: string) => {
-  const app = await renderApp(path);
-  await flushTasks();
-  return app;
-};
-
-export const pressButton = async (name: string | RegExp): Promise<void> => {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushTasks();
-};

@@ -1,7 +1,6 @@
-import { advanceTime, flushTasks } from "@dev/testing/async-utils";
+import { advanceTime } from "@dev/testing/async-utils";
 import { fakeApi } from "@dev/testing/data-layer";
 import { buildPage, buildUserSummary } from "@dev/testing/factories";
-import { renderApp } from "@dev/testing/render";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { UserResult } from "@/lib/api/generated/types.gen";
 import { useFilterStore } from "@/shared/filters/filter-store";
@@ -33,21 +32,10 @@ export const resetSearch = (): void => {
   fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features: [] });
 };
 
-export const openScreen = async (url: string) => {
-  const view = await renderApp(url);
-  await flushTasks();
-  return view;
-};
-
 /** Types `text` and waits out the debounce. */
 export const searchFor = async (text: string): Promise<void> => {
   fireEvent.changeText(screen.getByLabelText("Murals, artists, places"), text);
   await advanceTime(300);
-};
-
-export const pressControl = async (name: string | RegExp, role = "button"): Promise<void> => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushTasks();
 };
 
 export const getLastQuery = (path: string) => fakeApi.getRequests(`GET ${path}`).at(-1)?.query;

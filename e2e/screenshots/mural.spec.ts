@@ -1,16 +1,15 @@
 import { expect, type Page } from "@playwright/test";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { createAccount, startSession } from "../support/accounts";
+import { getExactButton } from "../support/buttons";
 import { createEmptyArea, POBLENOU, publishMural } from "../support/content";
 import { API_URL } from "../support/environment";
 import { findSampleMural } from "../support/sample-content";
 import { defineScreenshots } from "../support/screenshots";
 import { choosePhotos } from "../support/upload";
 
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-
 const scrollToCenter = (page: Page, buttonName: string) =>
-  getButton(page, buttonName).evaluate((button) => button.scrollIntoView({ block: "center" }));
+  getExactButton(page, buttonName).evaluate((button) => button.scrollIntoView({ block: "center" }));
 
 const waitForPhoto = (page: Page) =>
   page.waitForFunction(() => [...document.images].some((image) => image.naturalWidth > 400));
@@ -32,12 +31,12 @@ defineScreenshots("mural", async ({ openApp, t, capture }) => {
   await waitForPhoto(page);
   await capture(page, "mural");
 
-  await getButton(
+  await getExactButton(
     page,
     t("mural.photos.position", { current: 1, total: mural.photo_count }),
   ).click();
   await capture(page, "mural-photos");
-  await getButton(page, t("common.close")).click();
+  await getExactButton(page, t("common.close")).click();
 
   await scrollToCenter(page, t("mural.presence.markSeen"));
   await capture(page, "mural-scrolled");
@@ -47,7 +46,7 @@ defineScreenshots("mural", async ({ openApp, t, capture }) => {
     .evaluate((heading) => heading.scrollIntoView());
   await capture(page, "mural-related");
 
-  await getButton(page, t("common.seeAll")).first().click();
+  await getExactButton(page, t("common.seeAll")).first().click();
   await capture(page, "mural-comments");
 });
 
@@ -75,7 +74,7 @@ defineScreenshots("mural variants", async ({ openApp, t, capture }) => {
   });
   await capture(page, "mural-under-review");
 
-  await getButton(page, t("common.save")).click();
+  await getExactButton(page, t("common.save")).click();
   await capture(page, "mural-guest");
 });
 
@@ -92,7 +91,7 @@ defineScreenshots("mural while loading and failing", async ({ openApp, t, captur
 
   await page.context().setOffline(true);
   await page.unrouteAll({ behavior: "ignoreErrors" });
-  await getButton(page, t("common.retry")).click();
+  await getExactButton(page, t("common.retry")).click();
   await expect(page.getByText(t("common.states.offlineMessage"))).toBeVisible();
   await capture(page, "mural-offline-uncached");
 });
@@ -101,34 +100,34 @@ defineScreenshots("own mural and comments", async ({ openApp, t, capture }) => {
   const account = await createAccount({ display_name: "Noa" });
   const mural = await publishMural(account, { title: "Nine walls" });
   const page = await openApp(`/m/${mural.id}`, { account });
-  await getButton(page, t("common.more")).click();
+  await getExactButton(page, t("common.more")).click();
   await capture(page, "mural-menu");
 
   await page.goto(`/m/${mural.id}/comments`);
   await expect(page.getByText(t("mural.comments.emptyTitle"))).toBeVisible();
-  await getButton(page, t("mural.comments.send")).click();
+  await getExactButton(page, t("mural.comments.send")).click();
   await capture(page, "mural-comments-empty");
 
   const sendComment = async (body: string) => {
     await page.getByRole("textbox").fill(body);
-    await getButton(page, t("mural.comments.send")).click();
+    await getExactButton(page, t("mural.comments.send")).click();
     await expect(page.getByRole("textbox")).toBeEmpty();
     await expect(page.getByText(t("offline.status.sending"))).toBeHidden();
   };
-  const optionsButton = getButton(page, t("mural.comments.options", { name: "Noa" }));
+  const optionsButton = getExactButton(page, t("mural.comments.options", { name: "Noa" }));
   await sendComment("Wrong wall, sorry.");
   await optionsButton.click();
-  await getButton(page, t("common.delete")).click();
+  await getExactButton(page, t("common.delete")).click();
   await page
     .getByRole("dialog", { name: t("mural.comments.deleteTitle") })
     .getByText(t("common.delete"), { exact: true })
     .click();
   await sendComment("Go after five: the whole wall turns gold.");
   await optionsButton.click();
-  await getButton(page, t("common.edit")).click();
+  await getExactButton(page, t("common.edit")).click();
   await capture(page, "mural-comments-edit");
 
-  await getButton(page, t("common.cancel")).click();
+  await getExactButton(page, t("common.cancel")).click();
   await page.context().setOffline(true);
   await sendComment("There is a second piece round the corner.");
   await page.getByRole("textbox").fill("A long story. ".repeat(37));
@@ -140,11 +139,11 @@ defineScreenshots("mural offline", async ({ openApp, t, capture }) => {
   const page = await openApp(`/m/${mural.id}`, { account: await createAccount() });
   await waitForPhoto(page);
   await page.context().setOffline(true);
-  await getButton(page, t("mural.like", { count: mural.like_count })).click();
-  await getButton(page, t("common.save")).click();
+  await getExactButton(page, t("mural.like", { count: mural.like_count })).click();
+  await getExactButton(page, t("common.save")).click();
   await capture(page, "mural-offline");
 
-  await getButton(page, t("mural.presence.markSeen")).click();
+  await getExactButton(page, t("mural.presence.markSeen")).click();
   await capture(page, "mural-seen");
 
   await page.getByRole("button", { name: mural.nearby[0]?.title }).first().click();
@@ -157,12 +156,12 @@ defineScreenshots("mural that is uploading", async ({ openApp, t, capture }) => 
   const page = await openApp("/upload", { account, position: createEmptyArea() });
   await page.route(`${API_URL}/murals/*/photos`, () => undefined);
   await choosePhotos(page, t("upload.photos.gallery"), 2);
-  await getButton(page, t("common.next")).click();
+  await getExactButton(page, t("common.next")).click();
   await expect(page.getByText(t("upload.location.noAddress"))).toBeVisible();
-  await getButton(page, t("common.next")).click();
+  await getExactButton(page, t("common.next")).click();
   await page.getByRole("textbox", { name: t("common.title"), exact: true }).fill("Koi");
-  await getButton(page, t("common.next")).click();
-  await getButton(page, t("upload.review.publish")).click();
+  await getExactButton(page, t("common.next")).click();
+  await getExactButton(page, t("upload.review.publish")).click();
   await expect(page.getByText(t("mural.notices.unpublished"))).toBeVisible();
   await capture(page, "mural-uploading");
 });

@@ -1,12 +1,10 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { createAccount } from "../support/accounts";
+import { pressButton } from "../support/buttons";
 import { createEmptyArea, publishMural } from "../support/content";
 import { goOffline, goOnline } from "../support/offline";
 import { defineScreenshots } from "../support/screenshots";
 import { choosePhotos } from "../support/upload";
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 defineScreenshots("unsent writes", async ({ openApp, t, capture }) => {
   const mural = await publishMural(await createAccount(), { title: "Blue octopus" });

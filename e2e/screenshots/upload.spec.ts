@@ -1,11 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 import { createAccount } from "../support/accounts";
+import { pressButton } from "../support/buttons";
 import { createEmptyArea, POBLENOU, publishMural } from "../support/content";
 import { defineScreenshots } from "../support/screenshots";
 import { choosePhotos } from "../support/upload";
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 const fillField = (page: Page, name: string, text: string) =>
   page.getByRole("textbox", { name, exact: true }).fill(text);

@@ -1,12 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 import { listMurals } from "@/lib/api/generated/sdk.gen";
 import { createAccount, startSession } from "../support/accounts";
+import { getExactButton } from "../support/buttons";
 import { createEmptyArea, publishMural } from "../support/content";
 import { test } from "../support/fixtures";
 import { swipeHorizontally } from "../support/gestures";
 import { MODERATOR_EMAIL, sendReport } from "../support/reports";
-
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 /** The list renders only the cards near the viewport, and other tests add to the queue. */
 const scrollToCard = async (page: Page, title: string) => {
@@ -29,17 +28,17 @@ test("acceptance check 11: three reports move a mural from Map and Search to the
   await sendReport({ ...target, reason: "spam" });
   await sendReport({ ...target, reason: "spam" });
   const page = await openApp("/", { account: await createAccount(), position });
-  const pin = getButton(page, `Pin: ${mural.title}`);
+  const pin = getExactButton(page, `Pin: ${mural.title}`);
   await pin.click();
-  await getButton(page, "View mural").click();
+  await getExactButton(page, "View mural").click();
 
-  await getButton(page, "More options").click();
-  await getButton(page, "Report").click();
+  await getExactButton(page, "More options").click();
+  await getExactButton(page, "Report").click();
   await page.getByRole("radio", { name: "Wrong location" }).click();
   await page.getByRole("textbox", { name: "Note (optional)" }).fill("It is two streets away.");
-  await getButton(page, "Send report").click();
+  await getExactButton(page, "Send report").click();
 
-  await getButton(page, "Go back").click();
+  await getExactButton(page, "Go back").click();
   await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
   await expect(pin).toBeHidden();
   await page.getByRole("tab", { name: "Search" }).click();

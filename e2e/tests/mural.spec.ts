@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { createComment, setSighting } from "@/lib/api/generated/sdk.gen";
 import { createAccount } from "../support/accounts";
+import { getExactButton } from "../support/buttons";
 import { createEmptyArea, publishMural } from "../support/content";
 import { test } from "../support/fixtures";
 import { dragFingers, swipeHorizontally } from "../support/gestures";
 import { findSampleMural } from "../support/sample-content";
-
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 test("a mural goes gone after two reports, and returns when its owner sees it", async ({
   openApp,
@@ -20,24 +19,24 @@ test("a mural goes gone after two reports, and returns when its owner sees it", 
     body: { id: randomUUID(), state: "gone" },
   });
   const page = await openApp("/", { account: await createAccount(), position });
-  const pin = getButton(page, `Pin: ${mural.title}`);
+  const pin = getExactButton(page, `Pin: ${mural.title}`);
   await pin.click();
-  await getButton(page, "View mural").click();
+  await getExactButton(page, "View mural").click();
 
-  await getButton(page, "It’s gone").click();
-  await getButton(page, "Yes, it’s gone").click();
+  await getExactButton(page, "It’s gone").click();
+  await getExactButton(page, "Yes, it’s gone").click();
 
   await expect(page.getByText("From the archive")).toBeVisible();
-  await getButton(page, "Back").click();
+  await getExactButton(page, "Back").click();
   await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
   await expect(pin).toBeHidden();
 
   const ownerPage = await openApp(`/m/${mural.id}`, { account: owner });
-  await getButton(ownerPage, "I’ve seen it").click();
+  await getExactButton(ownerPage, "I’ve seen it").click();
 
   await expect(ownerPage.getByText("Still there · confirmed just now")).toBeVisible();
   await expect(ownerPage.getByText("From the archive")).toBeHidden();
-  await getButton(ownerPage, "Show on the map").click();
+  await getExactButton(ownerPage, "Show on the map").click();
   await expect(ownerPage.getByRole("button", { name: `Pin: ${mural.title}` })).toBeVisible();
 });
 
@@ -45,17 +44,17 @@ test("a comment of another user arrives over the socket, without a reload", asyn
   const owner = await createAccount();
   const mural = await publishMural(owner);
   const page = await openApp(`/m/${mural.id}`, { account: await createAccount() });
-  await getButton(page, "0 comments").click();
+  await getExactButton(page, "0 comments").click();
   await page.getByRole("textbox", { name: "Add a comment" }).fill("Who painted this?");
-  await getButton(page, "Send comment").click();
+  await getExactButton(page, "Send comment").click();
   await expect(page.getByText("Sending…")).toHaveCount(0);
 
   const body = { id: randomUUID(), body: "A neighbour did." };
   await createComment({ client: owner.client, path: { mural_id: mural.id }, body });
 
   await expect(page.getByText("A neighbour did.").last()).toBeVisible();
-  await getButton(page, "Back").click();
-  await expect(getButton(page, "2 comments")).toBeVisible();
+  await getExactButton(page, "Back").click();
+  await expect(getExactButton(page, "2 comments")).toBeVisible();
 });
 
 test("the header takes the title once the photos have scrolled away", async ({ openApp }) => {
@@ -74,11 +73,11 @@ test("the photos swipe, open full screen, and zoom by pinch and double tap", asy
 }) => {
   const mural = await findSampleMural();
   const page = await openApp(`/m/${mural.id}`);
-  await expect(getButton(page, `Photo 1 of ${mural.photo_count}`)).toBeVisible();
+  await expect(getExactButton(page, `Photo 1 of ${mural.photo_count}`)).toBeVisible();
 
   await swipeHorizontally(page, 200, 340, 40);
   await expect(page.getByText(`2 / ${mural.photo_count}`)).toBeVisible();
-  await getButton(page, `Photo 2 of ${mural.photo_count}`).click();
+  await getExactButton(page, `Photo 2 of ${mural.photo_count}`).click();
   await expect(page).toHaveURL(/photos\?index=1/);
 
   const photo = page.getByRole("img", { name: mural.title }).last();

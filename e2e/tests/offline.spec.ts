@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { getMural, listOwnMurals } from "@/lib/api/generated/sdk.gen";
 import { createAccount } from "../support/accounts";
+import { pressButton } from "../support/buttons";
 import {
   createEmptyArea,
   createTitle,
@@ -12,9 +13,6 @@ import {
 import { test } from "../support/fixtures";
 import { goOffline, goOnline } from "../support/offline";
 import { choosePhotos } from "../support/upload";
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 const uploadPrivateMural = async (page: Page, title: string) => {
   await choosePhotos(page, "Gallery", 2);

@@ -4,6 +4,7 @@ import { getRoute, listSeenMurals, setSave } from "@/lib/api/generated/sdk.gen";
 import type { CreateMuralRequest } from "@/lib/api/generated/types.gen";
 import { colorsByScheme } from "@/theme/colors";
 import { type Account, createAccount } from "../support/accounts";
+import { getButton } from "../support/buttons";
 import {
   createEmptyArea,
   moveNorth,
@@ -16,8 +17,6 @@ import { countMapPixels } from "../support/map-pixels";
 
 const APPROXIMATE_LABEL = /^Approximate/;
 const TITLES = ["Alpha", "Bravo", "Charlie"];
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 
 const getVisibleText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });

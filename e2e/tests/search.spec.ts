@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
 import { createAccount } from "../support/accounts";
+import { getButton } from "../support/buttons";
 import {
   createEmptyArea,
   moveNorth,
@@ -11,8 +12,6 @@ import {
 import { test } from "../support/fixtures";
 
 const createKeyword = () => `w${randomUUID().slice(0, 8)}`;
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 
 const searchFor = (page: Page, text: string) => page.getByRole("searchbox").fill(text);
 

@@ -1,10 +1,9 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { type Account, createAccount } from "../support/accounts";
+import { getButton } from "../support/buttons";
 import { publishMural } from "../support/content";
 import { API_URL } from "../support/environment";
 import { type OpenApp, test } from "../support/fixtures";
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 
 /** Opens the Feed, and records the type of each event that the server sends over the socket. */
 const openFeed = async (openApp: OpenApp, account: Account) => {

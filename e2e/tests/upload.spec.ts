@@ -1,13 +1,11 @@
 import { randomInt } from "node:crypto";
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { getMural, reverseGeocode } from "@/lib/api/generated/sdk.gen";
 import { createAccount } from "../support/accounts";
+import { pressButton } from "../support/buttons";
 import { createTitle, moveNorth, POBLENOU, publishMural } from "../support/content";
 import { test } from "../support/fixtures";
 import { choosePhotos } from "../support/upload";
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 test("acceptance check 2: a sixth photo is refused with the limit message", async ({ openApp }) => {
   const page = await openApp("/upload", { account: await createAccount() });

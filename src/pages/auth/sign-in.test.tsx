@@ -2,6 +2,7 @@ import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMe, buildTokens, USER_ID } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
+import { pressButton } from "@dev/testing/interactions";
 import { renderApp } from "@dev/testing/render";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
@@ -10,11 +11,6 @@ import { getUserId } from "@/lib/auth/session-store";
 import { useOnboardingStore } from "@/pages/auth/onboarding-store";
 
 const CODE_URL = "/sign-in/code?email=name@example.com";
-
-const pressButton = async (name: string) => {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushTasks();
-};
 
 const typeText = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -2,6 +2,7 @@ import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMe, USER_ID } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
+import { pressControl } from "@dev/testing/interactions";
 import { buildAsset, setPickedAssets } from "@dev/testing/photo-picker";
 import { renderApp } from "@dev/testing/render";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -14,11 +15,6 @@ import { getServices } from "@/services/provider";
 
 jest.mock("expo-image-picker");
 jest.mock("expo-image-manipulator");
-
-const pressControl = async (name: string | RegExp, role = "button") => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushTasks();
-};
 
 const typeText = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

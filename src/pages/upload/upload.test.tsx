@@ -9,6 +9,7 @@ import {
 } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { createFakeServer } from "@dev/testing/fake-server";
+import { pressButton, typeText } from "@dev/testing/interactions";
 import { setDevicePosition } from "@dev/testing/location";
 import { buildPinFeature, loadMaps } from "@dev/testing/map";
 import { buildAsset, setPickedAssets } from "@dev/testing/photo-picker";
@@ -25,16 +26,6 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 
 const DEVICE_POSITION = { lat: 41.4, lng: 2.19 };
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushTasks();
-};
-
-const typeText = async (label: string, text: string) => {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushTasks();
-};
 
 const addPhotos = async (assets = [buildAsset()]) => {
   setPickedAssets(assets);

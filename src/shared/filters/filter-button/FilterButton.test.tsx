@@ -1,6 +1,7 @@
 import { signIn } from "@dev/testing/data-layer";
+import { pressControl } from "@dev/testing/interactions";
 import { renderWithProviders } from "@dev/testing/render";
-import { pressControl, resetSearch } from "@dev/testing/search";
+import { resetSearch } from "@dev/testing/search";
 import { runInTimeZone } from "@dev/testing/time-zone";
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { act, screen } from "@testing-library/react-native";

@@ -2,6 +2,7 @@ import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMe, buildPage, buildRoute } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
+import { pressButton } from "@dev/testing/interactions";
 import { setDevicePosition } from "@dev/testing/location";
 import {
   buildPinFeature,
@@ -46,11 +47,6 @@ const openMap = async (url = "/") => {
   await loadMaps();
   await showRegion(CENTER);
   return app;
-};
-
-const press = async (name: string | RegExp) => {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushTasks();
 };
 
 const getOpeningCenter = () =>
@@ -143,7 +139,7 @@ describe("pins", () => {
   it("open a card with the mural's address", async () => {
     await openMap();
 
-    await press("Pin: Koi");
+    await pressButton("Pin: Koi");
 
     expect(
       within(screen.getByLabelText("Koi")).getByText("Carrer de Pallars, 122"),
@@ -154,7 +150,7 @@ describe("pins", () => {
     servePins([koi, buildPinFeature(CENTER, { title: "Fox" })]);
     await openMap();
 
-    await press("Pin: 2 murals here");
+    await pressButton("Pin: 2 murals here");
 
     expect(
       within(screen.getByLabelText("2 murals here")).getAllByRole("button", {
@@ -197,9 +193,9 @@ describe("pins", () => {
 describe("card", () => {
   it("leads to the mural", async () => {
     const app = await openMap();
-    await press("Pin: Koi");
+    await pressButton("Pin: Koi");
 
-    await press("View mural");
+    await pressButton("View mural");
 
     expect(app.getPathname()).toBe(`/m/${koi.properties.id}`);
   });
@@ -208,16 +204,16 @@ describe("card", () => {
     await signIn();
     fakeApi.on("PUT /saves", { is_saved: true, save_count: 1 });
     await openMap();
-    await press("Pin: Koi");
+    await pressButton("Pin: Koi");
 
-    await press("Save");
+    await pressButton("Save");
 
     expect(screen.getByRole("button", { name: "Save" })).toBeSelected();
   });
 
   it("closes on a press on the map, with the strip at its mural", async () => {
     await openMap();
-    await press("Pin: Fox");
+    await pressButton("Pin: Fox");
 
     fireEvent.press(screen.getByTestId("map"), { nativeEvent: { lngLat: toLngLat(CENTER) } });
 
@@ -250,7 +246,7 @@ describe("strip", () => {
     await openMap();
     servePins([koi]);
 
-    await press("Retry");
+    await pressButton("Retry");
 
     expect(screen.getByRole("button", { name: "Pin: Koi" })).toBeOnTheScreen();
   });
@@ -260,7 +256,7 @@ describe("controls", () => {
   it("filter the pins by a style chip", async () => {
     await openMap();
 
-    await press("#stencil");
+    await pressButton("#stencil");
 
     expect(JSON.stringify(fakeApi.getRequests("GET /murals/pins").at(-1)?.query)).toContain(
       "stencil",
@@ -273,7 +269,7 @@ describe("controls", () => {
     fakeApi.on("GET /routes/:id", route);
     await openMap();
 
-    await press("Routes");
+    await pressButton("Routes");
 
     expect(screen.getByRole("button", { name: /^Faces,/ })).toBeSelected();
   });
@@ -282,16 +278,16 @@ describe("controls", () => {
     await openMap();
     setDevicePosition(MADRID);
 
-    await press("Show my position");
+    await pressButton("Show my position");
 
     expect(getLastCameraMove()).toMatchObject({ center: toLngLat(MADRID) });
   });
 
   it("offer the settings when the location is denied", async () => {
     await openMap();
-    await press("Show my position");
+    await pressButton("Show my position");
 
-    await press("Open settings");
+    await pressButton("Open settings");
 
     expect(getServices().systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
   });
@@ -300,7 +296,7 @@ describe("controls", () => {
     setDevicePosition(MADRID);
     const app = await openMap();
 
-    await press("Walk from here");
+    await pressButton("Walk from here");
 
     expect(app.getSearchParams()).toMatchObject({ lat: "41.400000", lng: "2.190000" });
   });

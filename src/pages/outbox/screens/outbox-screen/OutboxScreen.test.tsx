@@ -3,9 +3,10 @@ import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildLocalPhotos, buildMuralSummary } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { createFakeServer } from "@dev/testing/fake-server";
+import { pressButton } from "@dev/testing/interactions";
 import { renderWithProviders } from "@dev/testing/render";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
+import { act, renderHook, screen } from "@testing-library/react-native";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
 import { useLike } from "@/lib/outbox/toggles";
 import { OutboxScreen } from "@/pages/outbox/screens/outbox-screen/OutboxScreen";
@@ -17,11 +18,6 @@ const newMural = { id: "new", title: "Koi", description: "Five carp", lat: 41.4,
 
 const addMural = async () => {
   await act(() => enqueueMural(newMural, buildLocalPhotos(2)));
-  await flushTasks();
-};
-
-const press = async (name: string) => {
-  fireEvent.press(screen.getByRole("button", { name }));
   await flushTasks();
 };
 
@@ -64,16 +60,16 @@ describe("OutboxScreen", () => {
       const server = createFakeServer([]);
       server.install();
 
-      await press("Retry");
+      await pressButton("Retry");
 
       expect(server.getState().murals).toEqual({ new: 2 });
     });
 
     it("removes it on Discard, after a confirmation", async () => {
-      await press("Discard");
+      await pressButton("Discard");
       expect(screen.getByText("Five carp", { includeHiddenElements: true })).toBeOnTheScreen();
 
-      await press("Discard");
+      await pressButton("Discard");
 
       expect(await screen.findByText("All sent")).toBeOnTheScreen();
     });

@@ -2,8 +2,10 @@ import { flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, restartDataLayer, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildLocalPhotos, buildMural, buildPage, buildRoute } from "@dev/testing/factories";
 import { dropConnection, replyWithError } from "@dev/testing/fake-api";
+import { pressButton } from "@dev/testing/interactions";
 import { buildPinFeature, loadMaps, moveMap } from "@dev/testing/map";
-import { buildStops, openPath, pressButton } from "@dev/testing/routes";
+import { openPath } from "@dev/testing/render";
+import { buildStops } from "@dev/testing/routes";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
@@ -229,10 +231,8 @@ describe("saving", () => {
     fakeApi.on("POST /routes", replyWithError(400, "stop_not_found"));
     await openBuilder();
     await submitRoute();
-    const [refusalEditButton] = screen.getAllByRole("button", { name: "Edit" });
 
-    if (refusalEditButton) fireEvent.press(refusalEditButton);
-    await flushTasks();
+    await pressButton("Edit");
     for (const name of ["Remove Fox", "Next", "Save route"]) await pressButton(name);
 
     const [refused, corrected] = listCreatedRoutes();

@@ -1,8 +1,10 @@
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMuralSummary, buildRoute } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
+import { pressButton } from "@dev/testing/interactions";
 import { getSourceData, loadMaps, moveMap } from "@dev/testing/map";
-import { buildStops, openPath, pressButton } from "@dev/testing/routes";
+import { openPath } from "@dev/testing/render";
+import { buildStops } from "@dev/testing/routes";
 import { screen, within } from "@testing-library/react-native";
 import type { RouteDetail } from "@/lib/api/generated/types.gen";
 import { getServices } from "@/services/provider";

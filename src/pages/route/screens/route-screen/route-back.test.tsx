@@ -1,6 +1,8 @@
 import { fakeApi } from "@dev/testing/data-layer";
 import { buildRoute } from "@dev/testing/factories";
-import { buildStops, openPath, pressButton } from "@dev/testing/routes";
+import { pressButton } from "@dev/testing/interactions";
+import { openPath } from "@dev/testing/render";
+import { buildStops } from "@dev/testing/routes";
 import { act } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { DeviceEventEmitter, Platform } from "react-native";

@@ -2,16 +2,11 @@ import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMuralSummary, buildPage, buildRouteSummary } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
+import { pressControl } from "@dev/testing/interactions";
 import { setDevicePosition } from "@dev/testing/location";
 import { buildPinFeature, getLastCameraMove, loadMaps, moveMap } from "@dev/testing/map";
-import {
-  buildUserResult,
-  getLastQuery,
-  openScreen,
-  pressControl,
-  resetSearch,
-  searchFor,
-} from "@dev/testing/search";
+import { openPath } from "@dev/testing/render";
+import { buildUserResult, getLastQuery, resetSearch, searchFor } from "@dev/testing/search";
 import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { signOut } from "@/lib/auth/session";
@@ -39,7 +34,7 @@ beforeEach(() => {
 
 describe("mural search", () => {
   it("sends one request for a burst of keystrokes", async () => {
-    await openScreen("/search");
+    await openPath("/search");
 
     for (const text of ["k", "ko", " koi "]) {
       fireEvent.changeText(getField(), text);
@@ -60,7 +55,7 @@ describe("mural search", () => {
     fakeApi.on("GET /murals", ({ query }) =>
       query.q === "rose" ? olderResponse : buildMuralPage("Koi crossing"),
     );
-    await openScreen("/search");
+    await openPath("/search");
     await searchFor("rose");
     await searchFor("koi");
 
@@ -72,7 +67,7 @@ describe("mural search", () => {
   });
 
   it("appends the next page at the end of the list", async () => {
-    await openScreen("/search");
+    await openPath("/search");
     fakeApi.on("GET /murals", ({ query }) =>
       query.cursor ? buildMuralPage("Second") : buildMuralPage("First", "next"),
     );
@@ -89,7 +84,7 @@ describe("mural search", () => {
   ])("measures distances from %s and says so", async (originName, position, expectedLat) => {
     setDevicePosition(position);
     fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
-    await openScreen("/search");
+    await openPath("/search");
 
     await searchFor("koi");
 
@@ -98,7 +93,7 @@ describe("mural search", () => {
   });
 
   it("loads the results on Retry after a failure", async () => {
-    await openScreen("/search");
+    await openPath("/search");
     fakeApi.on("GET /murals", replyWithError(500));
     await searchFor("koi");
     fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
@@ -109,7 +104,7 @@ describe("mural search", () => {
   });
 
   it("reloads stale results when the user returns to the tab", async () => {
-    await openScreen("/search");
+    await openPath("/search");
     await searchFor("koi");
     await pressControl("Map", "tab");
     fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
@@ -122,7 +117,7 @@ describe("mural search", () => {
 
   it("reports a missing connection instead of the previous results", async () => {
     fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
-    await openScreen("/search");
+    await openPath("/search");
     await searchFor("koi");
     await setConnection({ isOnline: false });
 
@@ -139,7 +134,7 @@ describe("no results", () => {
     [25, "Search everywhere", undefined],
   ])("widens a distance of %d km with '%s'", async (distanceKm, label, expectedDistance) => {
     updateFilters({ distanceKm });
-    await openScreen("/search");
+    await openPath("/search");
 
     await pressControl(label);
 
@@ -148,7 +143,7 @@ describe("no results", () => {
 
   it("clears the filters and keeps the text", async () => {
     updateFilters({ styles: ["mosaic"] });
-    await openScreen("/search");
+    await openPath("/search");
     await searchFor("koi");
 
     await pressControl("Clear filters");
@@ -165,7 +160,7 @@ describe("no results", () => {
 describe("other tabs", () => {
   it("shows and sends only the filters that apply to routes", async () => {
     updateFilters({ distanceKm: 5, styles: ["mosaic"] });
-    await openScreen("/search");
+    await openPath("/search");
 
     await pressControl("Routes", "tab");
 
@@ -186,7 +181,7 @@ describe("other tabs", () => {
     ];
     fakeApi.on("GET /users", buildPage(users));
     fakeApi.on("GET /artist-names", { results: [{ name: "Zosen", mural_count: 3 }] });
-    await openScreen("/search?tab=artists");
+    await openPath("/search?tab=artists");
 
     await searchFor("z");
 
@@ -201,7 +196,7 @@ describe("other tabs", () => {
   it("opens the works of an artist's name, gone ones included and unfiltered", async () => {
     updateFilters({ distanceKm: 1 });
     fakeApi.on("GET /artist-names", { results: [{ name: "Tom & Jerry #3", mural_count: 3 }] });
-    await openScreen("/search?tab=artists");
+    await openPath("/search?tab=artists");
     await searchFor("tom");
 
     await pressControl(/^Tom & Jerry/);
@@ -219,7 +214,7 @@ describe("other tabs", () => {
     ["iŀlustració", "Illustration"],
     ["retrato", "Portrait"],
   ])("offers the style or theme that %s names", async (text, expectedLabel) => {
-    await openScreen("/search?tab=tags");
+    await openPath("/search?tab=tags");
 
     await searchFor(text);
 
@@ -239,7 +234,7 @@ describe("the map", () => {
     updateFilters({ distanceKm: 5 });
     const city = { name: "Helsinki", kind: "city", context: "Finland", zoom: 12, ...HELSINKI };
     fakeApi.on("GET /geocode/search", buildPage([city]));
-    await openScreen("/");
+    await openPath("/");
     await loadMaps();
     await pressControl("Search", "tab");
     await searchFor("helsinki");
@@ -251,7 +246,7 @@ describe("the map", () => {
   });
 
   it("shows the search of any tab as pins", async () => {
-    await openScreen("/search?tab=artists");
+    await openPath("/search?tab=artists");
     await searchFor("lluna");
 
     await pressControl("On map");
@@ -264,7 +259,7 @@ describe("the map", () => {
   it("keeps a tag's nearest works on its map when the pins fail to load", async () => {
     fakeApi.on("GET /murals", buildMuralPage("Koi crossing"));
     fakeApi.on("GET /murals/pins", replyWithError(500));
-    await openScreen("/works?tag=fish");
+    await openPath("/works?tag=fish");
 
     await pressControl("Map");
     await loadMaps();
@@ -278,7 +273,7 @@ describe("the map", () => {
     const features = ["Upper", "Lower"].map((title) => buildPinFeature(POBLENOU, { title }));
     fakeApi.on("GET /murals", buildMuralPage("Upper"));
     fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
-    await openScreen("/works?tag=fish");
+    await openPath("/works?tag=fish");
     await pressControl("Map");
     await loadMaps();
     await moveMap(region);
@@ -298,7 +293,7 @@ describe("browsing", () => {
     );
     fakeApi.on("GET /routes", buildPage([buildRouteSummary({ start_distance_m: 900_000 })]));
 
-    await openScreen("/search");
+    await openPath("/search");
 
     expect(await screen.findByText("Four roses")).toBeOnTheScreen();
     expect(screen.getByText("Popular on Murada")).toBeOnTheScreen();
@@ -313,19 +308,19 @@ describe("browsing", () => {
     fakeApi.on("GET /users", buildPage(artists));
     await signIn();
 
-    await openScreen("/search");
+    await openPath("/search");
 
     expect(screen.getByText("Zeta")).toBeOnTheScreen();
     expect(screen.queryByText("Lluna")).toBeNull();
   });
 
   it("keeps one recent search for spellings of the same text, across a restart", async () => {
-    const view = await openScreen("/search");
+    const view = await openPath("/search");
     await submitSearch("gracia");
     await submitSearch("Gràcia ");
     view.unmount();
 
-    await openScreen("/search");
+    await openPath("/search");
 
     expect(screen.getByText("Gràcia")).toBeOnTheScreen();
     expect(screen.queryByText("gracia")).toBeNull();
@@ -333,7 +328,7 @@ describe("browsing", () => {
 
   it("forgets the text, filters and recent searches at sign-out", async () => {
     await signIn();
-    await openScreen("/search");
+    await openPath("/search");
     await submitSearch("koi");
     await searchFor("rose");
     act(() => updateFilters({ isUnseenOnly: true }));
@@ -349,7 +344,7 @@ describe("browsing", () => {
   it("shows none of the previous user's results while the guest's load", async () => {
     await signIn();
     fakeApi.on("GET /murals", buildMuralPage("Followers only"));
-    await openScreen("/search");
+    await openPath("/search");
     await searchFor("followers");
     fakeApi.on("GET /murals", () => new Promise(() => {}));
     await pressControl("Map", "tab");
@@ -361,7 +356,7 @@ describe("browsing", () => {
   });
 
   it("treats a works link with an unknown style as not available", async () => {
-    await openScreen("/works?style=cubism");
+    await openPath("/works?style=cubism");
 
     expect(screen.getByText("Not available")).toBeOnTheScreen();
   });
