@@ -1,3 +1,4 @@
+import { pressButton } from "@dev/testing/interactions";
 import { ImageManipulator, type SaveOptions } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -39,4 +40,9 @@ export const setPickedAssets = (assets: ImagePicker.ImagePickerAsset[]): void =>
   (ImageManipulator.manipulate as jest.Mock).mockImplementation(createContext);
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
   jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(null);
+};
+
+export const addPhotos = async (assets = [buildAsset()]) => {
+  setPickedAssets(assets);
+  await pressButton("Gallery");
 };

@@ -1,6 +1,6 @@
 import { advanceTime } from "@dev/testing/async-utils";
 import { fakeApi } from "@dev/testing/data-layer";
-import { buildPage, buildUserSummary } from "@dev/testing/factories";
+import { buildMuralSummary, buildPage, buildUserSummary } from "@dev/testing/factories";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { UserResult } from "@/lib/api/generated/types.gen";
 import { useFilterStore } from "@/shared/filters/filter-store";
@@ -25,6 +25,14 @@ export const buildUserResult = (overrides: Partial<UserResult> = {}): UserResult
   ...overrides,
 });
 
+export const POBLENOU = { lat: 41.3993, lng: 2.1953 };
+export const HELSINKI = { lat: 60.17, lng: 24.94 };
+
+export const buildMuralPage = (title: string, nextCursor: string | null = null) =>
+  buildPage([buildMuralSummary({ title })], nextCursor);
+
+export const getSearchField = () => screen.getByLabelText("Murals, artists, places");
+
 /** Clears the shared filters, and answers every search endpoint with no rows. */
 export const resetSearch = (): void => {
   useFilterStore.setState(useFilterStore.getInitialState());
@@ -34,7 +42,7 @@ export const resetSearch = (): void => {
 
 /** Types `text` and waits out the debounce. */
 export const searchFor = async (text: string): Promise<void> => {
-  fireEvent.changeText(screen.getByLabelText("Murals, artists, places"), text);
+  fireEvent.changeText(getSearchField(), text);
   await advanceTime(300);
 };
 

@@ -129,22 +129,34 @@ describe("a second user", () => {
     fakeApi.on("GET /murals/:id", buildMural({ visibility: "private" }));
   });
 
-  it("sees and sends nothing of the user who signed out", async () => {
-    await queryClient.fetchQuery(buildMuralOptions());
-    await loadPhoto(buildPhoto().url, "full");
-    await setConnection({ isOnline: false });
-    await enqueueWrite(likeAction, like, { "photo.jpg": "file:///picked.jpg" });
+  describe("after the previous user signed out", () => {
+    beforeEach(async () => {
+      await queryClient.fetchQuery(buildMuralOptions());
+      await loadPhoto(buildPhoto().url, "full");
+      await setConnection({ isOnline: false });
+      await enqueueWrite(likeAction, like, { "photo.jpg": "file:///picked.jpg" });
 
-    await signOut();
-    await setConnection({ isOnline: true });
-    await signIn(OTHER_USER_ID);
-    await restartDataLayer();
-    await flushTasks();
+      await signOut();
+      await setConnection({ isOnline: true });
+      await signIn(OTHER_USER_ID);
+      await restartDataLayer();
+      await flushTasks();
+    });
 
-    expect(queryClient.getQueryData(buildMuralOptions().queryKey)).toBeUndefined();
-    expect(fakeApi.getRequests("PUT /likes")).toEqual([]);
-    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining(USER_ID));
-    expect([...getDataFakes().documentFiles.paths, ...getDataFakes().cacheFiles.paths]).toEqual([]);
+    it("sees none of their responses", () => {
+      expect(queryClient.getQueryData(buildMuralOptions().queryKey)).toBeUndefined();
+    });
+
+    it("sends none of their writes", () => {
+      expect(fakeApi.getRequests("PUT /likes")).toEqual([]);
+    });
+
+    it("keeps none of their records and files", async () => {
+      expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining(USER_ID));
+      expect([...getDataFakes().documentFiles.paths, ...getDataFakes().cacheFiles.paths]).toEqual(
+        [],
+      );
+    });
   });
 
   it("does not send the outbox of a user who never signed out", async () => {

@@ -1,54 +1,24 @@
 import { advanceTime, flushTasks } from "@dev/testing/async-utils";
-import {
-  fakeApi,
-  getDataFakes,
-  restartDataLayer,
-  setConnection,
-  signIn,
-} from "@dev/testing/data-layer";
-import { buildLocalPhotos, USER_ID } from "@dev/testing/factories";
+import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
+import { USER_ID } from "@dev/testing/factories";
 import { dropConnection, replyWithError, timeOut } from "@dev/testing/fake-api";
 import { createFakeServer } from "@dev/testing/fake-server";
+import {
+  countRequests,
+  enqueueLike,
+  enqueueNewMural,
+  goOnline,
+  LIKES,
+  MURALS,
+  newMural,
+  PHOTOS,
+  restartOutbox,
+  waitForever,
+} from "@dev/testing/outbox";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
-import { StorageFullError } from "@/lib/api/errors";
-import { useStorageProblemStore } from "@/lib/cache/storage-problems";
-import { likeAction } from "@/lib/outbox/actions/like-action";
-import { discardWrite, enqueueWrite, retryWrite } from "@/lib/outbox/outbox";
+import { discardWrite, retryWrite } from "@/lib/outbox/outbox";
 import { getWrites } from "@/lib/outbox/outbox-store";
-import { enqueueMural } from "@/lib/outbox/pending-murals";
-
-const LIKES = "PUT /likes";
-const MURALS = "POST /murals";
-const PHOTOS = "POST /murals/:id/photos";
-
-const newMural = { id: "new", title: "Koi", description: "Five carp", lat: 41.4, lng: 2.19 };
-
-const waitForever = () => new Promise(() => undefined);
-
-const enqueueLike = async (muralId = "existing", isLiked = true) => {
-  const id = await enqueueWrite(likeAction, { muralId, title: "La veïna", isLiked });
-  await flushTasks();
-  return id;
-};
-
-const enqueueNewMural = async (photoCount = 1, id = newMural.id) => {
-  const writeId = await enqueueMural({ ...newMural, id }, buildLocalPhotos(photoCount));
-  await flushTasks();
-  return writeId;
-};
-
-const reconnect = async () => {
-  await setConnection({ isOnline: true });
-  await flushTasks();
-};
-
-const restart = async () => {
-  await restartDataLayer();
-  await flushTasks();
-};
-
-const countRequests = (route: string) => fakeApi.getRequests(route).length;
 
 let server: ReturnType<typeof createFakeServer>;
 
@@ -75,7 +45,7 @@ describe("sending", () => {
 
   it("removes a sent mural and its files", async () => {
     await enqueueNewMural(2);
-    await restart();
+    await restartOutbox();
 
     expect(server.getState().murals).toEqual({ new: 2 });
     expect(getWrites()).toEqual([]);
@@ -86,7 +56,7 @@ describe("sending", () => {
     await setConnection({ isOnline: false });
     for (const isLiked of [true, false, true]) await enqueueLike("existing", isLiked);
 
-    await reconnect();
+    await goOnline();
 
     expect(fakeApi.getRequests(LIKES).map(({ body }) => body.is_liked)).toEqual([true]);
   });
@@ -215,7 +185,7 @@ describe("a refusal", () => {
   it("keeps a mural's text and photos, also after a restart", async () => {
     await enqueueNewMural(2);
 
-    await restart();
+    await restartOutbox();
 
     expect(countRequests(MURALS)).toBe(1);
     expect(getWrites()).toMatchObject([{ state: "failed", payload: { mural: newMural } }]);
@@ -247,83 +217,9 @@ describe("a refusal", () => {
     const id = await enqueueNewMural();
 
     await discardWrite(id);
-    await restart();
+    await restartOutbox();
 
     expect(getWrites()).toEqual([]);
-    expect(getDataFakes().documentFiles.paths.size).toBe(0);
-  });
-});
-
-describe("a restart", () => {
-  it("sends the write that was in flight when the app was killed", async () => {
-    fakeApi.on(LIKES, waitForever);
-    await enqueueLike();
-    server.install();
-
-    await restart();
-
-    expect(server.getState().likes).toEqual(["existing"]);
-  });
-
-  it("resumes a five-photo upload at the third photo, which was cut", async () => {
-    const photos = buildLocalPhotos(5);
-    server.install(({ body }, handle) => (body.id === photos[2]?.id ? waitForever() : handle()));
-    await enqueueMural(newMural, photos);
-    await flushTasks();
-    server.install();
-
-    await restart();
-
-    const sentIndexes = fakeApi
-      .getRequests(PHOTOS)
-      .map(({ body }) => photos.findIndex(({ id }) => id === body.id));
-    expect(sentIndexes).toEqual([0, 1, 2, 2, 3, 4]);
-    expect(getWrites()).toEqual([]);
-  });
-
-  it("uploads queued photos after an update has moved the document directory", async () => {
-    await setConnection({ isOnline: false });
-    await enqueueNewMural();
-    const { documentFiles } = getDataFakes();
-    documentFiles.rootUri = "file:///moved";
-    const getFormPart = jest.spyOn(documentFiles, "getFormPart");
-
-    await restart();
-    await reconnect();
-
-    expect(await getFormPart.mock.results[0]?.value).toMatchObject({
-      uri: expect.stringMatching(/^file:\/\/\/moved\//),
-    });
-    expect(server.getState().murals).toEqual({ new: 1 });
-  });
-
-  it.each([
-    '{"version":1,"val',
-    '{"version":2,"value":{}}',
-    '{"version":1,"value":{"action":"like"}}',
-  ])("sends the other writes and tells the user when one record reads %s", async (text) => {
-    await setConnection({ isOnline: false });
-    await AsyncStorage.setItem(`user:${USER_ID}:outbox:${await enqueueLike("other")}`, text);
-    await enqueueLike();
-
-    await restart();
-    await reconnect();
-
-    expect(server.getState().likes).toEqual(["existing"]);
-    expect(useStorageProblemStore.getState().problems).toEqual(["unreadable_write"]);
-  });
-});
-
-describe("a full disk", () => {
-  it("rejects the new write, leaves none of its files and keeps the earlier writes", async () => {
-    await setConnection({ isOnline: false });
-    await enqueueLike();
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("SQLITE_FULL"));
-
-    await expect(enqueueNewMural()).rejects.toBeInstanceOf(StorageFullError);
-    await restart();
-
-    expect(getWrites()).toMatchObject([{ action: "like" }]);
     expect(getDataFakes().documentFiles.paths.size).toBe(0);
   });
 });

@@ -1,18 +1,12 @@
 import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
-import {
-  buildMural,
-  buildMuralSummary,
-  buildPage,
-  buildPhoto,
-  buildUserSummary,
-} from "@dev/testing/factories";
+import { buildMuralSummary, buildPage, buildUserSummary } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { createFakeServer } from "@dev/testing/fake-server";
 import { pressButton, typeText } from "@dev/testing/interactions";
 import { setDevicePosition } from "@dev/testing/location";
 import { buildPinFeature, loadMaps } from "@dev/testing/map";
-import { buildAsset, setPickedAssets } from "@dev/testing/photo-picker";
+import { addPhotos, buildAsset, setPickedAssets } from "@dev/testing/photo-picker";
 import { renderApp } from "@dev/testing/render";
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
@@ -26,11 +20,6 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 
 const DEVICE_POSITION = { lat: 41.4, lng: 2.19 };
-
-const addPhotos = async (assets = [buildAsset()]) => {
-  setPickedAssets(assets);
-  await pressButton("Gallery");
-};
 
 const openDetailsStep = async (assets?: ImagePicker.ImagePickerAsset[]) => {
   await addPhotos(assets);
@@ -116,7 +105,7 @@ describe("publishing", () => {
     app = await renderApp("/upload");
   });
 
-  it("sends the details at the device's position and opens the mural", async () => {
+  it("sends the details at the device's position", async () => {
     const artist = buildUserSummary({ display_name: "Lluna", is_artist: true });
     fakeApi.on("GET /users", buildPage([artist]));
     await openDetailsStep();
@@ -137,7 +126,14 @@ describe("publishing", () => {
       style: "stencil",
       tags: [{ name: "street art" }, { name: "unconfirmed" }],
     });
-    expect(app.getPathname()).toBe(`/m/${mural?.id}`);
+  });
+
+  it("opens the published mural", async () => {
+    await openDetailsStep();
+
+    await publishWithTitle("Koi");
+
+    expect(app.getPathname()).toBe(`/m/${listCreatedMurals()[0]?.id}`);
   });
 
   it("prefers the position in a photo", async () => {
@@ -224,45 +220,5 @@ describe("publishing", () => {
     await publishWithTitle("Koi");
 
     expect(listCreatedMurals()).toHaveLength(1);
-  });
-});
-
-describe("editing", () => {
-  const photos = [buildPhoto(), buildPhoto()];
-  const mural = buildMural({ can_edit: true, photos, artist: buildUserSummary() });
-  const getChanges = () => fakeApi.getRequests("PATCH /murals/:id")[0]?.body;
-
-  beforeEach(async () => {
-    fakeApi.on("GET /murals/:id", mural);
-    fakeApi.on("PATCH /murals/:id", mural);
-    fakeApi.on("POST /murals/:id/photos", {});
-    await renderApp(`/m/${mural.id}/edit`);
-    await flushTasks();
-  });
-
-  it("sends only the changed fields", async () => {
-    await pressButton("Only me");
-    await pressButton("Save changes");
-
-    expect(getChanges()).toEqual({ visibility: "private" });
-  });
-
-  it("reorders by a screen reader's action and uploads only the added photo", async () => {
-    await addPhotos();
-    fireEvent(screen.getByLabelText("Photo 1 of 3"), "accessibilityAction", {
-      nativeEvent: { actionName: "moveLater" },
-    });
-    await pressButton("Save changes");
-
-    const uploadedIds = fakeApi.getRequests("POST /murals/:id/photos").map(({ body }) => body.id);
-    expect(getChanges()).toEqual({ photo_ids: [photos[1]?.id, photos[0]?.id, ...uploadedIds] });
-  });
-
-  it("asks before leaving with changes", async () => {
-    await typeText("Title", "Changed");
-    await pressButton("Close");
-    await pressButton("Keep editing");
-
-    expect(screen.getByDisplayValue("Changed")).toBeOnTheScreen();
   });
 });
