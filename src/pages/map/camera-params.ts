@@ -1,21 +1,10 @@
+import { parseNumber, parsePosition } from "@/lib/geo/parse-position";
 import { fitCamera, type MapCamera, ZOOM } from "@/shared/map/camera";
 
 export type CameraParams = { lat?: string; lng?: string; zoom?: string; bbox?: string };
 
 /** Keeps fitted pins clear of the header, the buttons and the strip. */
 export const FIT_PADDING = { top: 200, bottom: 140, left: 48, right: 80 };
-
-/** Returns `undefined` unless `text` is a number whose magnitude is at most `limit`. */
-const parseNumber = (text: string | undefined, limit: number) => {
-  const value = Number.parseFloat(text ?? "");
-  return Math.abs(value) <= limit ? value : undefined;
-};
-
-const parsePosition = (latText?: string, lngText?: string) => {
-  const lat = parseNumber(latText, 90);
-  const lng = parseNumber(lngText, 180);
-  return lat === undefined || lng === undefined ? undefined : { lat, lng };
-};
 
 /** The camera for `?lat=&lng=&zoom=` or `?bbox=`. Invalid values are ignored. */
 export const parseCameraParams = ({
