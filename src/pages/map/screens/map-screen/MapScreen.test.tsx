@@ -1,56 +1,26 @@
 import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
-import { buildMe, buildPage, buildRoute } from "@dev/testing/factories";
+import { buildPage, buildRoute } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { pressButton } from "@dev/testing/interactions";
 import { setDevicePosition } from "@dev/testing/location";
+import { buildPinFeature, getLastCameraMove, getSourceData, moveMap } from "@dev/testing/map";
 import {
-  buildPinFeature,
-  getLastCameraMove,
-  getSourceData,
-  loadMaps,
-  moveMap,
-} from "@dev/testing/map";
-import { renderApp } from "@dev/testing/render";
+  buildRegion,
+  CENTER,
+  fox,
+  koi,
+  MADRID,
+  openMap,
+  servePins,
+  showRegion,
+} from "@dev/testing/map-screen";
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import type { PinFeature } from "@/lib/api/generated/types.gen";
-import { type Coordinates, toLngLat } from "@/lib/geo/coordinates";
-import { DEFAULT_AREA, useLastAreaStore } from "@/lib/geo/last-area-store";
+import { toLngLat } from "@/lib/geo/coordinates";
+import { useLastAreaStore } from "@/lib/geo/last-area-store";
 import { getServices } from "@/services/provider";
 import * as MuralText from "@/shared/cards/mural-text";
 import { resetFilters } from "@/shared/filters/filter-store";
-import type { MapRegion } from "@/shared/map/camera";
-
-const CENTER = { lat: 41.4, lng: 2.19 };
-const NEARBY = { lat: 41.402, lng: 2.19 };
-const MADRID = { lat: 40.42, lng: -3.7 };
-
-const buildRegion = ({ lat, lng }: Coordinates): MapRegion => ({
-  center: { lat, lng },
-  zoom: 16,
-  bounds: [lng - 0.002, lat - 0.004, lng + 0.002, lat + 0.004],
-});
-
-const koi = buildPinFeature(CENTER, { title: "Koi", address: "Carrer de Pallars, 122" });
-const fox = buildPinFeature(NEARBY, { title: "Fox" });
-
-const servePins = (features: PinFeature[]) =>
-  fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
-
-const showRegion = async (center: Coordinates) => {
-  await moveMap(buildRegion(center));
-  await flushTasks();
-};
-
-const openMap = async (url = "/") => {
-  const app = await renderApp(url);
-  await loadMaps();
-  await showRegion(CENTER);
-  return app;
-};
-
-const getOpeningCenter = () =>
-  screen.UNSAFE_getByProps({ maxZoom: 19, isInteractive: true }).props.initialCamera.center;
 
 beforeEach(() => {
   servePins([koi, fox]);
@@ -64,54 +34,6 @@ it("selects no mural by default when the whole city is in view", async () => {
   await flushTasks();
 
   expect(screen.getByRole("button", { name: /^Koi/ })).not.toBeSelected();
-});
-
-describe("opening view", () => {
-  it("is the user's position when the permission is granted", async () => {
-    useLastAreaStore.setState({ area: { center: MADRID, zoom: 12 } });
-    setDevicePosition(NEARBY);
-
-    await openMap();
-
-    expect(getOpeningCenter()).toEqual(toLngLat(NEARBY));
-  });
-
-  it("is the last viewed area when the permission is denied", async () => {
-    useLastAreaStore.setState({ area: { center: MADRID, zoom: 12 } });
-
-    await openMap();
-
-    expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
-  });
-
-  it("is the home city without a last area", async () => {
-    await signIn();
-    fakeApi.on("GET /me", buildMe({ home_lat: MADRID.lat, home_lng: MADRID.lng }));
-
-    await openMap();
-
-    expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
-  });
-
-  it.each(["/", "/?lat=91&lng=NaN"])("is the default city for a new guest at %s", async (url) => {
-    await openMap(url);
-
-    expect(getOpeningCenter()).toEqual(toLngLat(DEFAULT_AREA.center));
-  });
-
-  it("is the position in the URL", async () => {
-    setDevicePosition(NEARBY);
-
-    await openMap("/?lat=40.42&lng=-3.7&zoom=13");
-
-    expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
-  });
-
-  it("makes one pin request", async () => {
-    await openMap();
-
-    expect(fakeApi.getRequests("GET /murals/pins")).toHaveLength(1);
-  });
 });
 
 describe("panning", () => {
