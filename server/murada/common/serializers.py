@@ -1,12 +1,14 @@
 import math
 from collections.abc import Mapping
 from copy import copy, deepcopy
+from functools import cached_property
 from typing import Any
 
 from rest_framework import serializers
-from rest_framework.fields import Field
+from rest_framework.fields import Field, SkipField
 
 COORDINATE_DECIMALS = 6
+JSON_SCALAR_TYPES = (str, int, bool)
 CONTAINER_FIELD_TYPES = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
 
 
@@ -23,6 +25,26 @@ class OutputSerializer(serializers.Serializer):
         for field in fields.values():
             field.read_only = True
         return fields
+
+    @cached_property
+    def bound_fields(self) -> list[tuple[str, Field]]:
+        return list(self.fields.items())
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        # Most fields are loaded columns that are JSON values already, and need no field method.
+        attributes = getattr(instance, "__dict__", {})
+        row = {}
+        for name, field in self.bound_fields:
+            value = attributes.get(field.source)
+            if type(value) not in JSON_SCALAR_TYPES:
+                try:
+                    value = field.get_attribute(instance)
+                except SkipField:
+                    continue
+                if value is not None:
+                    value = field.to_representation(value)
+            row[name] = value
+        return row
 
 
 class FiniteFloatField(serializers.FloatField):

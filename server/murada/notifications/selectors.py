@@ -1,4 +1,4 @@
-from django.db.models import Case, Prefetch, Subquery, When
+from django.db.models import Case, Prefetch, Subquery, When, prefetch_related_objects
 
 from murada.accounts.follow_status import build_follow_status
 from murada.accounts.models import User
@@ -20,18 +20,23 @@ NOTIFICATION_FIELDS = (
 
 def list_notifications(*, recipient: User) -> NotificationQuerySet:
     newest_body = Subquery(filter_actor_comments().order_by("-created_at").values("body")[:1])
-    stops = select_stop_covers(RouteStop.objects.filter_visible(recipient))
     return (
         Notification.objects.filter_visible(recipient)
         .select_related("actor", "mural__cover_photo", "route")
         .only(*NOTIFICATION_FIELDS)
-        .prefetch_related(Prefetch("route__stops", stops[:1], "first_stops"))
         .annotate(
             comment_body=Case(When(type=NotificationType.COMMENT, then=newest_body)),
             actor_follow_status=build_follow_status(recipient, "actor_id"),
         )
         .order_by("-created_at", "-id")
     )
+
+
+def prefetch_first_stops(*, notifications: list[Notification], recipient: User) -> None:
+    """Loads the stop whose photo stands for each route. Most pages have no route."""
+    if routes := [notification.route for notification in notifications if notification.route]:
+        stops = select_stop_covers(RouteStop.objects.filter_visible(recipient))
+        prefetch_related_objects(routes, Prefetch("stops", stops[:1], "first_stops"))
 
 
 def count_unread_notifications(*, recipient: User) -> int:

@@ -1,3 +1,5 @@
+from typing import Any
+
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.permissions import IsAuthenticated
@@ -8,7 +10,11 @@ from rest_framework.views import APIView
 from murada.accounts.viewer import get_signed_in_user
 from murada.common.serializers import validate_input
 from murada.notifications.models import NotificationQuerySet
-from murada.notifications.selectors import count_unread_notifications, list_notifications
+from murada.notifications.selectors import (
+    count_unread_notifications,
+    list_notifications,
+    prefetch_first_stops,
+)
 from murada.notifications.serializers import (
     MarkReadSerializer,
     NotificationSerializer,
@@ -24,6 +30,11 @@ class NotificationsView(ListAPIView):
 
     def get_queryset(self) -> NotificationQuerySet:
         return list_notifications(recipient=get_signed_in_user(self.request))
+
+    def paginate_queryset(self, queryset: Any) -> list[Any]:
+        page = list(super().paginate_queryset(queryset) or [])
+        prefetch_first_stops(notifications=page, recipient=get_signed_in_user(self.request))
+        return page
 
 
 class UnreadCountView(APIView):
