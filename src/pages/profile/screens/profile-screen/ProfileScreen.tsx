@@ -35,7 +35,10 @@ export const ProfileScreen = ({ handle, isTab = false }: ProfileScreenProps) => 
           onCoverVisibilityChange={setIsCoverVisible}
         />
       ) : (
-        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top }}>
+        <ScrollView
+          scrollEnabled={query.isError}
+          contentContainerStyle={{ flexGrow: 1, paddingTop: top }}
+        >
           <QueryPlaceholder
             query={query}
             skeleton={<ProfileSkeleton />}
