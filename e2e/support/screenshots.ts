@@ -11,7 +11,6 @@ const DEVICES = [
   { language: "en", viewport: { width: 390, height: 844 } },
   { language: "ca", viewport: { width: 320, height: 568 } },
 ];
-const COLOR_SCHEMES = ["dark", "light"] as const;
 const FRAME_INTERVAL_MS = 600;
 // A spinner never settles, so the comparison of frames is bounded.
 const MAX_FRAME_COUNT = 12;
@@ -40,6 +39,12 @@ const isLoadingMedia = async (page: Page) =>
       !request.failure(),
   );
 
+/** The current scheme comes first: react-native-web misses a switch made while it renders. */
+const listColorSchemes = async (page: Page) => {
+  const isDark = await page.evaluate(() => matchMedia("(prefers-color-scheme: dark)").matches);
+  return isDark ? (["dark", "light"] as const) : (["light", "dark"] as const);
+};
+
 /** Saves the page once its tiles and photos have arrived and two frames in a row are equal. */
 const saveSettledFrame = async (page: Page, filePath: string) => {
   let previousFrame: Buffer | undefined;
@@ -63,7 +68,7 @@ export const defineScreenshots = (title: string, script: (scene: Scene) => Promi
           interpolation: { escapeValue: false },
         }),
         capture: async (page, name) => {
-          for (const colorScheme of COLOR_SCHEMES) {
+          for (const colorScheme of await listColorSchemes(page)) {
             await page.emulateMedia({ colorScheme });
             const fileName = `${name}.${language}.${colorScheme}.png`;
             await saveSettledFrame(page, path.join(OUTPUT_DIRECTORY, "screenshots", fileName));
