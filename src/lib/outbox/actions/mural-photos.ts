@@ -56,12 +56,17 @@ export const uploadMuralPhotos = async (
   }
 };
 
+const getIsProcessing = ({ photos, published_at }: MuralDetail): boolean => {
+  const states = photos.map(({ upload_state }) => upload_state);
+  // The server publishes a mural in the transaction after the one that completes its last photo.
+  return states.includes("pending") || (published_at === null && !states.includes("failed"));
+};
+
 /** Fetches a mural once its photos are processed, or after about 10 s if the server is behind. */
 export const fetchProcessedMural = async (muralId: string): Promise<MuralDetail> => {
   for (let pollCount = 1; ; pollCount += 1) {
     const { data } = await getMural({ path: { mural_id: muralId } });
-    const isProcessing = data.photos.some(({ upload_state }) => upload_state === "pending");
-    if (!isProcessing || pollCount === MAX_PROCESSING_POLLS) return data;
+    if (!getIsProcessing(data) || pollCount === MAX_PROCESSING_POLLS) return data;
     await new Promise((resolve) => setTimeout(resolve, PROCESSING_POLL_INTERVAL_MS));
   }
 };
