@@ -15,6 +15,8 @@ export default defineConfig({
   outputDir: `${OUTPUT_DIRECTORY}/results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that needed a retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: "50%",
   timeout: 120_000,
   expect: { timeout: 20_000 },
