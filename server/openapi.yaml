@@ -2076,6 +2076,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /routes/{route_id}/seen:
+    put:
+      operationId: mark_route_seen
+      description: Clears the follower's `has_changed`, unless the route has changed
+        since `updated_at`.
+      parameters:
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteSeenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /routes/{route_id}/stops/{mural_id}:
     put:
       operationId: add_route_stop
@@ -4501,7 +4532,7 @@ components:
         has_changed:
           type: boolean
           readOnly: true
-          description: Since the viewer followed the route.
+          description: Since the viewer followed the route or last marked it as seen.
         is_incomplete:
           type: boolean
           readOnly: true
@@ -4610,6 +4641,15 @@ components:
       - is_approximate
       - legs
       - order
+    RouteSeenRequest:
+      type: object
+      properties:
+        updated_at:
+          type: string
+          format: date-time
+          description: Of the route that the follower was shown.
+      required:
+      - updated_at
     RouteSummary:
       type: object
       description: A route in a list.
@@ -4677,7 +4717,7 @@ components:
         has_changed:
           type: boolean
           readOnly: true
-          description: Since the viewer followed the route.
+          description: Since the viewer followed the route or last marked it as seen.
         is_approximate:
           type: boolean
           readOnly: true

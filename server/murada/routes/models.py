@@ -116,3 +116,6 @@ class RouteSave(RouteSubscription):
 
 class RouteFollow(RouteSubscription):
     """A public, counted follow."""
+
+    # The route's updated_at when the follower last viewed it. Null until they do.
+    seen_updated_at = models.DateTimeField(null=True, blank=True)

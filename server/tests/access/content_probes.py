@@ -139,6 +139,12 @@ ROUTE_PROBES = [
     probe_access("PUT", "/saves", rules.is_visible_to_account, {**ROUTE_TARGET, "is_saved": True}),
     probe_access("POST", "/follows", rules.is_visible_to_account, ROUTE_TARGET),
     probe_access(
+        "PUT",
+        "/routes/{route.id}/seen",
+        rules.is_visible_to_account,
+        {"updated_at": "{route.updated_at}"},
+    ),
+    probe_access(
         "POST", "/reports", rules.is_visible_to_other_account, {**ROUTE_TARGET, "reason": "spam"}
     ),
 ]

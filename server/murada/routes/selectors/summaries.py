@@ -1,5 +1,5 @@
 from django.db.models import F, Func, IntegerField, OuterRef, Prefetch, Subquery, Value
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Coalesce, Greatest
 from django.db.models.lookups import IsNull, LessThan
 
 from murada.accounts.models import User
@@ -37,6 +37,7 @@ def select_route_summaries(routes: RouteQuerySet, viewer: User | None) -> RouteQ
         )
     subscription_key = {"user_id": viewer.id, "route_id": F("id")}
     followed_at = SelectColumn(RouteFollow, "created_at", **subscription_key)
+    seen_updated_at = SelectColumn(RouteFollow, "seen_updated_at", **subscription_key)
     stop_count = Func("id", function="COUNT", output_field=IntegerField())
     return routes.annotate(
         visible_stop_count=Subquery(
@@ -44,5 +45,7 @@ def select_route_summaries(routes: RouteQuerySet, viewer: User | None) -> RouteQ
         ),
         is_following=IsNull(followed_at, False),
         is_saved=IsNull(SelectColumn(RouteSave, "route_id", **subscription_key), False),
-        has_changed=Coalesce(LessThan(followed_at, F("updated_at")), False),
+        has_changed=Coalesce(
+            LessThan(Greatest(followed_at, seen_updated_at), F("updated_at")), False
+        ),
     )

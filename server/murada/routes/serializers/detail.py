@@ -54,3 +54,7 @@ class CreateRouteSerializer(RouteValuesSerializer):
     """Without `tags`, the route is tagged with the neighbourhoods of its stops."""
 
     id = serializers.UUIDField(source="route_id")
+
+
+class RouteSeenSerializer(serializers.Serializer):
+    updated_at = serializers.DateTimeField(help_text="Of the route that the follower was shown.")

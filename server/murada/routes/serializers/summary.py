@@ -37,7 +37,9 @@ class RouteSummarySerializer(PhotoContainerSerializer):
     follower_count = serializers.IntegerField()
     is_following = serializers.BooleanField()
     is_saved = serializers.BooleanField()
-    has_changed = serializers.BooleanField(help_text="Since the viewer followed the route.")
+    has_changed = serializers.BooleanField(
+        help_text="Since the viewer followed the route or last marked it as seen."
+    )
     is_approximate = serializers.BooleanField()
     is_incomplete = serializers.BooleanField()
     visibility = serializers.ChoiceField(Visibility.choices)

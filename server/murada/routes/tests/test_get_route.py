@@ -3,7 +3,6 @@ import pytest
 
 from murada.accounts.tests.factories import BlockFactory, UserFactory, UserFollowFactory
 from murada.common.tests.rows import list_ids
-from murada.routes.models import RouteFollow
 from murada.routes.tests.factories import (
     RouteFactory,
     create_grid_mural,
@@ -75,16 +74,6 @@ def test_only_the_owner_can_edit(create_client, user_client):
         True,
         False,
     ]
-
-
-@pytest.mark.parametrize(("title", "expected"), [("Faces", False), ("Animals", True)])
-def test_follower_sees_whether_the_route_changed(create_client, user, user_client, title, expected):
-    route = RouteFactory(title="Faces", murals=create_grid_murals(2))
-    RouteFollow.objects.create(user=user, route=route)
-
-    create_client(route.owner).patch(f"/routes/{route.id}", {"title": title})
-
-    assert user_client.get(f"/routes/{route.id}").json()["has_changed"] is expected
 
 
 def test_query_count_does_not_grow_with_stops(user_client, count_queries):

@@ -10,8 +10,13 @@ from rest_framework.views import APIView
 from murada.accounts.viewer import get_signed_in_user, get_viewer
 from murada.common.serializers import validate_input
 from murada.routes.selectors.details import get_route_detail
-from murada.routes.serializers.detail import RouteDetailSerializer, UpdateRouteSerializer
+from murada.routes.serializers.detail import (
+    RouteDetailSerializer,
+    RouteSeenSerializer,
+    UpdateRouteSerializer,
+)
 from murada.routes.services.editing import add_stop, update_route
+from murada.routes.services.follows import mark_route_seen
 from murada.routes.services.status import delete_own_route
 from murada.routes.throttles import RoutingThrottle
 
@@ -50,3 +55,14 @@ class RouteStopView(APIView):
         """Appends the mural to the route, unless it is a stop already."""
         add_stop(owner=get_signed_in_user(request), route_id=route_id, mural_id=mural_id)
         return Response(serialize_route(request, route_id))
+
+
+class RouteSeenView(APIView):
+    @extend_schema(
+        operation_id="mark_route_seen", request=RouteSeenSerializer, responses={204: None}
+    )
+    def put(self, request: Request, route_id: UUID) -> Response:
+        """Clears the follower's `has_changed`, unless the route has changed since `updated_at`."""
+        values = validate_input(RouteSeenSerializer, request.data)
+        mark_route_seen(user=get_signed_in_user(request), route_id=route_id, **values)
+        return Response(status=status.HTTP_204_NO_CONTENT)
