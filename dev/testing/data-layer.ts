@@ -41,6 +41,7 @@ export const resetDataLayer = async (): Promise<void> => {
   fakeApi.reset();
   fakeApi.on("GET /.*\\.jpg", new ArrayBuffer(1));
   fakeApi.on("GET /me", () => buildMe({ id: getUserId() ?? USER_ID }));
+  fakeApi.on("PATCH /me", ({ body }) => buildMe({ id: getUserId() ?? USER_ID, ...body }));
   client.setConfig({ adapter: fakeApi.adapter });
   const defaults = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, retry: false } });

@@ -22,6 +22,7 @@ import {
   updateRouteAction,
 } from "@/lib/outbox/actions/route-actions";
 import { saveAction } from "@/lib/outbox/actions/save-action";
+import { settingAction } from "@/lib/outbox/actions/setting-action";
 import { sightingAction } from "@/lib/outbox/actions/sighting-action";
 import {
   updateMuralAction,
@@ -58,4 +59,6 @@ export const OUTBOX_ACTIONS: OutboxAction[] = [
   markReadAction,
   removeCreditAction,
   removeFollowerAction,
+  // Account
+  settingAction,
 ];

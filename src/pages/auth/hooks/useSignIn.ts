@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { saveAccountLanguage } from "@/lib/api/account";
 import { verifySignIn } from "@/lib/api/generated/sdk.gen";
 import type { VerificationRequest } from "@/lib/api/generated/types.gen";
 import { startSession } from "@/lib/auth/session";
+import { enqueueAccountLanguage } from "@/lib/outbox/settings";
 import { useLeaveSignIn } from "@/pages/auth/hooks/useLeaveSignIn";
 import type { SessionTokens } from "@/services/sign-in-provider/types";
 
@@ -17,7 +17,7 @@ export const useSignIn = <Input = void>(
       const tokens = await requestTokens(input);
       if (!tokens) return;
       await startSession(tokens, leaveSignIn);
-      saveAccountLanguage();
+      enqueueAccountLanguage();
     },
   });
 };

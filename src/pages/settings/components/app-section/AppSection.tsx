@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { saveAccountLanguage } from "@/lib/api/account";
 import { setLanguage, useLanguage } from "@/lib/i18n/language-store";
 import { LANGUAGES, type Language, languageNames } from "@/lib/i18n/languages";
+import { enqueueAccountLanguage } from "@/lib/outbox/settings";
 import { ChoiceRow } from "@/pages/settings/components/choice-row/ChoiceRow";
 import { Section } from "@/shared/ui/section/Section";
 import { setThemeMode, THEME_MODES, useThemeStore } from "@/theme/theme-store";
 
 const changeLanguage = (language: Language) => {
   setLanguage(language);
-  saveAccountLanguage();
+  enqueueAccountLanguage();
 };
 
 export const AppSection = ({ children }: { children: ReactNode }) => {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import type { AccountChanges } from "@/lib/api/account";
 import type { Me } from "@/lib/api/generated/types.gen";
+import type { SettingChange } from "@/lib/outbox/actions/setting-action";
 import { Section } from "@/shared/ui/section/Section";
 import { SwitchRow } from "@/shared/ui/switch-row/SwitchRow";
 
 type NotificationType = Me["disabled_notification_types"][number];
-type NotificationSectionProps = { me: Me; onChange: (changes: AccountChanges) => void };
+type NotificationSectionProps = { me: Me; onChange: (change: SettingChange) => void };
 
 const NOTIFICATION_TYPES: NotificationType[] = [
   "new_mural",

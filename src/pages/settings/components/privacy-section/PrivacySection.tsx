@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import type { AccountChanges } from "@/lib/api/account";
 import type { Me } from "@/lib/api/generated/types.gen";
+import type { SettingChange } from "@/lib/outbox/actions/setting-action";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
 import { Section } from "@/shared/ui/section/Section";
 import { SwitchRow } from "@/shared/ui/switch-row/SwitchRow";
 
-type PrivacySectionProps = { me: Me; onChange: (changes: AccountChanges) => void };
+type PrivacySectionProps = { me: Me; onChange: (change: SettingChange) => void };
 
 export const PrivacySection = ({ me, onChange }: PrivacySectionProps) => {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useAccountSettings } from "@/lib/api/account";
 import { useIsSignedIn } from "@/lib/auth/session-store";
+import { useMe } from "@/lib/auth/useMe";
+import { enqueueSetting } from "@/lib/outbox/settings";
 import { AboutSection } from "@/pages/settings/components/about-section/AboutSection";
 import { AccountSection } from "@/pages/settings/components/account-section/AccountSection";
 import { AppSection } from "@/pages/settings/components/app-section/AppSection";
@@ -17,12 +18,12 @@ import { QueryPlaceholder } from "@/shared/ui/query-state/QueryPlaceholder";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { Section } from "@/shared/ui/section/Section";
-import { showErrorToast } from "@/shared/ui/toast/error-toast";
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
-  const { query, me, changeSettings } = useAccountSettings(showErrorToast);
+  const query = useMe();
+  const me = query.data;
 
   return (
     <Screen>
@@ -35,12 +36,12 @@ export const SettingsScreen = () => {
           </Section>
         )}
         <AppSection>
-          {me && <HomeCityRow cityName={me.home_city} onChange={changeSettings} />}
+          {me && <HomeCityRow cityName={me.home_city} onChange={enqueueSetting} />}
         </AppSection>
-        {me && <PrivacySection me={me} onChange={changeSettings} />}
+        {me && <PrivacySection me={me} onChange={enqueueSetting} />}
         {isSignedIn && !me && <QueryPlaceholder query={query} />}
         <StorageSection />
-        {me && <NotificationSection me={me} onChange={changeSettings} />}
+        {me && <NotificationSection me={me} onChange={enqueueSetting} />}
         {isSignedIn && <AccountSection me={me} />}
         <AboutSection />
         {!isSignedIn && (
