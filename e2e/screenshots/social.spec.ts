@@ -1,13 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { expect, type Page } from "@playwright/test";
-import {
-  createBlock,
-  createComment,
-  createFollow,
-  listProfileRoutes,
-  setLike,
-} from "@/lib/api/generated/sdk.gen";
+import { expect } from "@playwright/test";
+import { createComment, createFollow, setLike } from "@/lib/api/generated/sdk.gen";
 import { type Account, createAccount, startSession } from "../support/accounts";
+import { getButton } from "../support/buttons";
 import { POBLENOU, publishMural } from "../support/content";
 import { API_URL } from "../support/environment";
 import { defineScreenshots } from "../support/screenshots";
@@ -18,11 +13,6 @@ const followUser = ({ client }: Account, followee: Account) =>
     body: { id: randomUUID(), target_type: "user", target_id: followee.me.id },
   });
 
-const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).first().click();
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name }).first().click();
-
 defineScreenshots("feed", async ({ openApp, t, capture }) => {
   const account = await startSession("marta@example.com");
   const page = await openApp("/feed", { account, position: POBLENOU });
@@ -31,88 +21,66 @@ defineScreenshots("feed", async ({ openApp, t, capture }) => {
 
   await page.context().setOffline(true);
   await page.mouse.move(100, 300);
-  await page.mouse.wheel(0, 260);
+  await page.mouse.wheel(0, 700);
   await capture(page, "feed-offline");
   await page.context().setOffline(false);
 
-  await pressButton(page, t("notification.title"));
+  await getButton(page, t("notification.title")).click();
   await capture(page, "notifications");
+});
 
+defineScreenshots("feed of a guest", async ({ openApp, capture }) => {
   await capture(await openApp("/feed"), "feed-guest");
-  await capture(await openApp("/feed", { account: await createAccount() }), "feed-empty");
 });
 
-defineScreenshots("loading and failure", async ({ openApp, capture }) => {
-  const page = await openApp(`${API_URL}/health`, { account: await createAccount() });
-  for (const [path, endpoint, name] of [
-    ["/feed", "/feed", "feed"],
-    ["/u/lluna", "/users/lluna", "profile"],
-  ] as const) {
-    await page.route(API_URL + endpoint, () => undefined);
-    await page.goto(path);
-    await capture(page, `${name}-loading`);
-  }
+defineScreenshots("empty feed and new posts", async ({ openApp, t, capture }) => {
+  const account = await createAccount();
+  const page = await openApp("/notifications", { account });
+  await expect(page.getByText(t("notification.emptyTitle"))).toBeVisible();
+  await capture(page, "notifications-empty");
 
-  await page.route(`${API_URL}/feed`, (route) => route.fulfill({ status: 400, json: {} }));
+  await page.goto("/follow-requests");
+  await expect(page.getByText(t("notification.requests.emptyTitle"))).toBeVisible();
+  await capture(page, "follow-requests-empty");
+
   await page.goto("/feed");
-  await capture(page, "feed-error");
+  await expect(page.getByText(t("feed.prompt.title"))).toBeVisible();
+  await capture(page, "feed-empty");
+
+  const author = await createAccount({ display_name: "Maria del Mar Puigdomènech" });
+  await followUser(account, author);
+  const title = "Homenatge a les treballadores de la fàbrica tèxtil de Can Ricart";
+  await publishMural(author, { title });
+  await expect(page.getByText(title)).toBeVisible();
+  await publishMural(author);
+  await expect(getButton(page, t("feed.newItems"))).toBeVisible();
+  await capture(page, "feed-new-posts");
 });
 
-defineScreenshots("artist profile", async ({ openApp, t, capture }) => {
-  const page = await openApp("/u/lluna", { account: await startSession("noa@example.com") });
-  await expect(page.getByRole("heading", { name: "Lluna" })).toBeVisible();
-  await capture(page, "profile-artist");
-
-  await openTab(page, t("profile.tabs.map"));
-  await page.mouse.wheel(0, 400);
-  await capture(page, "profile-map");
-
-  await pressButton(page, t("common.more"));
-  await capture(page, "profile-menu");
-
-  await capture(await openApp("/u/noa", { account: await createAccount() }), "profile-private");
-});
-
-defineScreenshots("own profile", async ({ openApp, t, capture }) => {
-  const page = await openApp("/profile", { account: await startSession("marta@example.com") });
-  await page.waitForLoadState("networkidle");
-  await capture(page, "profile-own");
-
-  await openTab(page, t("profile.tabs.routes"));
-  await page.mouse.wheel(0, 400);
-  await capture(page, "profile-routes");
-
-  for (const [path, name] of [
-    ["/u/marta/followers", "followers"],
-    ["/favourites", "favourites"],
-    ["/my-content", "my-content"],
+defineScreenshots("lists while loading and failing", async ({ openApp, t, capture }) => {
+  const page = await openApp(`${API_URL}/health`, { account: await createAccount() });
+  for (const [name, errorTitle] of [
+    ["feed", t("feed.errorTitle")],
+    ["notifications", t("notification.errorTitle")],
   ] as const) {
-    await page.goto(path, { waitUntil: "networkidle" });
-    await capture(page, name);
-  }
-});
-
-defineScreenshots("new account", async ({ openApp, capture }) => {
-  await capture(await openApp("/profile"), "profile-guest");
-  const page = await openApp("/profile", { account: await createAccount() });
-  await capture(page, "profile-new");
-
-  for (const name of ["favourites", "notifications"]) {
+    await page.route(`${API_URL}/${name}`, () => undefined);
     await page.goto(`/${name}`);
-    await capture(page, `${name}-empty`);
+    await capture(page, `${name}-loading`);
+
+    await page.route(`${API_URL}/${name}`, (route) => route.fulfill({ status: 400, json: {} }));
+    await page.reload();
+    await expect(page.getByText(errorTitle)).toBeVisible();
+    await capture(page, `${name}-error`);
   }
 });
 
-defineScreenshots("requests, credits and blocks", async ({ openApp, capture }) => {
+defineScreenshots("requests and credits", async ({ openApp, capture }) => {
   const account = await createAccount({
     display_name: "Ona",
     is_artist: true,
     profile_public: false,
   });
-  const [visitor, blockedUser] = await Promise.all([
-    createAccount({ display_name: "Maria del Mar Puigdomènech" }),
-    createAccount({ display_name: "Biel" }),
-  ]);
+  const visitor = await createAccount({ display_name: "Maria del Mar Puigdomènech" });
   const { client } = visitor;
   const mural = await publishMural(account, { title: "Four roses" });
   await setLike({ client, body: { id: randomUUID(), mural_id: mural.id, is_liked: true } });
@@ -120,27 +88,10 @@ defineScreenshots("requests, credits and blocks", async ({ openApp, capture }) =
   await createComment({ client, path: { mural_id: mural.id }, body: comment });
   await publishMural(visitor, { title: "Late light", artist_id: account.me.id });
   await followUser(visitor, account);
-  await createBlock({ client: account.client, path: { user_id: blockedUser.me.id } });
 
   const page = await openApp("/notifications", { account });
   await capture(page, "notifications-requests");
-  for (const name of ["follow-requests", "blocked"]) {
-    await page.goto(`/${name}`);
-    await capture(page, name);
-  }
-});
 
-defineScreenshots("share pages", async ({ openApp, capture }) => {
-  const { data } = await listProfileRoutes({
-    client: (await createAccount()).client,
-    path: { handle: "marta" },
-  });
-  const page = await openApp(`${API_URL}/r/${data.results[0]?.id}`);
-  await capture(page, "share-route");
-
-  await page.getByRole("listitem").first().getByRole("link").click();
-  await capture(page, "share-mural");
-
-  await page.goto(`${API_URL}/u/lluna`);
-  await capture(page, "share-profile");
+  await page.goto("/follow-requests");
+  await capture(page, "follow-requests");
 });
