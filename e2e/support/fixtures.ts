@@ -2,6 +2,7 @@ import { type BrowserContextOptions, test as base, type Page } from "@playwright
 import { serializeRecord } from "@/lib/cache/record-format";
 import type { Account } from "./accounts";
 import { API_URL, APP_URL } from "./environment";
+import { recordRequests } from "./network-activity";
 
 type DeviceOptions = BrowserContextOptions & {
   /** Signs this user in. Without it, the user is a guest. */
@@ -41,6 +42,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       await context.addInitScript(`globalThis.MURADA_API_URL = ${JSON.stringify(API_URL)};`);
       const page = await context.newPage();
       pages.push(page);
+      recordRequests(page);
       await page.goto(path);
       return page;
     });

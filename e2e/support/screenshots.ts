@@ -1,43 +1,28 @@
 import path from "node:path";
-import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 import { createInstance, type TFunction } from "i18next";
 import { ca } from "@/lib/i18n/locales/ca";
 import { en } from "@/lib/i18n/locales/en";
+import { listSeriousViolations, listSmallTargets } from "./accessibility";
 import { OUTPUT_DIRECTORY } from "./environment";
 import { type OpenApp, test } from "./fixtures";
+import { isNetworkIdleSince } from "./network-activity";
 
 const DEVICES = [
   { language: "en", viewport: { width: 390, height: 844 } },
   { language: "ca", viewport: { width: 320, height: 568 } },
 ];
-const FRAME_INTERVAL_MS = 600;
-// A spinner never settles, so the comparison of frames is bounded.
-const MAX_FRAME_COUNT = 12;
-const MEDIA_URL_PATTERN = /\/map\/|\.jpg$/;
+/** Longer than a debounce or a fade, and shorter than a tick of a countdown. */
+const SETTLE_INTERVAL_MS = 400;
+const SETTLE_TIMEOUT_MS = 15_000;
 
 type Scene = {
   openApp: OpenApp;
   /** Translates to the device's language, so that one script finds the controls in both. */
   t: TFunction;
-  /** Saves the page in dark and light, and checks it with axe. */
+  /** Saves the page in dark and light, and checks it with axe and for small touch targets. */
   capture: (page: Page, name: string) => Promise<void>;
 };
-
-const listSeriousViolations = async (page: Page) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-};
-
-const isLoadingMedia = async (page: Page) =>
-  (await page.requests()).some(
-    (request) =>
-      MEDIA_URL_PATTERN.test(request.url()) &&
-      request.timing().responseEnd === -1 &&
-      !request.failure(),
-  );
 
 /** The current scheme comes first: react-native-web misses a switch made while it renders. */
 const listColorSchemes = async (page: Page) => {
@@ -45,15 +30,19 @@ const listColorSchemes = async (page: Page) => {
   return isDark ? (["dark", "light"] as const) : (["light", "dark"] as const);
 };
 
-/** Saves the page once its tiles and photos have arrived and two frames in a row are equal. */
+/** Saves `page` once neither its pixels nor its requests have changed for SETTLE_INTERVAL_MS. */
 const saveSettledFrame = async (page: Page, filePath: string) => {
-  let previousFrame: Buffer | undefined;
-  for (let index = 0; index < MAX_FRAME_COUNT; index += 1) {
-    await page.waitForTimeout(FRAME_INTERVAL_MS);
-    const frame = await page.screenshot({ path: filePath });
-    if (previousFrame?.equals(frame) && !(await isLoadingMedia(page))) return;
+  const saveFrame = () => page.screenshot({ path: filePath, animations: "disabled" });
+  const deadline = Date.now() + SETTLE_TIMEOUT_MS;
+  let previousFrame = await saveFrame();
+  while (Date.now() < deadline) {
+    const startTime = Date.now();
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const frame = await saveFrame();
+    if (frame.equals(previousFrame) && isNetworkIdleSince(page, startTime)) return;
     previousFrame = frame;
   }
+  console.warn(`${path.basename(filePath)} did not settle within ${SETTLE_TIMEOUT_MS} ms.`);
 };
 
 /** Runs `script` once on each device. Pictures go to e2e/output/screenshots. */
@@ -74,6 +63,7 @@ export const defineScreenshots = (title: string, script: (scene: Scene) => Promi
             await saveSettledFrame(page, path.join(OUTPUT_DIRECTORY, "screenshots", fileName));
           }
           expect.soft(await listSeriousViolations(page), `axe on ${name}`).toEqual([]);
+          expect.soft(await listSmallTargets(page), `touch targets on ${name}`).toEqual([]);
         },
       });
     });
