@@ -25,7 +25,7 @@ export const listSmallTargets = async (page: Page) => {
     .filter({ visible: true })
     .evaluateAll((controls: HTMLElement[]) =>
       controls.map((control) => ({
-        name: control.ariaLabel ?? control.innerText,
+        name: control.ariaLabel ?? control.textContent,
         width: control.offsetWidth,
         height: control.offsetHeight,
       })),
