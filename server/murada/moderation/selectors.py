@@ -6,7 +6,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from murada.accounts.models import User
 from murada.accounts.models.content import ContentStatus
-from murada.accounts.models.user import ENABLED_USER_STATUSES
+from murada.accounts.models.user import ENABLED_USER_STATUSES, UserStatus
 from murada.moderation.models import Report, ReportState
 from murada.murals.models import Comment, Mural
 from murada.murals.models.comment import CommentStatus
@@ -48,8 +48,14 @@ def list_first_open_reports(*, moderator: User) -> QuerySet[Report]:
         | Exists(Mural.objects.filter_visible(moderator).filter(id=OuterRef("mural_id")))
         | Exists(Route.objects.filter_visible(moderator).filter(id=OuterRef("route_id")))
     )
+    # A suspension hides these posts already. Their reports return if it is undone.
+    is_by_suspended_user = (
+        Q(mural__owner__status=UserStatus.SUSPENDED)
+        | Q(route__owner__status=UserStatus.SUSPENDED)
+        | Q(comment__author__status=UserStatus.SUSPENDED)
+    )
     return (
-        open_reports.filter(is_reviewable, ~Exists(older_reports))
+        open_reports.filter(is_reviewable, ~is_by_suspended_user, ~Exists(older_reports))
         .select_related("comment__author", "user")
         .order_by("created_at", "id")
     )

@@ -10,6 +10,7 @@ from murada.accounts.models.user import UserStatus
 from murada.accounts.services.sessions import end_user_sessions
 from murada.accounts.services.users import update_user
 from murada.moderation.models import ReportState, Target
+from murada.moderation.services.reports import should_auto_hide
 from murada.moderation.services.targets import lock_target, set_target_hidden
 
 
@@ -34,17 +35,15 @@ def dismiss_reports(*, target_type: str, target_id: UUID) -> None:
 
 @transaction.atomic
 def undo_hide(*, target_type: str, target_id: UUID) -> None:
-    """Reverses a Hide. A reinstated user's posts return, except those with upheld reports.
-
-    A suspension upholds the open reports of the user's posts.
-    """
+    """Reverses a Hide. A reinstated user's posts return, unless their own reports hide them."""
     target = lock_target(target_type=target_type, target_id=target_id)
     if not _close_reports(target, ReportState.HIDDEN, ReportState.DISMISSED):
         return
     set_target_hidden(target=target, is_hidden=False)
     if isinstance(target, User):
         for post in _iterate_posts(target):
-            if not post.reports.filter(state=ReportState.HIDDEN).exists():
+            has_upheld_report = post.reports.filter(state=ReportState.HIDDEN).exists()
+            if not has_upheld_report and not should_auto_hide(post):
                 set_target_hidden(target=post, is_hidden=False)
 
 
@@ -59,10 +58,10 @@ def _close_reports(target: Target, previous_state: str, state: str) -> bool:
 
 
 def _suspend_user(user: User) -> None:
+    """The posts' own reports stay open, since nobody has reviewed them."""
     update_user(user=user, status=UserStatus.SUSPENDED)
     end_user_sessions(user=user)
     for post in _iterate_posts(user):
-        _close_reports(post, ReportState.OPEN, ReportState.HIDDEN)
         set_target_hidden(target=post, is_hidden=True)
 
 

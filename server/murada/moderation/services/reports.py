@@ -5,7 +5,7 @@ from django.db import transaction
 from murada.accounts.models import User
 from murada.common.errors import ApiError
 from murada.common.idempotency import find_replayed_row
-from murada.moderation.models import Report, ReportState
+from murada.moderation.models import Report, ReportState, Target
 from murada.moderation.services.targets import (
     get_responsible_user_id,
     lock_target,
@@ -32,11 +32,14 @@ def create_report(
     report = target.reports.create(
         id=report_id, reporter=reporter, target_type=target_type, reason=reason, note=note
     )
-    open_reports = target.reports.filter(state=ReportState.OPEN)
-    target.open_report_count = open_reports.count()
+    target.open_report_count = target.reports.filter(state=ReportState.OPEN).count()
     target.save(update_fields=["open_report_count"])
-    # A deleted account does not count, or one address could report again after each new sign-up.
-    reporter_count = open_reports.filter(reporter__isnull=False).count()
-    if reporter_count >= AUTO_HIDE_REPORT_COUNT and not target.is_auto_hide_exempt:
+    if should_auto_hide(target):
         set_target_hidden(target=target, is_hidden=True)
     return report
+
+
+def should_auto_hide(target: Target) -> bool:
+    # A deleted account does not count, or one address could report again after each new sign-up.
+    reports = target.reports.filter(state=ReportState.OPEN, reporter__isnull=False)
+    return not target.is_auto_hide_exempt and reports.count() >= AUTO_HIDE_REPORT_COUNT

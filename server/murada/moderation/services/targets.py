@@ -38,7 +38,9 @@ def get_responsible_user_id(target: Target) -> UUID | None:
 
 
 def set_target_hidden(*, target: Target, is_hidden: bool) -> None:
-    """A deleted item stays deleted."""
+    """A deleted item stays deleted, and a suspended user's post stays hidden."""
+    if not is_hidden and not isinstance(target, User) and _is_by_suspended_user(target):
+        return
     match target:
         case Mural():
             set_mural_hidden(mural_id=target.id, is_hidden=is_hidden)
@@ -49,3 +51,8 @@ def set_target_hidden(*, target: Target, is_hidden: bool) -> None:
             set_comment_hidden(comment_id=target.id, is_hidden=is_hidden)
         case User() if target.status != UserStatus.DELETED:
             update_user(user=target, status=UserStatus.HIDDEN if is_hidden else UserStatus.ACTIVE)
+
+
+def _is_by_suspended_user(post: Target) -> bool:
+    user_id = get_responsible_user_id(post)
+    return User.objects.filter(status=UserStatus.SUSPENDED, id__in=[user_id]).exists()

@@ -1,6 +1,7 @@
 import pytest
 
 from murada.accounts.tests.factories import UserFactory
+from murada.moderation.tests.reports import describe_target
 from murada.murals.tests.factories import CommentFactory, MuralFactory
 from murada.routes.tests.factories import RouteFactory
 
@@ -13,3 +14,10 @@ def target(request, db):
 @pytest.fixture
 def moderator_client(create_client, db):
     return create_client(UserFactory(is_moderator=True))
+
+
+@pytest.fixture
+def post_decision(moderator_client):
+    return lambda name, target: moderator_client.post(
+        f"/moderation/{name}", describe_target(target)
+    )
