@@ -10,3 +10,4 @@ session_ended = Signal()
 follow_ended = Signal()
 # blocker_id: UUID, blocked_id: UUID.
 user_blocked = Signal()
+user_unblocked = Signal()

@@ -5,11 +5,13 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 from rest_framework.exceptions import PermissionDenied
 
 from murada.accounts.models import User
+from murada.accounts.models.relationships import match_blocked
 from murada.common.errors import ApiError
-from murada.murals.models import Mural
+from murada.murals.models import InactiveCredit, Mural
 from murada.murals.signals import murals_changed
 
 
@@ -19,10 +21,12 @@ def assign_credit(mural: Mural, owner: User, values: Mapping[str, Any]) -> None:
         if artist_id != mural.artist_id:
             _require_artist(artist_id, owner)
         mural.artist_id, mural.artist_name = artist_id, ""
-        return
-    mural.artist_name = values.get("artist_name", mural.artist_name)
-    if mural.artist_name or "artist_id" in values:
-        mural.artist_id = None
+    else:
+        mural.artist_name = values.get("artist_name", mural.artist_name)
+        if mural.artist_name or "artist_id" in values:
+            mural.artist_id = None
+    if mural.artist_id or mural.artist_name:
+        InactiveCredit.objects.filter(mural_id=mural.id).delete()
 
 
 @transaction.atomic
@@ -32,6 +36,29 @@ def remove_credit(*, artist: User, mural_id: UUID) -> None:
         murals_changed.send(Mural, mural_ids=[mural_id])
     elif Mural.objects.filter_visible(artist).get(id=mural_id).artist_id is not None:
         raise PermissionDenied("Only the credited artist may remove this credit.")
+
+
+@transaction.atomic
+def refresh_artist_credits(*, artist_id: UUID) -> None:
+    """Deactivates the artist's credits that are no longer allowed, and restores the others.
+
+    A credit needs an enabled user with the artist flag, and no block between them and the owner.
+    """
+    is_artist = User.objects.filter_visible(None).filter(id=artist_id, is_artist=True).exists()
+    is_allowed = ~match_blocked("owner_id", artist_id) if is_artist else Q(id__in=[])
+    murals = Mural.objects.select_for_update(no_key=True, of=["self"]).order_by("id")
+    mural_ids = murals.values_list("id", flat=True)
+    deactivated_ids = list(mural_ids.filter(~is_allowed, artist_id=artist_id))
+    restored_ids = list(mural_ids.filter(is_allowed, inactive_credit__artist_id=artist_id))
+
+    InactiveCredit.objects.bulk_create(
+        InactiveCredit(mural_id=mural_id, artist_id=artist_id) for mural_id in deactivated_ids
+    )
+    Mural.objects.filter(id__in=deactivated_ids).update(artist=None)
+    InactiveCredit.objects.filter(mural_id__in=restored_ids).delete()
+    Mural.objects.filter(id__in=restored_ids).update(artist_id=artist_id)
+    if changed_ids := deactivated_ids + restored_ids:
+        murals_changed.send(Mural, mural_ids=changed_ids)
 
 
 def _require_artist(artist_id: UUID, owner: User) -> None:

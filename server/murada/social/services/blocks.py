@@ -5,7 +5,7 @@ from django.db.models import Q
 
 from murada.accounts.models import Block, User
 from murada.accounts.models.user import UserStatus
-from murada.accounts.signals import user_blocked
+from murada.accounts.signals import user_blocked, user_unblocked
 from murada.common.errors import ApiError
 from murada.routes.models import RouteFollow
 from murada.social.services.follows import end_follow, lock_users
@@ -32,5 +32,9 @@ def block_user(*, blocker: User, blocked_id: UUID) -> None:
     user_blocked.send(Block, blocker_id=blocker.id, blocked_id=blocked.id)
 
 
+@transaction.atomic
 def unblock_user(*, blocker: User, blocked_id: UUID) -> None:
-    Block.objects.filter(blocker=blocker, blocked_id=blocked_id).delete()
+    lock_users(blocker.id, blocked_id)
+    deleted_count, _ = Block.objects.filter(blocker=blocker, blocked_id=blocked_id).delete()
+    if deleted_count:
+        user_unblocked.send(Block, blocker_id=blocker.id, blocked_id=blocked_id)
