@@ -10,13 +10,13 @@ const exitWithMessage = (message: string): never => {
   process.exit(1);
 };
 
-const isSuccessful = (command: string) =>
+const getIsCommandSuccessful = (command: string) =>
   spawnSync(command, { shell: true, stdio: "ignore" }).status === 0;
 
 /** Checks the prerequisites, then creates, migrates and seeds the database. Exits on failure. */
 export const prepareServer = (env: Environment) => {
-  if (!isSuccessful("poetry --version")) exitWithMessage("Poetry is not installed.");
-  if (!isSuccessful(`${POETRY_RUN} python -c "import django"`)) {
+  if (!getIsCommandSuccessful("poetry --version")) exitWithMessage("Poetry is not installed.");
+  if (!getIsCommandSuccessful(`${POETRY_RUN} python -c "import django"`)) {
     exitWithMessage("The server's packages are not installed: run `poetry -C server install`.");
   }
   const { status } = spawnSync(`${POETRY_RUN} python -m dev.prepare`, {

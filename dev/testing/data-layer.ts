@@ -15,8 +15,8 @@ import { cancelGuestPrompt } from "@/lib/auth/guest-prompt";
 import { startSession } from "@/lib/auth/session";
 import { getUserId } from "@/lib/auth/session-store";
 import { queryClient } from "@/lib/cache/query-client";
-import { useStorageProblemStore } from "@/lib/cache/storage-problems";
 import { startDataLayer, stopDataLayer } from "@/lib/data-layer/start-data-layer";
+import { useStorageErrorStore } from "@/lib/storage/storage-errors";
 import type { Connection } from "@/services/connectivity/types";
 import { getServices } from "@/services/provider";
 
@@ -45,7 +45,7 @@ export const resetDataLayer = async (): Promise<void> => {
   client.setConfig({ adapter: fakeApi.adapter });
   const defaults = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, retry: false } });
-  useStorageProblemStore.setState({ problems: [] });
+  useStorageErrorStore.setState({ codes: [] });
   cancelGuestPrompt();
   await startDataLayer();
 };

@@ -25,7 +25,7 @@ export const enqueueNewMural = async (photoCount = 1, id = newMural.id) => {
   return writeId;
 };
 
-export const goOnline = async () => {
+export const restoreConnection = async () => {
   await setConnection({ isOnline: true });
   await flushTasks();
 };

@@ -1,5 +1,3 @@
 import { BlockedScreen } from "@/pages/profile/screens/blocked-screen/BlockedScreen";
 
-const BlockedRoute = () => <BlockedScreen />;
-
-export default BlockedRoute;
+export default BlockedScreen;

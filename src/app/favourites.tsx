@@ -1,5 +1,3 @@
 import { FavouritesScreen } from "@/pages/profile/screens/favourites-screen/FavouritesScreen";
 
-const FavouritesRoute = () => <FavouritesScreen />;
-
-export default FavouritesRoute;
+export default FavouritesScreen;

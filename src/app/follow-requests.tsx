@@ -1,5 +1,3 @@
 import { FollowRequestsScreen } from "@/pages/notification/screens/follow-requests-screen/FollowRequestsScreen";
 
-const FollowRequestsRoute = () => <FollowRequestsScreen />;
-
-export default FollowRequestsRoute;
+export default FollowRequestsScreen;

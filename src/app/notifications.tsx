@@ -1,5 +1,3 @@
 import { NotificationsScreen } from "@/pages/notification/screens/notifications-screen/NotificationsScreen";
 
-const NotificationsRoute = () => <NotificationsScreen />;
-
-export default NotificationsRoute;
+export default NotificationsScreen;

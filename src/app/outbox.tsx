@@ -1,5 +1,3 @@
 import { OutboxScreen } from "@/pages/outbox/screens/outbox-screen/OutboxScreen";
 
-const OutboxRoute = () => <OutboxScreen />;
-
-export default OutboxRoute;
+export default OutboxScreen;

@@ -1,5 +1,3 @@
 import { QueueScreen } from "@/pages/moderation/screens/queue-screen/QueueScreen";
 
-const ReportsRoute = () => <QueueScreen />;
-
-export default ReportsRoute;
+export default QueueScreen;

@@ -1,5 +1,3 @@
 import { FeedScreen } from "@/pages/feed/screens/feed-screen/FeedScreen";
 
-const FeedRoute = () => <FeedScreen />;
-
-export default FeedRoute;
+export default FeedScreen;

@@ -1,5 +1,3 @@
 import { SearchScreen } from "@/pages/search/screens/search-screen/SearchScreen";
 
-const SearchRoute = () => <SearchScreen />;
-
-export default SearchRoute;
+export default SearchScreen;

@@ -1,5 +1,3 @@
 import { DetailsScreen } from "@/pages/upload/screens/details-screen/DetailsScreen";
 
-const DetailsRoute = () => <DetailsScreen />;
-
-export default DetailsRoute;
+export default DetailsScreen;

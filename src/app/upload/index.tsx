@@ -1,5 +1,3 @@
 import { PhotosScreen } from "@/pages/upload/screens/photos-screen/PhotosScreen";
 
-const PhotosRoute = () => <PhotosScreen />;
-
-export default PhotosRoute;
+export default PhotosScreen;

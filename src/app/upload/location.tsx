@@ -1,5 +1,3 @@
 import { LocationScreen } from "@/pages/upload/screens/location-screen/LocationScreen";
 
-const LocationRoute = () => <LocationScreen />;
-
-export default LocationRoute;
+export default LocationScreen;

@@ -1,5 +1,3 @@
 import { ReviewScreen } from "@/pages/upload/screens/review-screen/ReviewScreen";
 
-const ReviewRoute = () => <ReviewScreen />;
-
-export default ReviewRoute;
+export default ReviewScreen;

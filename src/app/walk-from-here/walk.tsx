@@ -1,5 +1,3 @@
 import { GeneratedWalkScreen } from "@/pages/route/screens/generated-walk-screen/GeneratedWalkScreen";
 
-const GeneratedWalkRoute = () => <GeneratedWalkScreen />;
-
-export default GeneratedWalkRoute;
+export default GeneratedWalkScreen;

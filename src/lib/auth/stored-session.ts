@@ -1,6 +1,6 @@
 import { type Session, useSessionStore } from "@/lib/auth/session-store";
-import { parseRecord, serializeRecord } from "@/lib/cache/record-format";
-import { reportStorageFull } from "@/lib/cache/storage-problems";
+import { parseRecord, serializeRecord } from "@/lib/storage/record-format";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 const FORMAT_VERSION = 1;

@@ -29,11 +29,11 @@ import { clearCache } from "@/lib/cache/clear-cache";
 import { findMuralPreview } from "@/lib/cache/mural-preview";
 import { addLocalPhoto } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
-import { useStorageProblemStore } from "@/lib/cache/storage-problems";
 import { patchCachedEntity } from "@/lib/cache/update-cache";
 import { useMuralPins } from "@/lib/cache/useMuralPins";
 import { getWrites } from "@/lib/outbox/outbox-store";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
+import { useStorageErrorStore } from "@/lib/storage/storage-errors";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MURAL = "GET /murals/:id";
@@ -61,7 +61,7 @@ const showMural = async (id: string) => {
 
 const readRecords = () => getDataFakes().recordStorage.readByPrefix("query:");
 
-const getProblems = () => useStorageProblemStore.getState().problems;
+const getErrorCodes = () => useStorageErrorStore.getState().codes;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -191,10 +191,10 @@ describe("stored reads", () => {
   });
 
   it.each([
-    { text: "{truncated", problems: ["unreadable_record"] },
-    { text: '{"version":1,"value":{}}', problems: ["unreadable_record"] },
-    { text: '{"version":0,"value":{}}', problems: [] },
-  ])("lose only the record that reads $text", async ({ text, problems }) => {
+    { text: "{truncated", codes: ["unreadable_record"] },
+    { text: '{"version":1,"value":{}}', codes: ["unreadable_record"] },
+    { text: '{"version":0,"value":{}}', codes: [] },
+  ])("lose only the record that reads $text", async ({ text, codes }) => {
     await fetchMural("a");
     await getDataFakes().recordStorage.write("query:other", text);
 
@@ -202,7 +202,7 @@ describe("stored reads", () => {
 
     expect(getCachedMural("a")).toBeDefined();
     expect(await readRecords()).toHaveLength(1);
-    expect(getProblems()).toEqual(problems);
+    expect(getErrorCodes()).toEqual(codes);
   });
 
   it("stay usable on a full disk, which is reported once", async () => {
@@ -212,7 +212,7 @@ describe("stored reads", () => {
     await fetchMural("b");
 
     expect(getCachedMural("b")).toBeDefined();
-    expect(getProblems()).toEqual(["storage_full"]);
+    expect(getErrorCodes()).toEqual(["storage_full"]);
   });
 
   it("are cleared without touching the outbox", async () => {

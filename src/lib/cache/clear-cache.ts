@@ -1,6 +1,6 @@
 import { clearPhotoCache } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
-import { reportStorageFull } from "@/lib/cache/storage-problems";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 const removeMapPacks = async (): Promise<void> => {

@@ -18,7 +18,7 @@ import {
   type PhotoTier,
 } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
-import { useStorageProblemStore } from "@/lib/cache/storage-problems";
+import { useStorageErrorStore } from "@/lib/storage/storage-errors";
 import { startFavouritesSync } from "@/shared/offline/favourites-sync";
 import { Photo } from "@/shared/ui/photo/Photo";
 
@@ -114,7 +114,7 @@ describe("the photo cache", () => {
     jest.spyOn(getDataFakes().cacheFiles, "write").mockRejectedValue(new Error("ENOSPC"));
 
     expect(await loadPhoto(getUrl("a"), "full")).toBe(getUrl("a"));
-    expect(useStorageProblemStore.getState().problems).toEqual(["storage_full"]);
+    expect(useStorageErrorStore.getState().codes).toEqual(["storage_full"]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { client } from "@/lib/api/generated/client.gen";
 import { queueDownload } from "@/lib/cache/download-queue";
 import { createRecordTable, getIsExpired } from "@/lib/cache/record-table";
-import { reportStorageFull } from "@/lib/cache/storage-problems";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 export const PHOTO_CACHE_LIMIT_BYTES = 300_000_000;

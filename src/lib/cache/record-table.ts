@@ -1,5 +1,5 @@
-import { parseRecord, serializeRecord } from "@/lib/cache/record-format";
-import { reportStorageFull, reportStorageProblem } from "@/lib/cache/storage-problems";
+import { parseRecord, serializeRecord } from "@/lib/storage/record-format";
+import { reportStorageError, reportStorageFull } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
@@ -30,7 +30,7 @@ export const createRecordTable = <Value extends CacheRecord>(name: string, versi
     const values = new Map<string, Value>();
     const entries = await getServices()
       .recordStorage.readByPrefix(prefix)
-      .catch(() => reportStorageProblem("unreadable_record"));
+      .catch(() => reportStorageError("unreadable_record"));
 
     for (const [key, text] of entries ?? []) {
       const id = key.slice(prefix.length);
@@ -39,7 +39,7 @@ export const createRecordTable = <Value extends CacheRecord>(name: string, versi
         values.set(id, record.value);
       } else {
         void remove(id);
-        if (record.status !== "outdated") reportStorageProblem("unreadable_record");
+        if (record.status !== "outdated") reportStorageError("unreadable_record");
       }
     }
     return values;

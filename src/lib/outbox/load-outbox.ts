@@ -1,10 +1,10 @@
 import { getUserId } from "@/lib/auth/session-store";
-import { reportStorageProblem } from "@/lib/cache/storage-problems";
 import { OUTBOX_ACTIONS } from "@/lib/outbox/action-registry";
 import { sendReadyWrites } from "@/lib/outbox/outbox-sender";
 import { readItems } from "@/lib/outbox/outbox-storage";
 import { type PendingWrite, useOutboxStore } from "@/lib/outbox/outbox-store";
 import type { OutboxAction, OutboxItem } from "@/lib/outbox/outbox-types";
+import { reportStorageError } from "@/lib/storage/storage-errors";
 
 /** Returns nothing for an unknown action, or for a payload that its action cannot read. */
 const findDefinition = ({ action, payload }: OutboxItem): OutboxAction | undefined => {
@@ -21,7 +21,7 @@ const findDefinition = ({ action, payload }: OutboxItem): OutboxAction | undefin
 const toPendingWrite = (item: OutboxItem): PendingWrite[] => {
   const definition = findDefinition(item);
   if (!definition) {
-    reportStorageProblem("unreadable_write");
+    reportStorageError("unreadable_write");
     return [];
   }
   const state = item.state === "sending" ? "queued" : item.state;

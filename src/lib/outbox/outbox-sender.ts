@@ -1,5 +1,4 @@
 import { type Failure, toFailure } from "@/lib/api/errors";
-import { reportStorageFull } from "@/lib/cache/storage-problems";
 import { getIsOnline } from "@/lib/network/connection-store";
 import { deleteItem, getItemFilePath, writeItem } from "@/lib/outbox/outbox-storage";
 import {
@@ -12,6 +11,7 @@ import {
 } from "@/lib/outbox/outbox-store";
 import type { OutboxItem, SendContext } from "@/lib/outbox/outbox-types";
 import { selectReadyWrites } from "@/lib/outbox/select-ready-writes";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];

@@ -5,18 +5,18 @@ import { createFakeServer } from "@dev/testing/fake-server";
 import {
   enqueueLike,
   enqueueNewMural,
-  goOnline,
   LIKES,
   newMural,
   PHOTOS,
   restartOutbox,
+  restoreConnection,
   waitForever,
 } from "@dev/testing/outbox";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { StorageFullError } from "@/lib/api/errors";
-import { useStorageProblemStore } from "@/lib/cache/storage-problems";
 import { getWrites } from "@/lib/outbox/outbox-store";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
+import { useStorageErrorStore } from "@/lib/storage/storage-errors";
 
 let server: ReturnType<typeof createFakeServer>;
 
@@ -64,7 +64,7 @@ describe("a restart", () => {
     const getFormPart = jest.spyOn(documentFiles, "getFormPart");
 
     await restartOutbox();
-    await goOnline();
+    await restoreConnection();
 
     expect(await getFormPart.mock.results[0]?.value).toMatchObject({
       uri: expect.stringMatching(/^file:\/\/\/moved\//),
@@ -82,10 +82,10 @@ describe("a restart", () => {
     await enqueueLike();
 
     await restartOutbox();
-    await goOnline();
+    await restoreConnection();
 
     expect(server.getState().likes).toEqual(["existing"]);
-    expect(useStorageProblemStore.getState().problems).toEqual(["unreadable_write"]);
+    expect(useStorageErrorStore.getState().codes).toEqual(["unreadable_write"]);
   });
 });
 

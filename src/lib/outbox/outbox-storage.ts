@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getUserFilePath, getUserStorageKey, listStorageKeys } from "@/lib/auth/user-data";
-import { parseRecord, serializeRecord } from "@/lib/cache/record-format";
-import { reportStorageProblem } from "@/lib/cache/storage-problems";
 import type { OutboxItem } from "@/lib/outbox/outbox-types";
+import { parseRecord, serializeRecord } from "@/lib/storage/record-format";
+import { reportStorageError } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 const FORMAT_VERSION = 1;
@@ -32,7 +32,7 @@ const readItem = async (identity: ItemIdentity): Promise<OutboxItem[]> => {
   const key = getItemKey(identity);
   const record = parseRecord<OutboxItem>(FORMAT_VERSION, await AsyncStorage.getItem(key));
   if (record.status === "valid") return [record.value];
-  reportStorageProblem("unreadable_write");
+  reportStorageError("unreadable_write");
   // An item in another format is kept for a release that can read it.
   if (record.status === "corrupt") await deleteItem(identity);
   return [];
@@ -45,7 +45,7 @@ export const readItems = async (userId: string): Promise<OutboxItem[]> => {
   const items = await Promise.all(
     keys.map((key) =>
       readItem({ userId, id: key.slice(prefix.length) }).catch(() => {
-        reportStorageProblem("unreadable_write");
+        reportStorageError("unreadable_write");
         return [];
       }),
     ),

@@ -7,12 +7,12 @@ import {
   countRequests,
   enqueueLike,
   enqueueNewMural,
-  goOnline,
   LIKES,
   MURALS,
   newMural,
   PHOTOS,
   restartOutbox,
+  restoreConnection,
   waitForever,
 } from "@dev/testing/outbox";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -56,7 +56,7 @@ describe("sending", () => {
     await setConnection({ isOnline: false });
     for (const isLiked of [true, false, true]) await enqueueLike("existing", isLiked);
 
-    await goOnline();
+    await restoreConnection();
 
     expect(fakeApi.getRequests(LIKES).map(({ body }) => body.is_liked)).toEqual([true]);
   });

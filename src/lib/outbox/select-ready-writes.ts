@@ -6,13 +6,13 @@ const MAX_CONCURRENT_REQUESTS = 4;
 /** Returns the writes that can start now. `writes` is in creation order. */
 export const selectReadyWrites = (writes: PendingWrite[]): PendingWrite[] => {
   const freeSlots = { upload: MAX_CONCURRENT_UPLOADS, request: MAX_CONCURRENT_REQUESTS };
-  const getLane = (write: PendingWrite) => (write.definition.isUpload ? "upload" : "request");
+  const getPool = (write: PendingWrite) => (write.definition.isUpload ? "upload" : "request");
   const busyKeys = new Set<string>();
   const uncreatedKeys = new Set<string>();
   const readyWrites: PendingWrite[] = [];
 
   for (const write of writes.filter(({ state }) => state === "sending")) {
-    freeSlots[getLane(write)] -= 1;
+    freeSlots[getPool(write)] -= 1;
     busyKeys.add(getEntityKey(write));
   }
 
@@ -24,8 +24,8 @@ export const selectReadyWrites = (writes: PendingWrite[]): PendingWrite[] => {
       definition.getDependencyKeys?.(payload).some((key) => uncreatedKeys.has(key));
     const isDue = write.state === "queued" && !write.isWaitingToRetry;
 
-    if (isDue && !isBlocked && freeSlots[getLane(write)] > 0) {
-      freeSlots[getLane(write)] -= 1;
+    if (isDue && !isBlocked && freeSlots[getPool(write)] > 0) {
+      freeSlots[getPool(write)] -= 1;
       readyWrites.push(write);
     }
     if (definition.kind === "create") uncreatedKeys.add(entityKey);

@@ -2,7 +2,7 @@ import { flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMe } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
-import { goOnline } from "@dev/testing/outbox";
+import { restoreConnection } from "@dev/testing/outbox";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { renderHook } from "@testing-library/react-native";
 import { useMe } from "@/lib/auth/useMe";
@@ -39,7 +39,7 @@ it("sends only the last unsent value of each setting", async () => {
   await renderMeOffline();
   await changeSettings({ locale: "es" }, { show_location: false }, { locale: "ca" });
 
-  await goOnline();
+  await restoreConnection();
 
   expect(fakeApi.getRequests(PATCH_ME).map(({ body }) => body)).toEqual([
     { show_location: false },
@@ -52,7 +52,7 @@ it("keeps two concurrent settings whose responses each lack the other", async ()
   const me = await renderMeOffline();
   await changeSettings({ profile_public: false }, { show_location: false });
 
-  await goOnline();
+  await restoreConnection();
 
   expect(me.current).toMatchObject({ profile_public: false, show_location: false });
 });
@@ -62,7 +62,7 @@ it("rolls back only the refused setting", async () => {
   const me = await renderMeOffline();
   await changeSettings({ locale: "ca" }, { show_location: false });
 
-  await goOnline();
+  await restoreConnection();
 
   expect(me.current).toMatchObject({ locale: "en", show_location: false });
 });

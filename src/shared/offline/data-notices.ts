@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { getFailureMessage } from "@/lib/api/error-messages";
 import { useSessionStore } from "@/lib/auth/session-store";
-import { type StorageProblem, useStorageProblemStore } from "@/lib/cache/storage-problems";
 import { i18n } from "@/lib/i18n/i18n";
 import { type Rejection, useOutboxStore } from "@/lib/outbox/outbox-store";
+import { type StorageErrorCode, useStorageErrorStore } from "@/lib/storage/storage-errors";
 import { showToast } from "@/shared/ui/toast/toast-store";
 
 const showRejection = ({ definition, payload, failure }: Rejection): void => {
@@ -16,8 +16,8 @@ const showRejection = ({ definition, payload, failure }: Rejection): void => {
   });
 };
 
-const showStorageProblem = (problem: StorageProblem | undefined): void => {
-  if (problem) showToast(i18n.t(`offline.errors.${problem}`), { tone: "error" });
+const showStorageError = (code: StorageErrorCode | undefined): void => {
+  if (code) showToast(i18n.t(`offline.errors.${code}`), { tone: "error" });
 };
 
 const showSessionExpiry = (): void =>
@@ -26,11 +26,11 @@ const showSessionExpiry = (): void =>
     action: { label: i18n.t("common.signIn"), onPress: () => router.push("/sign-in") },
   });
 
-/** Shows a toast for each problem that the data layer meets in the background. */
+/** Shows a toast for each error that the data layer meets in the background. */
 export const startDataNotices = (): (() => void) => {
-  showStorageProblem(useStorageProblemStore.getState().problems.at(-1));
+  showStorageError(useStorageErrorStore.getState().codes.at(-1));
   const unsubscribers = [
-    useStorageProblemStore.subscribe(({ problems }) => showStorageProblem(problems.at(-1))),
+    useStorageErrorStore.subscribe(({ codes }) => showStorageError(codes.at(-1))),
     useOutboxStore.subscribe(({ lastRejection }, previous) => {
       if (lastRejection && lastRejection !== previous.lastRejection) showRejection(lastRejection);
     }),

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getUserId } from "@/lib/auth/session-store";
 import { getUserStorageKey } from "@/lib/auth/user-data";
-import { parseRecord, serializeRecord } from "@/lib/cache/record-format";
-import { reportStorageFull, reportStorageProblem } from "@/lib/cache/storage-problems";
+import { parseRecord, serializeRecord } from "@/lib/storage/record-format";
+import { reportStorageError, reportStorageFull } from "@/lib/storage/storage-errors";
 
 /** One versioned value in AsyncStorage, for the current user or guest. Neither call rejects. */
 export type StoredRecord<Value> = {
@@ -32,7 +32,7 @@ export const defineRecord = <Value>(name: string, version: number): StoredRecord
     const text = await AsyncStorage.getItem(getKey(name)).catch(() => "");
     if (text === null) return null;
     const record = parseRecord<Value>(version, text);
-    if (record.status === "corrupt") reportStorageProblem("unreadable_record");
+    if (record.status === "corrupt") reportStorageError("unreadable_record");
     return record.status === "valid" ? record.value : null;
   },
   write: (value) =>

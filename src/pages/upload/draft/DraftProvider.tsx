@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { reportStorageFull } from "@/lib/cache/storage-problems";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { type Draft, DraftContext } from "@/pages/upload/draft/draft-context";
 import { replaceDraft, saveDraft, storeDraftPhoto } from "@/pages/upload/draft/draft-storage";
 import { hasUserContent, type MuralFormValues } from "@/pages/upload/form/mural-form";

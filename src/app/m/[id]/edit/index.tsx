@@ -1,5 +1,3 @@
 import { EditScreen } from "@/pages/upload/screens/edit-screen/EditScreen";
 
-const EditRoute = () => <EditScreen />;
-
-export default EditRoute;
+export default EditScreen;

@@ -1,6 +1,6 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useTranslation } from "react-i18next";
-import { reportStorageFull } from "@/lib/cache/storage-problems";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { useDraft } from "@/pages/upload/draft/draft-context";
 import { confirmAction } from "@/shared/ui/dialog/confirm-action";
 import { Icon } from "@/shared/ui/icon/Icon";
