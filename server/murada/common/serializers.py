@@ -1,4 +1,5 @@
 import math
+import unicodedata
 from collections.abc import Mapping
 from copy import copy, deepcopy
 from functools import cached_property
@@ -45,6 +46,13 @@ class OutputSerializer(serializers.Serializer):
                     value = field.to_representation(value)
             row[name] = value
         return row
+
+
+class SingleLineField(serializers.CharField):
+    """Collapses white space and composes accents, so that equal text is stored equally."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return " ".join(unicodedata.normalize("NFC", super().to_internal_value(data)).split())
 
 
 class FiniteFloatField(serializers.FloatField):

@@ -1,12 +1,11 @@
 import re
-import unicodedata
 from typing import Any
 
 from rest_framework import serializers
 
 from murada.accounts.models.user import Locale, NotificationType
 from murada.accounts.serializers.summary import UserSummarySerializer
-from murada.common.serializers import LatitudeField, LongitudeField
+from murada.common.serializers import LatitudeField, LongitudeField, SingleLineField
 
 HANDLE_PATTERN = re.compile(r"[a-z0-9_][a-z0-9_.]{1,28}[a-z0-9_]")
 
@@ -30,13 +29,8 @@ class MeSerializer(UserSummarySerializer):
     created_at = serializers.DateTimeField()
 
 
-class DisplayNameField(serializers.CharField):
-    def to_internal_value(self, data: Any) -> str:
-        return " ".join(unicodedata.normalize("NFC", super().to_internal_value(data)).split())
-
-
 class MeUpdateSerializer(serializers.Serializer):
-    display_name = DisplayNameField(required=False, min_length=2, max_length=40)
+    display_name = SingleLineField(required=False, min_length=2, max_length=40)
     handle = serializers.CharField(required=False, max_length=100)
     bio = serializers.CharField(required=False, allow_blank=True, max_length=300)
     is_artist = serializers.BooleanField(required=False)

@@ -1,4 +1,3 @@
-import unicodedata
 from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
@@ -7,7 +6,12 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from murada.accounts.models.content import Visibility
-from murada.common.serializers import LatitudeField, LongitudeField, PositionSerializer
+from murada.common.serializers import (
+    LatitudeField,
+    LongitudeField,
+    PositionSerializer,
+    SingleLineField,
+)
 from murada.murals.models.categories import Style, Theme
 from murada.murals.models.photo import MAX_PHOTOS_PER_MURAL
 from murada.murals.models.reactions import SightingState
@@ -17,13 +21,6 @@ from murada.murals.models.tag import (
     TagKind,
     normalize_tag_name,
 )
-
-
-class SingleLineField(serializers.CharField):
-    """Collapses white space and composes accents, so that equal text is stored equally."""
-
-    def to_internal_value(self, data: Any) -> str:
-        return " ".join(unicodedata.normalize("NFC", super().to_internal_value(data)).split())
 
 
 class TagNameField(serializers.CharField):

@@ -2,9 +2,10 @@ from rest_framework import serializers
 
 from murada.accounts.models.content import Visibility
 from murada.accounts.viewer import get_viewer
+from murada.common.serializers import SingleLineField
 from murada.murals.models.categories import Theme
 from murada.murals.models.tag import MAX_TAGS_PER_MURAL, TagKind
-from murada.murals.serializers.inputs import PatchSerializer, SingleLineField, TagSerializer
+from murada.murals.serializers.inputs import PatchSerializer, TagSerializer
 from murada.murals.serializers.summary import MuralSummarySerializer
 from murada.routes.selectors.details import RouteDetail
 from murada.routes.serializers.summary import RouteSummarySerializer
