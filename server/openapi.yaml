@@ -1604,6 +1604,13 @@ paths:
           type: boolean
           default: false
       - in: query
+        name: profile
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: A handle. Keeps the murals of that profile.
+      - in: query
         name: q
         schema:
           type: string

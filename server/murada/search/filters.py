@@ -5,6 +5,7 @@ from django.db import models
 
 from murada.common.geometry import Position
 from murada.common.spatial import BoundingBox
+from murada.social.selectors.profiles import Profile
 
 
 class SearchTab(models.TextChoices):
@@ -35,6 +36,7 @@ class SearchFilters:
     themes: list[str] = field(default_factory=list)
     tag: str = ""
     artist_name: str = ""
+    profile: Profile | None = None
     only_unseen: bool = False
     include_gone: bool = False
     sort: str = SearchSort.NEWEST

@@ -29,6 +29,7 @@ from murada.routes.models import Route, RouteStop
 from murada.search.filters import SearchFilters, SearchSort, SearchTab
 from murada.search.selectors.conditions import match_shared_filters
 from murada.search.selectors.text import match_text
+from murada.social.selectors.profiles import filter_profile_murals
 
 VECTOR_BY_TAB: dict[str, F | Func] = {
     SearchTab.MURALS: F("search_vector"),
@@ -46,7 +47,10 @@ DATE_CEILING = datetime(2200, 1, 1, tzinfo=UTC)
 
 
 def filter_murals(*, viewer: User | None, filters: SearchFilters) -> MuralQuerySet:
-    murals = Mural.objects.filter_listed(viewer)
+    if filters.profile:
+        murals = filter_profile_murals(filters.profile).order_by()
+    else:
+        murals = Mural.objects.filter_listed(viewer)
     if filters.from_date or filters.to_date:
         murals = murals.alias(work_date=build_work_date())
     condition = match_shared_filters(

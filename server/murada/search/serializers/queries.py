@@ -69,7 +69,7 @@ class RouteQuerySerializer(TextQuerySerializer):
         return {**super().get_fields(), "from": from_field}
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        zoom = attrs.pop("zoom", None)
+        zoom, handle = attrs.pop("zoom", None), attrs.pop("handle", "")
         origin = self._pop_origin(attrs)
         distance_km = attrs.pop("distance", None)
         filters = SearchFilters(origin=origin, radius_m=distance_km and distance_km * 1000, **attrs)
@@ -78,7 +78,7 @@ class RouteQuerySerializer(TextQuerySerializer):
             raise serializers.ValidationError({"lat": message}, code="required")
         if filters.from_date and filters.to_date and filters.from_date > filters.to_date:
             raise serializers.ValidationError({"to": "to is before from."}, code="date_range")
-        return {"filters": filters, "zoom": zoom}
+        return {"filters": filters, "zoom": zoom, "handle": handle}
 
     def _pop_origin(self, attrs: dict[str, Any]) -> Position | None:
         lat, lng = attrs.pop("lat", None), attrs.pop("lng", None)
@@ -106,3 +106,4 @@ class MuralQuerySerializer(RouteQuerySerializer):
 class PinQuerySerializer(MuralQuerySerializer):
     bbox = BoundingBoxField(help_text="west,south,east,north")
     zoom = FiniteFloatField(min_value=0, max_value=MAX_ZOOM)
+    profile = TextField(source="handle", help_text="A handle. Keeps the murals of that profile.")

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -12,6 +14,7 @@ from murada.search.selectors.murals import load_matches, search_murals
 from murada.search.selectors.pins import get_map_content
 from murada.search.serializers.pins import PinCollectionSerializer, build_feature_collection
 from murada.search.serializers.queries import MuralQuerySerializer, PinQuerySerializer
+from murada.social.selectors.profiles import get_profile
 
 
 class MuralSearchView(MuralCollectionView):
@@ -43,6 +46,8 @@ class PinsView(APIView):
         viewer = get_viewer(request)
         query = validate_input(PinQuerySerializer, request.query_params)
         filters = query["filters"]
+        if query["handle"]:
+            filters = replace(filters, profile=get_profile(viewer=viewer, handle=query["handle"]))
         content = get_map_content(
             viewer=viewer, filters=filters, box=filters.bbox, zoom=query["zoom"]
         )
