@@ -1,5 +1,5 @@
 import { type BrowserContextOptions, test as base, type Page } from "@playwright/test";
-import { serializeRecord } from "@/lib/cache/record-format";
+import { serializeRecord } from "@/lib/storage/record-format";
 import type { Account } from "./accounts";
 import { API_URL, APP_URL } from "./environment";
 import { recordRequests } from "./network-activity";
