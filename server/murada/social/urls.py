@@ -11,6 +11,7 @@ urlpatterns = [
     path("users/<str:handle>/following", profiles.FolloweesView.as_view()),
     path("me/saved-murals", favourites.SavedMuralsView.as_view()),
     path("me/saved-routes", favourites.SavedRoutesView.as_view()),
+    path("me/followed-routes", favourites.FollowedRoutesView.as_view()),
     path("likes", reactions.LikesView.as_view()),
     path("saves", reactions.SavesView.as_view()),
     path("follows", follows.FollowsView.as_view()),

@@ -133,6 +133,7 @@ ROUTE_PROBES = [
     Probe("GET", "/feed", rules.is_in_feed, is_shown=shows_route),
     Probe("GET", "/me/routes", rules.is_own),
     Probe("GET", "/me/saved-routes", rules.is_visible_to_account),
+    Probe("GET", "/me/followed-routes", rules.is_visible_to_account),
     Probe("GET", "/notifications", rules.is_listed_for_account, is_shown=shows_route),
     Probe("GET", "/moderation/queue", rules.is_in_queue, is_shown=shows_route),
     Probe("GET", "/r/{route.id}", rules.is_public),

@@ -14,7 +14,7 @@ from murada.murals.models import Comment, Mural, MuralSave, Sighting, Tag
 from murada.murals.signals import murals_changed
 from murada.murals.tests.factories import CommentFactory, MuralFactory
 from murada.notifications.models import Notification
-from murada.routes.models import Route, RouteSave
+from murada.routes.models import Route, RouteFollow, RouteSave
 from murada.routes.tests.factories import RouteFactory
 
 ROLES = ["guest", "non_follower", "pending_follower", "follower", "blocked", "owner", "moderator"]
@@ -94,6 +94,7 @@ def _connect_viewer(dataset, actor):
     viewer, mural, route = dataset.viewer, dataset.mural, dataset.route
     MuralSave.objects.create(user=viewer, mural=mural)
     RouteSave.objects.create(user=viewer, route=route)
+    RouteFollow.objects.create(user=viewer, route=route)
     Sighting.objects.create(user=viewer, mural=mural, state="seen", seen_at=timezone.now())
     Notification.objects.create(recipient=viewer, actor=actor, type="like", mural=mural)
     Notification.objects.create(recipient=viewer, actor=actor, type="new_route", route=route)

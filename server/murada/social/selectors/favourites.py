@@ -8,6 +8,7 @@ from murada.routes.models import Route, RouteQuerySet
 from murada.routes.selectors.summaries import select_route_summaries
 
 LATEST_SAVE_FIRST = "-save_id"
+LATEST_FOLLOW_FIRST = "-follow_id"
 
 
 def list_saved_murals(*, user: User) -> MuralQuerySet:
@@ -25,4 +26,13 @@ def list_saved_routes(*, user: User) -> RouteQuerySet:
         select_route_summaries(routes, user)
         .annotate(save_id=F("routesave_set__id"))
         .order_by(LATEST_SAVE_FIRST)
+    )
+
+
+def list_followed_routes(*, user: User) -> RouteQuerySet:
+    routes = Route.objects.filter_visible(user).filter(routefollow_set__user=user)
+    return (
+        select_route_summaries(routes, user)
+        .annotate(follow_id=F("routefollow_set__id"))
+        .order_by(LATEST_FOLLOW_FIRST)
     )

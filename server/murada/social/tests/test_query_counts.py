@@ -3,7 +3,7 @@ import pytest
 from murada.accounts.tests.factories import BlockFactory, UserFollowFactory
 from murada.murals.models import MuralSave
 from murada.murals.tests.factories import CommentFactory, MuralFactory
-from murada.routes.models import RouteSave
+from murada.routes.models import RouteFollow, RouteSave
 from murada.routes.tests.factories import RouteFactory
 
 pytestmark = pytest.mark.django_db
@@ -20,6 +20,7 @@ def create_row_in_each_list(user, mural):
         MuralSave.objects.create(user=user, mural=saved_mural)
         route = RouteFactory(owner=owner, murals=[mural, saved_mural])
         RouteSave.objects.create(user=user, route=route)
+        RouteFollow.objects.create(user=user, route=route)
 
 
 @pytest.mark.parametrize(
@@ -28,6 +29,7 @@ def create_row_in_each_list(user, mural):
         "/feed",
         "/blocks",
         "/me/follow-requests",
+        "/me/followed-routes",
         "/me/saved-murals",
         "/me/saved-routes",
         "/murals/{mural.id}/comments",

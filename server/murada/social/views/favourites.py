@@ -7,7 +7,11 @@ from murada.murals.models.mural import MuralQuerySet
 from murada.murals.serializers.summary import MuralSummarySerializer
 from murada.routes.models import RouteQuerySet
 from murada.routes.serializers.summary import RouteSummarySerializer
-from murada.social.selectors.favourites import list_saved_murals, list_saved_routes
+from murada.social.selectors.favourites import (
+    list_followed_routes,
+    list_saved_murals,
+    list_saved_routes,
+)
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_saved_murals"))
@@ -26,3 +30,12 @@ class SavedRoutesView(ListAPIView):
 
     def get_queryset(self) -> RouteQuerySet:
         return list_saved_routes(user=get_signed_in_user(self.request))
+
+
+@extend_schema_view(get=extend_schema(operation_id="list_followed_routes"))
+class FollowedRoutesView(ListAPIView):
+    permission_classes = [IsAuthenticated]
+    serializer_class = RouteSummarySerializer
+
+    def get_queryset(self) -> RouteQuerySet:
+        return list_followed_routes(user=get_signed_in_user(self.request))
