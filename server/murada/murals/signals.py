@@ -2,7 +2,7 @@
 
 from django.dispatch import Signal
 
-# mural: Mural. Sent once, when its last declared photo has been processed.
+# mural: Mural. Its last declared photo has been processed, or it later stopped being private.
 mural_published = Signal()
 # mural: Mural. A published mural got a linked artist, or has one and changed its visibility.
 mural_credited = Signal()

@@ -2,7 +2,7 @@
 
 from django.dispatch import Signal
 
-# route: Route. Sent once, when the route is created.
+# route: Route. It was created, or it stopped being private.
 route_published = Signal()
 # route_ids: list[UUID]. They were created, or their text, tags, stops, visibility or status
 # changed.

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from murada.accounts.models import User
-from murada.accounts.models.content import ContentStatus
+from murada.accounts.models.content import ContentStatus, Visibility
 from murada.common.idempotency import find_replayed_row
 from murada.common.jobs import enqueue_on_commit
 from murada.common.locks import lock_row
@@ -18,7 +18,7 @@ from murada.murals.services.photos import declare_photos
 from murada.murals.services.publishing import apply_photo_states
 from murada.murals.services.purge import mark_murals_deleted
 from murada.murals.services.tags import list_free_tags, set_mural_tags
-from murada.murals.signals import mural_credited, murals_changed
+from murada.murals.signals import mural_credited, mural_published, murals_changed
 from murada.murals.tasks import purge_removed_photos
 
 PLAIN_FIELDS = ("title", "description", "style", "theme", "created_date", "visibility")
@@ -47,6 +47,7 @@ def update_mural(*, owner: User, mural_id: UUID, **values: Any) -> None:
     """Applies the given `values`, which are as in PATCH /murals/{id}."""
     mural = lock_visible_mural(viewer=owner, mural_id=mural_id)
     require_ownership(mural, owner)
+    was_private = mural.visibility == Visibility.PRIVATE
     previous_credit = (mural.artist_id, mural.visibility)
     tags = values["tags"] if "tags" in values else list_free_tags(mural)
     _assign_values(mural, owner, values)
@@ -58,6 +59,8 @@ def update_mural(*, owner: User, mural_id: UUID, **values: Any) -> None:
     has_new_credit = mural.artist_id and (mural.artist_id, mural.visibility) != previous_credit
     if mural.published_at is not None and has_new_credit:
         mural_credited.send(Mural, mural=mural)
+    if mural.published_at is not None and was_private and mural.visibility != Visibility.PRIVATE:
+        mural_published.send(Mural, mural=mural)
     if "photo_ids" in values:
         declare_photos(mural=mural, photo_ids=values["photo_ids"])
         apply_photo_states(mural=mural)

@@ -7,6 +7,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from murada.accounts.models import User
+from murada.accounts.models.content import Visibility
 from murada.common.idempotency import find_replayed_row
 from murada.murals.models import Mural
 from murada.murals.models.tag import TagKind, get_neighbourhood_tag_name
@@ -54,6 +55,7 @@ def update_route(
 ) -> Route:
     """A request that changes nothing, such as a replay, does not mark the route as changed."""
     route = lock_own_route(route_id=route_id, owner=owner)
+    was_private = route.visibility == Visibility.PRIVATE
     has_new_fields = any(getattr(route, name) != value for name, value in fields.items())
     for name, value in fields.items():
         setattr(route, name, value)
@@ -61,6 +63,8 @@ def update_route(
     has_new_tags = tags is not None and _update_tags(route, tags)
     if has_new_fields or has_new_stops or has_new_tags:
         _save_edit(route)
+    if was_private and route.visibility != Visibility.PRIVATE:
+        route_published.send(Route, route=route)
     return route
 
 
