@@ -8,11 +8,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from murada.accounts.viewer import get_signed_in_user
 from murada.accounts.views.me import MeView
 from murada.common.serializers import validate_input
+from murada.common.views import FileView
 from murada.privacy.archive import stream_archive
 from murada.privacy.serializers import AccountDeletionSerializer
 from murada.privacy.services.deletion import delete_account
@@ -29,7 +29,7 @@ class DeletableMeView(MeView):
         return Response(status=204)
 
 
-class DataExportView(APIView):
+class DataExportView(FileView):
     permission_classes = [IsAuthenticated]
 
     @extend_schema(

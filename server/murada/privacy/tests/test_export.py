@@ -97,6 +97,12 @@ def test_deleted_murals_are_left_out(user, user_client):
     assert download_records(user_client, "murals") == []
 
 
+def test_client_that_accepts_only_zip_gets_the_archive(user_client):
+    response = user_client.get("/me/export", headers={"Accept": "application/zip"})
+
+    assert response["Content-Type"] == "application/zip"
+
+
 def test_guest_gets_401(guest_client):
     assert guest_client.get("/me/export").status_code == 401
 
