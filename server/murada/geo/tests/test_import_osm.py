@@ -36,7 +36,7 @@ def create_world():
 
 def run_import(path, name="Barcelona"):
     output = StringIO()
-    call_command("import_osm", path, name=name, stdout=output)
+    call_command("import_osm", path, name=name, stdout=output, stderr=output)
     return output.getvalue()
 
 
@@ -119,6 +119,18 @@ def test_file_that_spans_a_continent_fails(tmp_path):
 
     with pytest.raises(CommandError, match="covers more than a region"):
         run_import(tmp_path / "europe.osm.pbf")
+
+
+def test_file_without_neighbourhoods_gets_a_warning(tmp_path):
+    (tmp_path / "city.osm").write_text(CLIPPED_WAY_XML)
+
+    assert "get no place tag" in run_import(tmp_path / "city.osm")
+
+
+def test_file_with_a_neighbourhood_gets_no_warning(tmp_path):
+    build_grid(size=2).write(tmp_path / "city.osm")
+
+    assert "get no place tag" not in run_import(tmp_path / "city.osm")
 
 
 def test_way_with_a_missing_node_is_split_rather_than_bridged(tmp_path):

@@ -10,8 +10,8 @@ from murada.accounts.models.content import ContentStatus, Visibility
 from murada.common.idempotency import find_replayed_row
 from murada.common.jobs import enqueue_on_commit
 from murada.common.locks import lock_row
-from murada.geo.selectors import GeocodedAddress, reverse_geocode
 from murada.murals.models import Mural
+from murada.murals.services.addresses import assign_address
 from murada.murals.services.credits import assign_credit
 from murada.murals.services.locks import lock_mural, lock_visible_mural, require_ownership
 from murada.murals.services.photos import declare_photos
@@ -93,11 +93,4 @@ def _assign_values(mural: Mural, owner: User, values: Mapping[str, Any]) -> None
     assign_credit(mural, owner, values)
     if "lat" in values:
         mural.lat, mural.lng = values["lat"], values["lng"]
-        address = reverse_geocode(lat=mural.lat, lng=mural.lng) or GeocodedAddress()
-        mural.address = _truncate_text(address.address, "address")
-        mural.address_without_number = _truncate_text(address.street, "address_without_number")
-        mural.neighbourhood = _truncate_text(address.neighbourhood, "neighbourhood")
-
-
-def _truncate_text(text: str, field_name: str) -> str:
-    return text[: getattr(Mural._meta.get_field(field_name), "max_length", None)]
+        assign_address(mural)

@@ -7,6 +7,7 @@ from django.core.management.base import BaseCommand, CommandError
 
 from murada.geo.importing.reader import OsmImportError
 from murada.geo.importing.world import import_world, is_world_imported
+from murada.geo.models import Place, PlaceKind
 from murada.geo.services import import_city
 
 MAX_NAME_LENGTH = 100
@@ -35,7 +36,13 @@ class Command(BaseCommand):
             report_progress("Importing the world layer")
             import_world()
         try:
-            import_city(path=file, name=name, report_progress=report_progress)
+            city = import_city(path=file, name=name, report_progress=report_progress)
         except OsmImportError as error:
             raise CommandError(f"{error} No city was changed.") from error
         report_progress(self.style.SUCCESS(f"Imported {name}"))
+        if not Place.objects.filter(city=city, kind=PlaceKind.NEIGHBOURHOOD).exists():
+            self.stderr.write(
+                f"{file.name} holds no place node or complete boundary of a neighbourhood, "
+                f"so murals in {name} get no place tag.",
+                self.style.WARNING,
+            )
