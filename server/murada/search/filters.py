@@ -43,11 +43,12 @@ class SearchFilters:
 
     @property
     def has_stored_cells(self) -> bool:
-        """Tells whether the search keeps every standing mural in `bbox`, or every unseen one."""
+        """Tells whether the search filters by nothing but `bbox`, `styles` and `only_unseen`."""
         return self == SearchFilters(
             bbox=self.bbox,
             origin=self.origin,
             tab=self.tab,
             sort=self.sort,
+            styles=self.styles,
             only_unseen=self.only_unseen,
         )

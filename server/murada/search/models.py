@@ -8,6 +8,7 @@ from murada.murals.models import Tag
 from murada.routes.models import Route
 
 MAX_TERM_LENGTH = 40
+ALL_STYLES = ""
 
 
 class Document(models.Model):
@@ -48,13 +49,14 @@ class Term(models.Model):
 
 
 class PinCell(models.Model):
-    """Part of the count of standing public murals in one map cell.
+    """Part of the count of standing public murals in one map cell, for one style or all.
 
     A trigger on the mural table appends a row for each change, so writers never wait for each
     other. A cell's count is the sum of its rows, which a periodic task merges into one.
     """
 
     level = models.PositiveSmallIntegerField()
+    style = models.CharField(max_length=16, blank=True)
     x = models.IntegerField()
     y = models.IntegerField()
     mural_count = models.IntegerField()
@@ -64,7 +66,7 @@ class PinCell(models.Model):
 
     class Meta:
         indexes = [
-            models.Index(fields=["level", "x", "y"], name="pin_cell_position"),
+            models.Index(fields=["level", "style", "x", "y"], name="pin_cell_position"),
             models.Index(fields=["id"], condition=Q(is_merged=False), name="pin_cell_unmerged"),
         ]
 

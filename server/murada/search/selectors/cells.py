@@ -12,8 +12,9 @@ from murada.common.queries import SelectColumn, UnionAll
 from murada.common.spatial import BoundingBox
 from murada.murals.models import Mural, Sighting
 from murada.murals.models.mural import MuralQuerySet
+from murada.search.filters import SearchFilters
 from murada.search.grid import CellTotal, get_cell_size, list_cell_ranges
-from murada.search.models import PinCell
+from murada.search.models import ALL_STYLES, PinCell
 
 # x, y, mural_count, grid_x_sum, grid_y_sum
 CellRow = tuple[int, int, int, int, int]
@@ -24,12 +25,12 @@ def count_murals_by_cell(*, murals: MuralQuerySet, level: int) -> list[CellTotal
 
 
 def read_stored_cells(
-    *, viewer: User | None, box: BoundingBox, level: int, only_unseen: bool
+    *, viewer: User | None, box: BoundingBox, level: int, filters: SearchFilters
 ) -> list[CellTotal]:
     """Returns the cells that touch `box`, from the stored counts of public murals.
 
     It adds the non-public murals that `viewer` sees, and subtracts those of blocked users and,
-    with `only_unseen`, those that `viewer` has seen in person.
+    with `filters.only_unseen`, those that `viewer` has seen in person.
     """
     is_in_box = Q()
     is_mural_in_box = Q()
@@ -40,15 +41,16 @@ def read_stored_cells(
             grid_x__range=(west * cell_size, (east + 1) * cell_size - 1),
             grid_y__range=(north * cell_size, (south + 1) * cell_size - 1),
         )
-    stored_rows = PinCell.objects.filter(is_in_box, level=level).values_list(
-        "x", "y", "mural_count", "grid_x_sum", "grid_y_sum"
-    )
+    cells = PinCell.objects.filter(is_in_box, level=level, style__in=filters.styles or [ALL_STYLES])
+    stored_rows = cells.values_list("x", "y", "mural_count", "grid_x_sum", "grid_y_sum")
     if viewer is None:
         return _sum_rows(added_rows=stored_rows)
     murals = Mural.objects.filter(IS_LIVE, is_mural_in_box, gone_at=None)
+    if filters.styles:
+        murals = murals.filter(style__in=filters.styles)
     blocked_murals = murals.filter(IS_PUBLIC, match_blocked("owner_id", viewer.id))
     subtracted_rows = _group_by_cell(blocked_murals, level)
-    if only_unseen:
+    if filters.only_unseen:
         seen_ids = Sighting.objects.filter(user=viewer, seen_at__isnull=False).values("mural_id")
         seen_murals = murals.filter_listed(viewer).filter(id__any=seen_ids)
         subtracted_rows += _group_by_cell(seen_murals, level)

@@ -34,9 +34,7 @@ def get_map_content(
     level = choose_level(box, zoom)
     cells = []
     if filters.has_stored_cells and level <= MAX_STORED_LEVEL:
-        cells = read_stored_cells(
-            viewer=viewer, box=box, level=level, only_unseen=filters.only_unseen
-        )
+        cells = read_stored_cells(viewer=viewer, box=box, level=level, filters=filters)
     if count_inner_murals(cells, box, level) <= MAX_PIN_COUNT:
         murals = filter_murals(viewer=viewer, filters=filters)
         pins = _load_pins(murals[: MAX_PIN_COUNT + 1], viewer)
