@@ -162,6 +162,7 @@ class Mural(Content):
             # Covers the murals by which a viewer's map differs from the stored cell counts.
             models.Index(
                 fields=["owner", "visibility", "grid_x", "grid_y"],
+                include=["style"],
                 condition=IS_LIVE & Q(gone_at__isnull=True),
                 name="mural_owner_grid",
             ),
