@@ -89,6 +89,16 @@ def test_index_serves_filter(explain_request, path, index_name):
     assert index_name in explain_request(path, disabled_nodes=["seqscan", "indexscan"])
 
 
+def test_nearest_search_without_a_match_nearby_sorts_its_matches(explain_request):
+    insert_murals([{"lat": -60, "artist_name": "Sol"}])
+
+    assert "Sort Key" in explain_request(f"/murals?sort=nearest&{POSITION}&artist_name=Sol")
+
+
+def test_nearest_search_with_a_match_nearby_reads_in_index_order(explain_request):
+    assert "Sort Key" not in explain_request(f"/murals?sort=nearest&{POSITION}&artist_name=Lluna")
+
+
 def test_index_serves_most_engaging_walk_candidates(explain_request):
     plans = explain_request("/routes/generate", {"lat": 41.4, "lng": 2.2, "duration_s": 3600})
 

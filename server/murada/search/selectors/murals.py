@@ -14,6 +14,8 @@ from django.db.models import (
 )
 
 from murada.accounts.models import User
+from murada.accounts.models.content import IS_LIVE
+from murada.common.geometry import Position
 from murada.common.spatial import IndexDistance, build_distance_m
 from murada.murals.models import Mural, Sighting
 from murada.murals.models.mural import MuralQuerySet
@@ -44,6 +46,7 @@ ORDERING_BY_SORT: dict[str, tuple[str, str]] = {
 MATCH_COLUMNS = ["id", "published_at", "popularity_rank", "distance_m"]
 # After every date, so that ascending distance from it is descending order.
 DATE_CEILING = datetime(2200, 1, 1, tzinfo=UTC)
+NEARBY_SAMPLE_SIZE = 500
 
 
 def filter_murals(*, viewer: User | None, filters: SearchFilters) -> MuralQuerySet:
@@ -77,9 +80,10 @@ def search_murals(*, viewer: User | None, filters: SearchFilters) -> QuerySet[Mu
         if filters.origin
         else Value(None, FloatField())
     )
-    murals = filter_murals(viewer=viewer, filters=filters).annotate(distance_m=distance_m)
+    matches = filter_murals(viewer=viewer, filters=filters)
+    murals = matches.annotate(distance_m=distance_m)
     columns = MATCH_COLUMNS
-    if index_distance := _build_index_distance(filters):
+    if index_distance := _build_index_distance(matches, filters):
         murals = murals.annotate(index_distance=index_distance)
         columns = [*columns, "index_distance"]
     return murals.order_by(*ORDERING_BY_SORT[filters.sort]).values_list(*columns, named=True)
@@ -100,12 +104,27 @@ def _match_query(viewer: User | None, filters: SearchFilters) -> Q:
     return Q(id__in=stops.values("mural_id"))
 
 
-def _build_index_distance(filters: SearchFilters) -> F | IndexDistance | None:
-    """Returns the sort as a GiST index serves it, or None for a search that a B-tree serves."""
-    if filters.sort == SearchSort.NEAREST:
+def _build_index_distance(
+    matches: MuralQuerySet, filters: SearchFilters
+) -> F | IndexDistance | None:
+    """Returns the sort as a GiST index serves it, or None where a B-tree or a sort is faster."""
+    if filters.origin and filters.sort == SearchSort.NEAREST:
+        can_be_local = filters.q or filters.tag or filters.artist_name
+        if can_be_local and _is_absent_nearby(matches, filters.origin):
+            return None
         return F("distance_m")
     if not (filters.bbox or filters.radius_m):
         return None
     if filters.sort == SearchSort.POPULAR:
         return IndexDistance("popularity_rank", Value(RANK_CEILING), output_field=FloatField())
     return IndexDistance("published_at", Value(DATE_CEILING), output_field=DurationField())
+
+
+def _is_absent_nearby(matches: MuralQuerySet, origin: Position) -> bool:
+    """Tells whether the murals nearest to `origin` hold none of `matches`.
+
+    The planner assumes that matches are spread evenly. For a word that is common in a faraway
+    city only, it would read every nearer mural in index order.
+    """
+    murals = Mural.objects.filter(IS_LIVE).order_by(build_distance_m("public_location", origin))
+    return not matches.filter(id__any=murals.values("id")[:NEARBY_SAMPLE_SIZE]).exists()

@@ -6,6 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from murada.common.geometry import Position, compute_haversine_m
+from murada.search.selectors.murals import NEARBY_SAMPLE_SIZE
 from murada.search.tests.murals import insert_murals, roll_back_example
 
 pytestmark = pytest.mark.django_db
@@ -75,3 +76,12 @@ def test_paging_returns_each_tied_row_exactly_once(guest_client, sort, rows, lim
         ids = list_ids_of_all_pages(guest_client, parameters)
 
     assert sorted(ids) == sorted(str(mural.id) for mural in murals)
+
+
+def test_nearest_order_holds_for_matches_beyond_the_nearby_sample(search_titles):
+    insert_murals([{}] * NEARBY_SAMPLE_SIZE)
+    insert_murals({"title": f"At {lat}", "lat": lat, "artist_name": "Sol"} for lat in (10, 30, 20))
+
+    titles = search_titles(sort="nearest", lat=41.4, lng=2.2, artist_name="Sol")
+
+    assert titles == ["At 30", "At 20", "At 10"]
