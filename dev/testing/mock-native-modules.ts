@@ -16,7 +16,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
+jest.mock("expo-localization", () => {
+  const getLocales = jest.fn(() => [{ languageCode: "en" }]);
+  return { getLocales, useLocales: getLocales };
+});
 jest.mock("expo-location", () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(),

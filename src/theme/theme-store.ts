@@ -1,6 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
+import { createPreferenceStorage } from "@/services/preference-storage/preference-storage";
 
 export const THEME_MODES = ["dark", "light", "system"] as const;
 export type ThemeMode = (typeof THEME_MODES)[number];
@@ -8,7 +8,7 @@ export type ThemeMode = (typeof THEME_MODES)[number];
 export const useThemeStore = create(
   persist<{ mode: ThemeMode }>(() => ({ mode: "system" }), {
     name: "theme",
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createPreferenceStorage(),
   }),
 );
 

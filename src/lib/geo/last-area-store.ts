@@ -1,7 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 import type { Coordinates } from "@/lib/geo/coordinates";
+import { createPreferenceStorage } from "@/services/preference-storage/preference-storage";
 
 export type Area = { center: Coordinates; zoom: number };
 
@@ -12,6 +12,6 @@ export const DEFAULT_AREA: Area = { center: { lat: 41.4005, lng: 2.196 }, zoom: 
 export const useLastAreaStore = create(
   persist<{ area: Area | null }>(() => ({ area: null }), {
     name: "last-area",
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createPreferenceStorage(),
   }),
 );

@@ -1,6 +1,6 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import { getLanguage, useLanguageStore } from "@/lib/i18n/language-store";
+import { getLanguage, useDeviceLanguageStore, useLanguageStore } from "@/lib/i18n/language-store";
 import { FALLBACK_LANGUAGE } from "@/lib/i18n/languages";
 import { ca } from "@/lib/i18n/locales/ca";
 import { en } from "@/lib/i18n/locales/en";
@@ -21,9 +21,11 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-useLanguageStore.subscribe(() => {
+const applyLanguage = (): void => {
   if (i18n.language !== getLanguage()) i18n.changeLanguage(getLanguage());
-});
+};
+useLanguageStore.subscribe(applyLanguage);
+useDeviceLanguageStore.subscribe(applyLanguage);
 
 /** Returns the message for a server error `code` from the `errors` section of any domain. */
 export const translateErrorCode = (code: string): string | undefined =>

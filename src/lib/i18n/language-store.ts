@@ -1,7 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import { getDeviceLanguage, type Language } from "@/lib/i18n/languages";
+import { persist } from "zustand/middleware";
+import { type Language, selectLanguage } from "@/lib/i18n/languages";
+import { createPreferenceStorage } from "@/services/preference-storage/preference-storage";
 
 type LanguageState = {
   /** `null` follows the device language. */
@@ -11,15 +12,20 @@ type LanguageState = {
 export const useLanguageStore = create(
   persist<LanguageState>(() => ({ chosenLanguage: null }), {
     name: "language",
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createPreferenceStorage(),
   }),
 );
 
-const selectLanguage = (state: LanguageState) => state.chosenLanguage ?? getDeviceLanguage();
+/** `useDeviceLanguageSync` keeps it current. */
+export const useDeviceLanguageStore = create<Language>(() => selectLanguage(getLocales()));
 
-export const getLanguage = (): Language => selectLanguage(useLanguageStore.getState());
+export const getLanguage = (): Language =>
+  useLanguageStore.getState().chosenLanguage ?? useDeviceLanguageStore.getState();
 
-export const useLanguage = (): Language => useLanguageStore(selectLanguage);
+export const useLanguage = (): Language => {
+  const deviceLanguage = useDeviceLanguageStore();
+  return useLanguageStore((state) => state.chosenLanguage) ?? deviceLanguage;
+};
 
 export const setLanguage = (chosenLanguage: Language): void => {
   useLanguageStore.setState({ chosenLanguage });

@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import type { Locale } from "expo-localization";
 
 export const LANGUAGES = ["ca", "es", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -16,7 +16,7 @@ export const languageNames: Record<Language, string> = {
 export const localeTags: Record<Language, string> = { ca: "ca-ES", es: "es-ES", en: "en-GB" };
 
 /** Returns the first of the device's preferred languages that the app supports. */
-export const getDeviceLanguage = (): Language =>
-  getLocales()
+export const selectLanguage = (locales: Locale[]): Language =>
+  locales
     .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
     .find(Boolean) ?? FALLBACK_LANGUAGE;

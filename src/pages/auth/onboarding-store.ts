@@ -1,10 +1,10 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
+import { createPreferenceStorage } from "@/services/preference-storage/preference-storage";
 
 export const useOnboardingStore = create(
   persist(() => ({ hasSeenSignIn: false }), {
     name: "onboarding",
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createPreferenceStorage(),
   }),
 );

@@ -2,6 +2,7 @@ import { useFonts } from "expo-font";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { useLanguageStore } from "@/lib/i18n/language-store";
+import { useDeviceLanguageSync } from "@/lib/i18n/useDeviceLanguageSync";
 import { useIsHydrated } from "@/shared/hooks/useIsHydrated";
 import { fontFiles } from "@/theme/fonts";
 import { useThemeStore } from "@/theme/theme-store";
@@ -13,6 +14,7 @@ export const useAppearance = (): { isReady: boolean } => {
   const hasTheme = useIsHydrated(useThemeStore);
   const hasLanguage = useIsHydrated(useLanguageStore);
   const { background } = useTheme().colors;
+  useDeviceLanguageSync();
 
   useEffect(() => {
     setBackgroundColorAsync(background);

@@ -1,10 +1,10 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useMemo } from "react";
 import { createStore, useStore } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 import { useUserId } from "@/lib/auth/session-store";
 import { getUserStorageKey } from "@/lib/auth/user-data";
 import { normalizeSearchText } from "@/lib/text/normalize-search-text";
+import { createPreferenceStorage } from "@/services/preference-storage/preference-storage";
 import type { SearchTab } from "@/shared/filters/filters";
 
 export type RecentSearch = { text: string; tab: SearchTab };
@@ -36,7 +36,7 @@ const createRecentSearchStore = (userId: string | null) =>
       }),
       {
         name: getUserStorageKey(userId ?? "guest", "recent-searches"),
-        storage: createJSONStorage(() => AsyncStorage),
+        storage: createPreferenceStorage(),
       },
     ),
   );
