@@ -4,7 +4,7 @@ import { refreshAccessToken } from "@/lib/auth/refresh-access-token";
 import { getSession, subscribeToUserChange } from "@/lib/auth/session-store";
 import { getIsOnline } from "@/lib/network/connection-store";
 import { subscribeToResume } from "@/lib/network/subscribe-to-resume";
-import { dispatchEvent, pullNotifications } from "@/lib/realtime/realtime-events";
+import { dispatchEvent, pullComments, pullNotifications } from "@/lib/realtime/realtime-events";
 import { getServices } from "@/services/provider";
 import type { SocketConnection } from "@/services/realtime-socket/types";
 
@@ -17,6 +17,8 @@ const POLL_INTERVAL_MS = 30_000;
 let connection: SocketConnection | null = null;
 let openedAt: number | null = null;
 let failureCount = 0;
+/** The server does not replay the events that it sent while the socket was closed. */
+let hasMissedEvents = false;
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** One entry per mounted screen, so an id can repeat. */
@@ -37,8 +39,11 @@ const disconnect = (): void => {
 
 const handleOpen = (): void => {
   openedAt = Date.now();
-  for (const muralId of new Set(watchedMuralIds)) sendCommand("subscribe", muralId);
-  if (failureCount > 0) pullNotifications();
+  for (const muralId of new Set(watchedMuralIds)) {
+    sendCommand("subscribe", muralId);
+    if (hasMissedEvents) pullComments(muralId);
+  }
+  if (hasMissedEvents) pullNotifications();
 };
 
 const handleClose = (code: number, access: string): void => {
@@ -50,6 +55,7 @@ const handleClose = (code: number, access: string): void => {
 
   const delayMs = Math.min(FIRST_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
   failureCount += 1;
+  hasMissedEvents = true;
   // Jitter spreads the reconnections after a server restart.
   reconnectTimer = setTimeout(reconnect, delayMs * (1 + Math.random() / 2));
 };
@@ -66,6 +72,12 @@ const reconnect = (): void => {
   });
 };
 
+const resetConnection = ({ isResumed }: { isResumed: boolean }): void => {
+  failureCount = 0;
+  hasMissedEvents = isResumed;
+  reconnect();
+};
+
 /** Receives the `comment` events of a mural until the returned function is called. */
 export const watchMural = (muralId: string): (() => void) => {
   watchedMuralIds.push(muralId);
@@ -78,18 +90,14 @@ export const watchMural = (muralId: string): (() => void) => {
 
 /** Keeps a socket open for the signed-in user, and polls while it is closed. */
 export const startRealtime = (): (() => void) => {
-  const restartConnection = () => {
-    failureCount = 0;
-    reconnect();
-  };
   const pollTimer = setInterval(() => {
     if (openedAt === null && getCanConnect()) pullNotifications();
   }, POLL_INTERVAL_MS);
   const unsubscribers = [
-    subscribeToUserChange(restartConnection),
-    subscribeToResume(restartConnection),
+    subscribeToUserChange(() => resetConnection({ isResumed: false })),
+    subscribeToResume(() => resetConnection({ isResumed: true })),
   ];
-  restartConnection();
+  resetConnection({ isResumed: false });
 
   return () => {
     for (const unsubscribe of unsubscribers) unsubscribe();

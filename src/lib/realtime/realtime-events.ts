@@ -16,9 +16,12 @@ export const subscribeToEvents = (listener: (event: RealtimeEvent) => void): (()
 export const pullNotifications = (): void =>
   invalidateOperations("listNotifications", "getUnreadCount");
 
+export const pullComments = (muralId: string): void =>
+  invalidateEntity(muralId, "listComments", "getMural");
+
 /** A `feed` event reloads nothing, because rows must not move under the reader. */
 export const dispatchEvent = (event: RealtimeEvent): void => {
   if (event.type === "notification") pullNotifications();
-  if (event.type === "comment") invalidateEntity(event.mural_id, "listComments", "getMural");
+  if (event.type === "comment") pullComments(event.mural_id);
   for (const listener of listeners) listener(event);
 };

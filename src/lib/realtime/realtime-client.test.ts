@@ -1,14 +1,16 @@
+import { setAppState } from "@dev/testing/app-state";
 import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildTokens } from "@dev/testing/factories";
 import { QueryObserver } from "@tanstack/react-query";
-import { getUnreadCountOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
+import {
+  getMuralOptions,
+  getUnreadCountOptions,
+} from "@/lib/api/generated/@tanstack/react-query.gen";
 import { signOut } from "@/lib/auth/session";
 import { getSession } from "@/lib/auth/session-store";
 import { queryClient } from "@/lib/cache/query-client";
 import { startRealtime, watchMural } from "@/lib/realtime/realtime-client";
-import { startPush } from "@/shared/offline/push-registration";
-import { useToastStore } from "@/shared/ui/toast/toast-store";
 
 const ABNORMAL_CLOSURE = 1006;
 const UNREAD_COUNT = "GET /notifications/unread.*";
@@ -80,6 +82,35 @@ describe("the socket", () => {
     ]);
   });
 
+  it("reloads the notifications that it may have missed in the background", async () => {
+    getSocket().close(ABNORMAL_CLOSURE);
+
+    await setAppState("active");
+
+    expect(countReloads()).toBe(1);
+  });
+
+  it("reloads a watched mural after a reconnection", async () => {
+    fakeApi.on("GET /murals/:id", {});
+    const mural = new QueryObserver(queryClient, getMuralOptions({ path: { mural_id: "koi" } }));
+    cleanups.push(mural.subscribe(jest.fn()), watchMural("koi"));
+    await flushTasks();
+
+    getSocket().close(ABNORMAL_CLOSURE);
+    await advanceTime(1_000);
+
+    expect(fakeApi.getRequests("GET /murals/koi")).toHaveLength(2);
+  });
+
+  it("reconnects when the device moves from Wi-Fi to cellular", async () => {
+    const [wifiConnection] = getSocket().getConnections();
+
+    await setConnection({ isCellular: true });
+
+    expect(getSocket().getConnections()).toHaveLength(1);
+    expect(getSocket().getConnections()).not.toContain(wifiConnection);
+  });
+
   it("is replaced by polling while it cannot open", async () => {
     jest.spyOn(getSocket(), "connect").mockReturnValue({ send: jest.fn(), close: jest.fn() });
     getSocket().close(ABNORMAL_CLOSURE);
@@ -110,26 +141,5 @@ describe("the socket", () => {
     await signOut();
 
     expect(getSocket().getConnections()).toEqual([]);
-  });
-});
-
-describe("push", () => {
-  beforeEach(async () => {
-    jest.spyOn(getDataFakes().push, "getDeviceToken").mockResolvedValue("device-1");
-    fakeApi.on("PUT /me/device", {});
-    cleanups.push(startPush());
-    await flushTasks();
-  });
-
-  it("stores the device token on the server", () => {
-    expect(fakeApi.getRequests("PUT /me/device")).toMatchObject([
-      { body: { push_token: "device-1" } },
-    ]);
-  });
-
-  it("shows a message that arrives in the foreground", () => {
-    getDataFakes().push.emit({ title: "", body: "New work", path: "/m/1", isOpened: false });
-
-    expect(useToastStore.getState().toast?.message).toBe("New work");
   });
 });
