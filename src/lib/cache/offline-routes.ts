@@ -53,6 +53,13 @@ const storeMap = async (route: RouteDetail, styleUrls: string[]): Promise<boolea
   );
 };
 
+const storeThumbnails = (stops: readonly MuralSummary[], tier: PhotoTier): Promise<boolean> =>
+  getIsFulfilled(
+    stops.flatMap(({ cover_photo }) =>
+      cover_photo ? [loadPhoto(cover_photo.thumbnail_url, tier)] : [],
+    ),
+  );
+
 /** Stores each stop's own screen with its thumbnails and its full-size cover, one at a time. */
 const prefetchStops = async (stops: readonly MuralSummary[], tier: PhotoTier): Promise<void> => {
   for (const { id, cover_photo } of stops) {
@@ -70,11 +77,8 @@ export const storeRouteOffline = async (
 ): Promise<OfflineRouteStatus> => {
   if (route.stops.length === 0) return "unavailable";
   const tier = route.is_saved ? "saved_route" : "thumbnail";
-  const thumbnails = route.stops.flatMap(({ cover_photo }) =>
-    cover_photo ? [loadPhoto(cover_photo.thumbnail_url, tier)] : [],
-  );
   const [hasThumbnails, hasMap] = await Promise.all([
-    getIsFulfilled(thumbnails),
+    storeThumbnails(route.stops, tier),
     storeMap(route, styleUrls).catch(() => false),
   ]);
   // A walk works without these, so their failure does not change the status.
@@ -82,4 +86,19 @@ export const storeRouteOffline = async (
 
   if (!hasThumbnails) return "unavailable";
   return hasMap ? "ready" : "without_map";
+};
+
+/**
+ * Stores the thumbnails and, on Wi-Fi, the basemap of a saved route, and resolves to whether it has
+ * both. The stops' own screens would evict the viewed murals, so they wait until it is opened.
+ */
+export const storeSavedRoute = async (
+  route: RouteDetail,
+  styleUrls: string[],
+): Promise<boolean> => {
+  if (route.stops.length === 0) return true;
+  const hasThumbnails = await storeThumbnails(route.stops, "saved_route");
+  if (!getCanPrefetch()) return false;
+  const downloads = describePacks(route, styleUrls).map(getServices().offlineMaps.download);
+  return (await getIsFulfilled(downloads)) && hasThumbnails;
 };

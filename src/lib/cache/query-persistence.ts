@@ -1,5 +1,6 @@
 import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryKey } from "@tanstack/react-query";
 import { isNotFoundError } from "@/lib/api/errors";
+import { OFFLINE_FAVOURITE_PAGE_COUNT } from "@/lib/api/favourites";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { getUserId } from "@/lib/auth/session-store";
 import { findMuralPreview } from "@/lib/cache/mural-preview";
@@ -22,14 +23,19 @@ const queryTable = createRecordTable<QueryRecord>("query", 1);
 const DEFAULT_QUERY_LIMIT = 50;
 const QUERY_LIMITS: Record<string, number> = {
   getMural: 500,
-  getRoute: 200,
+  // Opened routes, and up to 500 saved ones.
+  getRoute: 1000,
   listComments: 100,
   seenPins: 300,
   listMuralPins: 10,
 };
 
 // A list reloads every page that it holds.
-const MAX_STORED_PAGES = 5;
+const DEFAULT_PAGE_LIMIT = 5;
+const PAGE_LIMITS: Record<string, number> = {
+  listSavedMurals: OFFLINE_FAVOURITE_PAGE_COUNT,
+  listSavedRoutes: OFFLINE_FAVOURITE_PAGE_COUNT,
+};
 
 const viewedAtByHash = new Map<string, number>();
 
@@ -46,11 +52,8 @@ const selectStoredData = ({ queryKey, state: { data } }: Query): unknown => {
   // The related murals are most of the response, and every record is parsed at launch.
   if (operation === "getMural" && data) return { ...data, nearby: [], more_by_artist: [] };
   if (!getIsPaged(data)) return data;
-  const { pages, pageParams } = data;
-  return {
-    pages: pages.slice(0, MAX_STORED_PAGES),
-    pageParams: pageParams.slice(0, MAX_STORED_PAGES),
-  };
+  const pageLimit = PAGE_LIMITS[operation] ?? DEFAULT_PAGE_LIMIT;
+  return { pages: data.pages.slice(0, pageLimit), pageParams: data.pageParams.slice(0, pageLimit) };
 };
 
 const storeQuery = (query: Query): void => {
@@ -121,8 +124,8 @@ const handleCacheEvent = (event: QueryCacheNotifyEvent): void => {
 export const restoreQueries = async (): Promise<void> => {
   viewedAtByHash.clear();
   for (const [hash, record] of await queryTable.readAll()) {
-    const isForeign = record.userId !== null && record.userId !== getUserId();
-    if (isForeign || getIsExpired(record)) {
+    const isOfOtherUser = record.userId !== null && record.userId !== getUserId();
+    if (isOfOtherUser || getIsExpired(record)) {
       void queryTable.remove(hash);
     } else {
       viewedAtByHash.set(hash, record.usedAt);

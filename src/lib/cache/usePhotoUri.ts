@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { getLoadedPhotoUri, loadPhoto, type PhotoTier } from "@/lib/cache/photo-cache";
-import { useConnectionStore } from "@/lib/network/connection-store";
+import { subscribeToResume } from "@/lib/network/subscribe-to-resume";
 import { getServices } from "@/services/provider";
 
 const DOCUMENT_SCHEME = "document:";
@@ -19,28 +19,30 @@ export const resolvePhotoUri = async (url: string, tier: PhotoTier = "thumbnail"
   return (await getServices().documentFiles.getUri(url.slice(DOCUMENT_SCHEME.length))) ?? undefined;
 };
 
-/** `resolvePhotoUri` as a hook. Undefined until it loads; a failure is retried on reconnection. */
+/** `resolvePhotoUri` as a hook. Undefined until it loads; a failure is retried on each resume. */
 export const usePhotoUri = (
   url: string | null | undefined,
   tier: PhotoTier = "thumbnail",
 ): string | undefined => {
-  const isOnline = useConnectionStore((state) => state.isOnline);
   const [resolved, setResolved] = useState<{ url: string; uri: string | undefined }>();
   const isResolved = resolved !== undefined && resolved.url === url;
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: isOnline triggers the retry.
   useEffect(() => {
     if (!url || isResolved || getIsPlainFile(url)) return;
     let isCurrent = true;
-    resolvePhotoUri(url, tier).then(
-      (uri) => isCurrent && setResolved({ url, uri }),
-      // The caller keeps showing its placeholder.
-      () => undefined,
-    );
+    const loadUri = () =>
+      resolvePhotoUri(url, tier).then(
+        (uri) => isCurrent && setResolved({ url, uri }),
+        // The caller keeps showing its placeholder.
+        () => undefined,
+      );
+    void loadUri();
+    const unsubscribe = subscribeToResume(loadUri);
     return () => {
       isCurrent = false;
+      unsubscribe();
     };
-  }, [url, tier, isResolved, isOnline]);
+  }, [url, tier, isResolved]);
 
   if (!url) return undefined;
   if (getIsPlainFile(url)) return url;

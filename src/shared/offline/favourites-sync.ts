@@ -1,5 +1,9 @@
 import { type InfiniteData, InfiniteQueryObserver, type QueryKey } from "@tanstack/react-query";
-import { getSavedMuralsOptions, getSavedRoutesOptions } from "@/lib/api/favourites";
+import {
+  getSavedMuralsOptions,
+  getSavedRoutesOptions,
+  OFFLINE_FAVOURITE_PAGE_COUNT,
+} from "@/lib/api/favourites";
 import { getRouteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { MuralSummary, RouteDetail, RouteSummary } from "@/lib/api/generated/types.gen";
 import {
@@ -9,7 +13,7 @@ import {
   type PagedOptions,
 } from "@/lib/api/usePagedQuery";
 import { getUserId } from "@/lib/auth/session-store";
-import { storeRouteOffline } from "@/lib/cache/offline-routes";
+import { storeSavedRoute } from "@/lib/cache/offline-routes";
 import { loadPhoto } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
 import { getOfflineStyleUrls } from "@/shared/offline/offline-style-urls";
@@ -24,24 +28,28 @@ const loadRoute = async ({ id, updated_at }: RouteSummary): Promise<RouteDetail>
   return data && isCurrent ? data : queryClient.fetchQuery({ ...options, staleTime: 0 });
 };
 
-const storeRoute = async (summary: RouteSummary, getIsCurrent: () => boolean): Promise<void> => {
+const storeRoute = async (summary: RouteSummary, getIsCurrent: () => boolean): Promise<boolean> => {
   const route = await loadRoute(summary);
-  if (getIsCurrent()) await storeRouteOffline(route, getOfflineStyleUrls());
+  return getIsCurrent() && storeSavedRoute(route, getOfflineStyleUrls());
 };
 
-const storeMural = async ({ cover_photo }: MuralSummary): Promise<void> => {
+const storeMural = async ({ cover_photo }: MuralSummary): Promise<boolean> => {
   if (cover_photo) await loadPhoto(cover_photo.thumbnail_url, "thumbnail");
+  return true;
 };
 
-/** Keeps a list loaded, and calls `storeRow` for one row at a time after each load. */
+/**
+ * Keeps a list loaded, and calls `storeRow` for one row at a time. A row for which it does not
+ * resolve to true is tried again when the list next loads.
+ */
 const startListSync = <
-  Response extends Page<unknown>,
+  Response extends Page<object>,
   QueryError,
   Key extends QueryKey,
   PageParameter,
 >(
   options: PagedOptions<Response, QueryError, Key, PageParameter>,
-  storeRow: (row: Response["results"][number], getIsCurrent: () => boolean) => Promise<void>,
+  storeRow: (row: Response["results"][number], getIsCurrent: () => boolean) => Promise<boolean>,
 ): (() => void) => {
   const observer = new InfiniteQueryObserver<
     Response,
@@ -55,14 +63,24 @@ const startListSync = <
     enabled: () => getUserId() !== null,
     notifyOnChangeProps: ["dataUpdatedAt"],
   });
+  // A reload keeps the identity of an unchanged row.
+  const storedRows = new WeakSet<object>();
   let latestRun = 0;
-  const unsubscribe = observer.subscribe(async ({ data }) => {
+
+  const getCanLoadPage = () => {
+    const { data, hasNextPage, isError } = observer.getCurrentResult();
+    return hasNextPage && !isError && (data?.pages.length ?? 0) < OFFLINE_FAVOURITE_PAGE_COUNT;
+  };
+
+  const unsubscribe = observer.subscribe(async () => {
     const run = ++latestRun;
     const getIsCurrent = () => run === latestRun;
-    for (const row of getPagedRows(data)) {
-      // A row that fails is tried again when the list next loads.
-      await storeRow(row, getIsCurrent).catch(() => undefined);
+    while (getIsCurrent() && getCanLoadPage())
+      await observer.fetchNextPage({ cancelRefetch: false });
+    for (const row of getPagedRows(observer.getCurrentResult().data)) {
       if (!getIsCurrent()) return;
+      if (storedRows.has(row)) continue;
+      if (await storeRow(row, getIsCurrent).catch(() => false)) storedRows.add(row);
     }
   });
   return () => {

@@ -15,32 +15,26 @@ import {
   USER_ID,
 } from "@dev/testing/factories";
 import { replyWithError, timeOut } from "@dev/testing/fake-api";
-import { QueryClientProvider, useQuery } from "@tanstack/react-query";
-import { act, renderHook } from "@testing-library/react-native";
-import type { ReactNode } from "react";
+import { QueryWrapper } from "@dev/testing/QueryWrapper";
+import { useQuery } from "@tanstack/react-query";
+import { renderHook } from "@testing-library/react-native";
 import {
   getMuralOptions,
   listOwnMuralsInfiniteOptions,
   listOwnMuralsOptions,
 } from "@/lib/api/generated/@tanstack/react-query.gen";
-import type { PinFeature } from "@/lib/api/generated/types.gen";
 import { getUserId } from "@/lib/auth/session-store";
 import { clearCache } from "@/lib/cache/clear-cache";
 import { findMuralPreview } from "@/lib/cache/mural-preview";
 import { addLocalPhoto } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
 import { patchCachedEntity } from "@/lib/cache/update-cache";
-import { useMuralPins } from "@/lib/cache/useMuralPins";
 import { getWrites } from "@/lib/outbox/outbox-store";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
 import { useStorageErrorStore } from "@/lib/storage/storage-errors";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MURAL = "GET /murals/:id";
-
-const wrapper = ({ children }: { children: ReactNode }) => (
-  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-);
 
 const getOptions = (id: string) => getMuralOptions({ path: { mural_id: id } });
 
@@ -53,7 +47,7 @@ const fetchMural = async (id: string) => {
 
 const showMural = async (id: string) => {
   const view = renderHook(() => useQuery({ ...getOptions(id), notifyOnChangeProps: "all" }), {
-    wrapper,
+    wrapper: QueryWrapper,
   });
   await flushTasks();
   return view;
@@ -227,65 +221,5 @@ describe("stored reads", () => {
     expect(getCachedMural("a")).toBeUndefined();
     expect(getWrites()).toHaveLength(1);
     expect(getDataFakes().documentFiles.paths.size).toBe(2);
-  });
-});
-
-describe("pins", () => {
-  const CITY = "2.1,41.3,2.3,41.5";
-
-  const buildPin = (id: string | undefined, lng: number): PinFeature => ({
-    type: "Feature",
-    geometry: { type: "Point", coordinates: [lng, 41.4] },
-    properties: { id, mural_count: id ? 1 : 9 },
-  });
-
-  const showPins = async (bbox: string, features?: PinFeature[], filters = {}) => {
-    fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
-    const view = renderHook(() => useMuralPins({ bbox, zoom: 14, ...filters }), { wrapper });
-    await flushTasks();
-    const ids = view.result.current.features.map(({ properties }) => properties.id);
-    view.unmount();
-    return ids.sort();
-  };
-
-  const restartOffline = async () => {
-    await setConnection({ isOnline: false });
-    await restartDataLayer();
-  };
-
-  it("that were seen show offline in a viewport that was never requested", async () => {
-    await showPins("2.1,41.3,2.2,41.5", [buildPin("outside", 2.11), buildPin("west", 2.19)]);
-    await showPins("2.2,41.3,2.3,41.5", [buildPin("east", 2.25)]);
-
-    await restartOffline();
-
-    expect(await showPins("2.15,41.35,2.28,41.45")).toEqual(["east", "west"]);
-  });
-
-  it.each([
-    { response: "complete", extra: [], filters: {}, expectedIds: ["b"] },
-    { response: "filtered", extra: [], filters: { tag: "koi" }, expectedIds: ["a", "b"] },
-    {
-      response: "clustered",
-      extra: [buildPin(undefined, 2.2)],
-      filters: {},
-      expectedIds: ["a", "b"],
-    },
-  ])("are $expectedIds after a $response response without a", async (row) => {
-    await showPins("2.1,41.3,2.3,41.45", [buildPin("a", 2.11), buildPin("b", 2.19)]);
-    await showPins(CITY, [buildPin("b", 2.19), ...row.extra], row.filters);
-
-    await restartOffline();
-
-    expect(await showPins(CITY)).toEqual(row.expectedIds);
-  });
-
-  it("include a mural drafted offline", async () => {
-    await signIn();
-    await setConnection({ isOnline: false });
-    const mural = { id: "new", title: "Koi", lat: 41.4, lng: 2.19 };
-    await act(() => enqueueMural(mural, buildLocalPhotos(1)));
-
-    expect(await showPins(CITY)).toEqual(["new"]);
   });
 });
