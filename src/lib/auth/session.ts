@@ -3,7 +3,7 @@ import { cancelGuestPrompt, runDeferredAction } from "@/lib/auth/guest-prompt";
 import { getSession, useSessionStore } from "@/lib/auth/session-store";
 import { clearSession, saveSession } from "@/lib/auth/stored-session";
 import { removeUserData } from "@/lib/auth/user-data";
-import { loadOutbox } from "@/lib/outbox/load-outbox";
+import { readStoredWrites, resumeWrites } from "@/lib/outbox/load-outbox";
 import type { SessionTokens } from "@/services/sign-in-provider/types";
 
 const readUserId = (accessToken: string): string => {
@@ -24,9 +24,11 @@ export const startSession = async (
   const previous = getSession();
   const isSameUser = previous?.userId === userId;
   const session = { userId, access, refresh, instance: isSameUser ? previous.instance : Symbol() };
+  // Read first: a screen may enqueue a write as soon as the session starts.
+  const storedWrites = isSameUser ? null : await readStoredWrites(userId);
   await saveSession(session);
   useSessionStore.setState({ session, hasExpired: false });
-  if (!isSameUser) await loadOutbox();
+  if (storedWrites) resumeWrites(storedWrites);
   onStarted?.();
   runDeferredAction();
 };

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { configureApiClient } from "@/lib/api/configure-client";
-import { subscribeToUserChange } from "@/lib/auth/session-store";
+import { getUserId, subscribeToUserChange } from "@/lib/auth/session-store";
 import { restoreSession } from "@/lib/auth/stored-session";
 import { clearViewerCache } from "@/lib/cache/clear-cache";
 import { restorePhotoCache } from "@/lib/cache/photo-cache";
@@ -9,7 +9,7 @@ import { queryClient } from "@/lib/cache/query-client";
 import { persistQueries, restoreQueries } from "@/lib/cache/query-persistence";
 import { useConnectionStore } from "@/lib/network/connection-store";
 import { subscribeToResume } from "@/lib/network/subscribe-to-resume";
-import { loadOutbox } from "@/lib/outbox/load-outbox";
+import { readStoredWrites, resumeWrites } from "@/lib/outbox/load-outbox";
 import { flushOutbox } from "@/lib/outbox/outbox";
 import { unloadWrites } from "@/lib/outbox/outbox-sender";
 import { getServices } from "@/services/provider";
@@ -47,7 +47,8 @@ const restoreAndSubscribe = async (): Promise<void> => {
     subscribeToUserChange(handleUserChange),
     subscribeToResume(flushOutbox),
   );
-  await loadOutbox();
+  const userId = getUserId();
+  if (userId) resumeWrites(await readStoredWrites(userId));
 };
 
 /** Restores the session, the caches and the outbox, once. It waits for no network request. */

@@ -1,4 +1,3 @@
-import { getUserId } from "@/lib/auth/session-store";
 import { OUTBOX_ACTIONS } from "@/lib/outbox/action-registry";
 import { sendReadyWrites } from "@/lib/outbox/outbox-sender";
 import { readItems } from "@/lib/outbox/outbox-storage";
@@ -28,12 +27,11 @@ const toPendingWrite = (item: OutboxItem): PendingWrite[] => {
   return [{ ...item, state, definition, isWaitingToRetry: false }];
 };
 
-/** Loads the signed-in user's stored writes and starts to send them. */
-export const loadOutbox = async (): Promise<void> => {
-  const userId = getUserId();
-  if (!userId) return;
-  const items = await readItems(userId);
-  if (userId !== getUserId()) return;
-  useOutboxStore.setState({ writes: items.flatMap(toPendingWrite) });
+export const readStoredWrites = async (userId: string): Promise<PendingWrite[]> =>
+  (await readItems(userId)).flatMap(toPendingWrite);
+
+/** Replaces the writes in memory and starts to send them. Call it before any `enqueueWrite`. */
+export const resumeWrites = (writes: PendingWrite[]): void => {
+  useOutboxStore.setState({ writes });
   sendReadyWrites();
 };

@@ -48,15 +48,28 @@ it("rolls back a refused edit", async () => {
   expect(getShownMural().title).toBe("Koi");
 });
 
-it("drops a mural deleted offline from cached lists, and sends the deletion later", async () => {
-  fakeApi.on("DELETE /murals/:id", {});
-  queryClient.setQueryData(listOwnMuralsQueryKey(), buildPage([mural]));
-  await setConnection({ isOnline: false });
+describe("a deletion", () => {
+  const countDeletions = () => fakeApi.getRequests("DELETE /murals/:id").length;
 
-  await enqueueMuralDeletion(mural);
-  expect(queryClient.getQueryData(listOwnMuralsQueryKey())).toEqual(buildPage([]));
-  await setConnection({ isOnline: true });
-  await flushTasks();
+  beforeEach(() => fakeApi.on("DELETE /murals/:id", {}));
 
-  expect(fakeApi.getRequests("DELETE /murals/:id")).toHaveLength(1);
+  it("drops the mural from cached lists before it is sent", async () => {
+    queryClient.setQueryData(listOwnMuralsQueryKey(), buildPage([mural]));
+    await setConnection({ isOnline: false });
+
+    await enqueueMuralDeletion(mural);
+
+    expect(queryClient.getQueryData(listOwnMuralsQueryKey())).toEqual(buildPage([]));
+  });
+
+  it("is sent although an earlier edit keeps failing", async () => {
+    fakeApi.on("PATCH /murals/:id", replyWithError(500));
+    await editMural({ title: "Carp" });
+    await flushTasks();
+
+    await enqueueMuralDeletion(mural);
+    await flushTasks();
+
+    expect(countDeletions()).toBe(1);
+  });
 });

@@ -8,13 +8,18 @@ import {
   updateMuralAction,
   updateMuralWithPhotosAction,
 } from "@/lib/outbox/actions/update-mural-action";
-import { enqueueWrite } from "@/lib/outbox/outbox";
-import { type PendingWrite, useOutboxStore } from "@/lib/outbox/outbox-store";
+import { discardWrite, enqueueWrite } from "@/lib/outbox/outbox";
+import { getWrites, type PendingWrite, useOutboxStore } from "@/lib/outbox/outbox-store";
 import { usePendingPayload } from "@/lib/outbox/usePendingWrites";
 
 type PendingEdit = PendingWrite<UpdateMuralPayload>;
 
 const EDIT_ACTION_NAMES = [updateMuralAction.name, updateMuralWithPhotosAction.name];
+
+const selectEdits = (writes: PendingWrite[], muralId: string): PendingEdit[] =>
+  writes
+    .filter((write): write is PendingEdit => EDIT_ACTION_NAMES.includes(write.action))
+    .filter(({ payload }) => payload.muralId === muralId);
 
 export const enqueueMuralEdit = (
   edit: Omit<UpdateMuralPayload, "photos">,
@@ -25,11 +30,14 @@ export const enqueueMuralEdit = (
   return enqueueWrite(action, { ...edit, photos }, files);
 };
 
+/** Discards the mural's unsent edits, because a failed one would block the deletion. */
 export const enqueueMuralDeletion = async ({
   id,
   title,
 }: Pick<MuralDetail, "id" | "title">): Promise<void> => {
   await enqueueWrite(deleteMuralAction, { muralId: id, title });
+  const unsentEdits = selectEdits(getWrites(), id).filter(({ state }) => state !== "sending");
+  await Promise.all(unsentEdits.map((edit) => discardWrite(edit.id)));
   removeFromCachedLists(id);
 };
 
@@ -38,13 +46,7 @@ export const useIsMuralDeleted = (muralId: string): boolean =>
 
 /** The unsent and failed edits of a mural, oldest first. */
 export const usePendingMuralEdits = (muralId: string): PendingEdit[] =>
-  useOutboxStore(
-    useShallow(({ writes }) =>
-      writes
-        .filter((write): write is PendingEdit => EDIT_ACTION_NAMES.includes(write.action))
-        .filter(({ payload }) => payload.muralId === muralId),
-    ),
-  );
+  useOutboxStore(useShallow(({ writes }) => selectEdits(writes, muralId)));
 
 const listEditedPhotos = (mural: MuralDetail, edit: PendingEdit): Photo[] => {
   const addedPhotos = edit.payload.photos.map((photo) => toPendingPhoto(edit, photo));

@@ -1,3 +1,4 @@
+import { setAppState } from "@dev/testing/app-state";
 import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
 import { USER_ID } from "@dev/testing/factories";
@@ -16,7 +17,6 @@ import {
   waitForever,
 } from "@dev/testing/outbox";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { AppState } from "react-native";
 import { discardWrite, retryWrite } from "@/lib/outbox/outbox";
 import { getWrites } from "@/lib/outbox/outbox-store";
 
@@ -145,9 +145,7 @@ describe("retries", () => {
     await enqueueLike();
     server.install();
 
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener("active");
-    await flushTasks();
+    await setAppState("active");
 
     expect(getWrites()).toEqual([]);
   });
