@@ -44,7 +44,7 @@ const firebasePlugins =
     : [];
 
 const createPlugins = (assetDirectory: string): ExpoConfig["plugins"] => [
-  "expo-router",
+  ["expo-router", { sitemap: false }],
   "expo-font",
   "expo-image",
   "expo-sqlite",

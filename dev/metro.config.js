@@ -3,7 +3,5 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-// expo-sqlite runs as WebAssembly in the browser preview.
-config.resolver.assetExts.push("wasm");
 
 module.exports = config;

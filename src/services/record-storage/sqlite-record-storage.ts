@@ -5,6 +5,7 @@ const openDatabase = async (): Promise<SQLiteDatabase> => {
   const database = await openDatabaseAsync("cache.db");
   await database.execAsync(`
     PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = NORMAL;
     CREATE TABLE IF NOT EXISTS records (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   `);
   return database;
@@ -25,13 +26,13 @@ export const createSqliteRecordStorage = (): RecordStorage => {
   };
 
   const executeStatement = async (statement: string, ...parameters: string[]) => {
-    await runInOrder((opened) => opened.runAsync(statement, parameters));
+    await runInOrder((connection) => connection.runAsync(statement, parameters));
   };
 
   return {
     readByPrefix: async (prefix) => {
-      const rows = await runInOrder((opened) =>
-        opened.getAllAsync<{ key: string; value: string }>(
+      const rows = await runInOrder((connection) =>
+        connection.getAllAsync<{ key: string; value: string }>(
           "SELECT key, value FROM records WHERE key GLOB ?",
           `${prefix}*`,
         ),
