@@ -7,9 +7,10 @@ from django.contrib.gis.geos import Point
 from django.contrib.postgres.search import TrigramSimilarity, TrigramWordSimilarity
 from django.db.models import Case, Expression, F, Q, QuerySet, When
 
-from murada.common.text import STOP_WORDS, normalize_search_text
+from murada.common.text import STOP_WORDS, normalize_search_text, split_search_words
 from murada.geo.models import Place, PlaceKind
 from murada.geo.projection import scale_distance, unproject_point
+from murada.geo.street_words import find_street_type, remove_house_number
 
 MAX_RESULT_COUNT = 10
 CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT
@@ -43,14 +44,39 @@ def search_places(
     places = Place.objects.defer("boundary", "search_aliases")
     if kind:
         places = places.filter(kind=kind)
-    words = text.split()
-    matches = (
-        _match_prefixes(places, words, near)
-        # A street is typed with its house number as often as without.
-        or _match_prefixes(places, [word for word in words if not word.isdigit()], near)
-        or _match_similar(places, text)
-    )
+    matches = _match_address(places, query, near) or _match_similar(places, text)
     return [_build_result(place, language) for place in _drop_duplicates(matches)]
+
+
+def _match_address(places: QuerySet[Place], query: str, near: Point | None) -> list[Place]:
+    """Tries the whole query, then drops its last comma-separated parts, such as a country."""
+    parts = query.split(",")
+    for part_count in sorted({len(parts), max(1, len(parts) - 1), 1}, reverse=True):
+        words = split_search_words(" ".join(parts[:part_count]))
+        if matches := _match_name(places, words, near):
+            return matches
+    return []
+
+
+def _match_name(places: QuerySet[Place], words: list[str], near: Point | None) -> list[Place]:
+    if matches := _match_prefixes(places, words, near):
+        return matches
+    name_words = remove_house_number(words)
+    if name_words != words and (matches := _match_prefixes(places, name_words, near)):
+        return matches
+    if type_names := find_street_type(name_words):
+        return _match_street(places, name_words, type_names, near)
+    # Many names are written as one word or two, such as Poblenou and Poble Nou.
+    return _match_prefixes(places, ["".join(name_words)], near) if len(name_words) == 2 else []
+
+
+def _match_street(
+    places: QuerySet[Place], words: list[str], type_names: set[str], near: Point | None
+) -> list[Place]:
+    """Ignores the type and the articles, which the map may have in another language."""
+    name_words = [word for word in words if word not in type_names | STOP_WORDS]
+    streets = _match_prefixes(places.filter(kind=PlaceKind.STREET), name_words, near)
+    return sorted(streets, key=lambda street: type_names.isdisjoint(street.search_name.split()))
 
 
 def _match_prefixes(places: QuerySet[Place], words: list[str], near: Point | None) -> list[Place]:

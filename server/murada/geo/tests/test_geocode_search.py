@@ -59,6 +59,40 @@ def test_every_spelling_finds_the_street(search, name, queries):
     assert [list_names(search(query))[:1] for query in queries] == [[name]] * len(queries)
 
 
+@pytest.mark.parametrize(
+    "query",
+    [
+        "Pallars nº 122",
+        "Pallars 122B",
+        "C/ Pallars",
+        "calle Pallars, núm. 122",
+        "Pallars Street",
+        "Carrer de Pallars, 122, 08018 Barcelona, España",
+        "Carrer de Pallars, 122, Sant Martí, 08018 Barcelona, Spain",
+    ],
+)
+def test_typed_or_pasted_address_finds_the_street(search, query):
+    import_street("Carrer de Pallars")
+
+    assert list_names(search(query)) == ["Carrer de Pallars"]
+
+
+def test_translated_street_type_ranks_that_type_first(search):
+    document = build_grid()
+    for name, end in [("Rambla de Catalunya", (4, 4)), ("Plaça de Catalunya", (0.5, 0.2))]:
+        positions = [get_grid_position(0, 0), get_grid_position(*end)]
+        document.add_way(positions, {"highway": "residential", "name": name})
+    import_document(document)
+
+    assert list_names(search("Plaza Catalunya")) == ["Plaça de Catalunya", "Rambla de Catalunya"]
+
+
+def test_name_typed_as_two_words_finds_the_neighbourhood(search):
+    import_grid(size=2)
+
+    assert list_names(search("Poble Nou")) == ["el Poblenou"]
+
+
 def test_translated_name_finds_the_street(search):
     import_street("Carrer Nou", **{"name:es": "Calle Nueva"})
 
@@ -146,7 +180,7 @@ def test_position_ranks_the_nearer_of_two_streets_first(search):
     assert results[0]["context"] == "el Poblenou, Madrid"
 
 
-@pytest.mark.parametrize("query", ["", "%", "_", "&", ":*", "|", "\\", "123"])
+@pytest.mark.parametrize("query", ["", "%", "_", "&", ":*", "|", "\\", "123", ",,", "nº 1"])
 def test_query_without_a_word_to_match_returns_no_results(search, query):
     create_world_city("Madrid", lat=MADRID[0], lng=MADRID[1])
 
