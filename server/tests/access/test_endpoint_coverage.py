@@ -10,6 +10,7 @@ from tests.access.test_user_visibility import USER_PROBES
 CONTENT_FREE_ROUTES = {
     ".well-known/apple-app-site-association",
     ".well-known/assetlinks.json",
+    "^[mru]/",
     "avatars/<uuid:avatar_id>.jpg",
     "blocks",
     "blocks/<uuid:user_id>",

@@ -93,3 +93,10 @@ def test_non_public_item_gets_a_404_page_without_its_text(client, create_path):
     response = client.get(create_path())
 
     assert (response.status_code, "Secret" in response.text) == (404, False)
+
+
+@pytest.mark.parametrize("path", ["/m/0b5f2c1e-77", "/r/", "/u/lluna/murals"])
+def test_malformed_link_gets_the_404_page(client, path):
+    response = client.get(path)
+
+    assert (response.status_code, "Not available" in response.text) == (404, True)
