@@ -1,3 +1,4 @@
+import unicodedata
 import uuid
 from typing import Any, Self
 
@@ -44,7 +45,8 @@ ENABLED_USER_STATUSES = [UserStatus.ACTIVE, UserStatus.HIDDEN]
 
 
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    """Also drops invisible format characters, which a pasted address can carry."""
+    return "".join(char for char in email if unicodedata.category(char) != "Cf").strip().lower()
 
 
 class UserQuerySet(models.QuerySet["User"]):

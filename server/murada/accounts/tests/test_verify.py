@@ -34,8 +34,11 @@ def test_generated_names_do_not_derive_from_email(request_mail, verify):
     assert "quimeta" not in f"{user.handle} {user.display_name}".lower()
 
 
-def test_case_and_spaces_in_email_give_one_account(request_mail, verify):
-    for email in (" Name@Example.com ", EMAIL):
+@pytest.mark.parametrize(
+    "typed_email", [" Name@Example.com ", f"{EMAIL}\u200b", f"\u202a{EMAIL}\u202c"]
+)
+def test_spellings_of_an_email_give_one_account(request_mail, verify, typed_email):
+    for email in (typed_email, EMAIL):
         assert verify(token=request_mail(email).token).status_code == 200
 
     assert User.objects.get().email == EMAIL
