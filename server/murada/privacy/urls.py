@@ -1,12 +1,13 @@
 from django.urls import path
 
-from murada.privacy import views
+from murada.privacy.views.account import DataExportView, DeletableMeView
+from murada.privacy.views.legal_pages import render_legal_page
 
 urlpatterns = [
-    path("me", views.DeletableMeView.as_view()),
-    path("me/export", views.DataExportView.as_view()),
-    path("terms", views.render_legal_page, {"page_name": "terms"}),
-    path("privacy", views.render_legal_page, {"page_name": "privacy"}),
-    path("delete-account", views.render_legal_page, {"page_name": "delete_account"}),
-    path("contact", views.render_legal_page, {"page_name": "contact"}),
+    path("me", DeletableMeView.as_view()),
+    path("me/export", DataExportView.as_view()),
+    path("terms", render_legal_page, {"page_name": "terms"}),
+    path("privacy", render_legal_page, {"page_name": "privacy"}),
+    path("delete-account", render_legal_page, {"page_name": "delete_account"}),
+    path("contact", render_legal_page, {"page_name": "contact"}),
 ]

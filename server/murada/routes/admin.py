@@ -11,7 +11,7 @@ class RouteStopInline(ReadOnlyMixin, admin.TabularInline):
 
 @admin.register(Route)
 class RouteAdmin(ReadOnlyMixin, admin.ModelAdmin):
-    """Read-only: a change must go through the services, which keep the line in step."""
+    """Read-only: a change must go through the services, which keep the line in sync."""
 
     list_display = ["title", "owner", "visibility", "status", "stop_count", "is_approximate"]
     list_filter = ["status", "visibility", "is_approximate", "is_incomplete"]

@@ -9,7 +9,7 @@ INVALID_XML_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 
 def render_gpx(detail: RouteDetail) -> str:
-    """A file gets passed on, so it holds public positions and addresses for the owner too."""
+    """The file can be shared, so it holds public positions and addresses for the owner too."""
     document = gpx.GPX()
     document.creator = "Murada"
     document.name = detail.route.title

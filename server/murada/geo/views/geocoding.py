@@ -6,7 +6,8 @@ from rest_framework.views import APIView
 
 from murada.common.serializers import PositionSerializer, validate_input
 from murada.geo.projection import project_point
-from murada.geo.selectors import GeocodedAddress, reverse_geocode, search_places
+from murada.geo.selectors.addresses import GeocodedAddress, reverse_geocode
+from murada.geo.selectors.places import search_places
 from murada.geo.serializers import (
     GeocodedAddressSerializer,
     PlaceListSerializer,

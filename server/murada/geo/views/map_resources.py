@@ -10,7 +10,7 @@ from django.utils.text import slugify
 from django.views.decorators.cache import cache_control
 from django.views.decorators.http import conditional_page, require_safe
 
-from murada.geo.selectors import (
+from murada.geo.selectors.tiles import (
     get_city_tile,
     get_city_tiles_version,
     get_world_tile,

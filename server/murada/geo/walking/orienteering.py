@@ -34,7 +34,7 @@ REFILL_ROUND_COUNT = 6
 
 
 @dataclass
-class Problem:
+class OrienteeringProblem:
     """A path starts at index 0 and ends at 0 again or at the matrix's free end."""
 
     positions: list[Position]
@@ -70,7 +70,7 @@ class Problem:
             self.distances[start, end] = self.distances[end, start] = leg.distance_m
         return walk
 
-    def rate_path(self, path: list[int]) -> tuple[bool, bool, float]:
+    def rank_path(self, path: list[int]) -> tuple[bool, bool, float]:
         """A sort key: enough stops come first, then enough of the budget, then the score."""
         budget_share = 1 - self.compute_slack_m(path) / self.budget_m
         has_enough_stops = len(path) - 2 in self.stop_counts
@@ -122,7 +122,7 @@ def choose_stops(
     The result has fewer stops than `stop_counts` allows only when no more fit.
     """
     positions = [start, *candidates]
-    problem = Problem(
+    problem = OrienteeringProblem(
         positions=positions,
         distances=add_free_end(build_straight_matrix(positions)),
         scores=np.array([0, *scores, 0], dtype=float),
@@ -134,15 +134,15 @@ def choose_stops(
     results = []
     for exponents in EXPONENTS_BY_ATTEMPT:
         paths = [problem.fill_path(empty_path, exponent) for exponent in exponents]
-        path, walk = _fit_path(problem, max(paths, key=problem.rate_path))
+        path, walk = _fit_path(problem, max(paths, key=problem.rank_path))
         results.append((path, walk))
-        if all(problem.rate_path(path)):
+        if all(problem.rank_path(path)):
             break
-    path, walk = max(results, key=lambda result: problem.rate_path(result[0]))
+    path, walk = max(results, key=lambda result: problem.rank_path(result[0]))
     return [index - 1 for index in path[1:-1]], walk
 
 
-def _fit_path(problem: Problem, path: list[int]) -> tuple[list[int], Walk]:
+def _fit_path(problem: OrienteeringProblem, path: list[int]) -> tuple[list[int], Walk]:
     """Routes and repairs `path` until it stays the same. Late rounds only remove stops."""
     for round_index in count():
         walk = problem.route_path(path)

@@ -29,7 +29,7 @@ def test_reports_do_not_name_their_reporter(moderator_client):
 
 
 @pytest.mark.parametrize("change", [{"status": "deleted"}, {"visibility": "private"}])
-def test_omits_an_item_that_its_owner_has_withdrawn(moderator_client, change):
+def test_omits_an_item_that_its_owner_deleted_or_made_private(moderator_client, change):
     add_reports(MuralFactory())
     Mural.objects.update(**change)
 

@@ -34,7 +34,7 @@ class SightingState(models.TextChoices):
 
 
 class Sighting(Reaction):
-    """A user's latest word on whether the work is still there, and their private seen log."""
+    """A user's latest report of whether the work is still there, and their private seen log."""
 
     state = models.CharField(max_length=4, choices=SightingState)
     reported_at = models.DateTimeField(default=timezone.now)

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from rest_framework.exceptions import PermissionDenied
-
 from murada.accounts.models import User
 from murada.common.locks import lock_row
 from murada.murals.models import Mural
@@ -13,8 +11,3 @@ def lock_mural(*, mural_id: UUID) -> Mural:
 
 def lock_visible_mural(*, viewer: User, mural_id: UUID) -> Mural:
     return lock_row(Mural.objects.filter_visible(viewer), mural_id)
-
-
-def require_ownership(mural: Mural, user: User) -> None:
-    if not mural.is_owned_by(user):
-        raise PermissionDenied("Only the owner may change this mural.")

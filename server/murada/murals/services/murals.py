@@ -7,13 +7,14 @@ from django.utils import timezone
 
 from murada.accounts.models import User
 from murada.accounts.models.content import ContentStatus, Visibility
+from murada.accounts.ownership import require_ownership
 from murada.common.idempotency import find_replayed_row
 from murada.common.jobs import enqueue_on_commit
 from murada.common.locks import lock_row
 from murada.murals.models import Mural
 from murada.murals.services.addresses import assign_address
 from murada.murals.services.credits import assign_credit
-from murada.murals.services.locks import lock_mural, lock_visible_mural, require_ownership
+from murada.murals.services.locks import lock_mural, lock_visible_mural
 from murada.murals.services.photos import declare_photos
 from murada.murals.services.publishing import apply_photo_states
 from murada.murals.services.purge import mark_murals_deleted

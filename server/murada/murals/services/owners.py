@@ -22,7 +22,7 @@ def apply_location_setting(*, owner: User) -> None:
 
 
 @transaction.atomic
-def release_user_murals(*, user: User, should_keep_public: bool) -> None:
+def detach_user_murals(*, user: User, should_keep_public: bool) -> None:
     """Removes every reference from murals to `user`, whose account is being deleted.
 
     Their murals are deleted, except the public ones when `should_keep_public` is set.

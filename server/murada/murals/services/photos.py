@@ -6,13 +6,13 @@ from django.db import transaction
 from django.utils import timezone
 
 from murada.accounts.models import User
+from murada.accounts.ownership import require_ownership
 from murada.common.errors import ApiError
 from murada.common.images import read_image_upload
 from murada.common.jobs import enqueue_on_commit
 from murada.common.media import write_file
 from murada.murals.models import Mural, Photo
 from murada.murals.models.photo import UploadState
-from murada.murals.services.locks import require_ownership
 from murada.murals.tasks import process_photo, purge_removed_photos
 
 

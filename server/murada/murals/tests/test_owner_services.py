@@ -4,7 +4,7 @@ from murada.accounts.models import User
 from murada.accounts.signals import user_changed
 from murada.murals.models import Mural
 from murada.murals.services.murals import set_mural_hidden
-from murada.murals.services.owners import release_user_murals
+from murada.murals.services.owners import detach_user_murals
 from murada.murals.signals import murals_changed
 from murada.murals.tests.factories import MuralFactory
 
@@ -26,7 +26,7 @@ def test_account_deletion_erases_the_users_murals_and_credits(user, run_jobs):
     credited_mural = MuralFactory(artist=user)
 
     with run_jobs():
-        release_user_murals(user=user, should_keep_public=False)
+        detach_user_murals(user=user, should_keep_public=False)
 
     assert list(Mural.objects.values_list("id", "artist")) == [(credited_mural.id, None)]
 
@@ -36,7 +36,7 @@ def test_anonymising_keeps_public_murals_at_their_public_position(user, run_jobs
     MuralFactory(owner=user, visibility="followers")
 
     with run_jobs():
-        release_user_murals(user=user, should_keep_public=True)
+        detach_user_murals(user=user, should_keep_public=True)
 
     assert list(Mural.objects.values_list("owner", "lat")) == [(None, 41.4)]
 

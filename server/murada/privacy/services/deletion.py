@@ -8,7 +8,7 @@ from murada.common.jobs import enqueue_on_commit
 from murada.common.locks import lock_row
 from murada.privacy import tasks
 from murada.privacy.models import AccountDeletion
-from murada.privacy.services.erasure import withdraw_content
+from murada.privacy.services.erasure import remove_user_content
 
 
 @transaction.atomic
@@ -24,13 +24,13 @@ def delete_account(*, user: User, mural_disposal: str) -> None:
         avatar_id=user.avatar_id,
         apple_tokens=list(revocable_identities.values_list("revocation_token", flat=True)),
     )
-    _release_identifiers(user)
+    _clear_identifiers(user)
     end_user_sessions(user=user)
-    withdraw_content(user=user, mural_disposal=mural_disposal)
+    remove_user_content(user=user, mural_disposal=mural_disposal)
     enqueue_on_commit(tasks.erase_account, deletion.id)
 
 
-def _release_identifiers(user: User) -> None:
+def _clear_identifiers(user: User) -> None:
     """Frees the address, handle and identities, so that signing in again starts a new account."""
     user.identities.all().delete()
     SignInLink.objects.filter(email=user.email).delete()

@@ -16,7 +16,7 @@ from murada.accounts.providers import apple
 from murada.accounts.services.avatars import get_avatar_key
 from murada.murals.models import Like, Mural, MuralSave
 from murada.murals.models.comment import CommentStatus
-from murada.murals.services.owners import release_user_murals
+from murada.murals.services.owners import detach_user_murals
 from murada.privacy.models import AccountDeletion, MuralDisposal
 from murada.routes.services.status import erase_user_routes
 from murada.social.services.comments import recount_comments
@@ -29,10 +29,10 @@ REVOCATION_RETRY_PERIOD = timedelta(days=7)
 
 
 @transaction.atomic
-def withdraw_content(*, user: User, mural_disposal: str) -> None:
+def remove_user_content(*, user: User, mural_disposal: str) -> None:
     """Removes the user's routes, murals, credits and comment bodies for every viewer."""
     erase_user_routes(user=user)
-    release_user_murals(user=user, should_keep_public=mural_disposal == MuralDisposal.ANONYMIZE)
+    detach_user_murals(user=user, should_keep_public=mural_disposal == MuralDisposal.ANONYMIZE)
     user.comments.update(status=CommentStatus.DELETED, body="")
 
 
@@ -56,7 +56,7 @@ def list_stalled_deletion_ids() -> list[int]:
 
 def _erase_user(user: User, mural_disposal: str) -> None:
     # A write that was in flight during the deletion request may have added content since.
-    withdraw_content(user=user, mural_disposal=mural_disposal)
+    remove_user_content(user=user, mural_disposal=mural_disposal)
     for follow in UserFollow.objects.filter(Q(follower=user) | Q(followee=user)):
         end_follow(follower_id=follow.follower_id, followee_id=follow.followee_id)
     for mural_id in user.like_set.values_list("mural_id", flat=True):

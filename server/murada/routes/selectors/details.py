@@ -2,8 +2,6 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from rest_framework.exceptions import PermissionDenied
-
 from murada.accounts.models import User
 from murada.geo.walking.planning import compute_walk
 from murada.geo.walking.walk import Walk
@@ -38,14 +36,6 @@ def get_route_detail(*, route_id: UUID, viewer: User | None) -> RouteDetail:
 def build_route_detail(*, route: Route, viewer: User | None) -> RouteDetail:
     stops = list_stop_murals(mural_ids=route.list_active_mural_ids(), viewer=viewer)
     positions = [mural.public_position for mural in stops]
-    # A block hides a stop from this viewer only, and the stored line would give it away.
+    # A block hides a stop from this viewer only, and the stored line would reveal its position.
     walk = route.walk if route.has_line_through(positions) else compute_walk(positions)
     return RouteDetail(route, stops, walk)
-
-
-def lock_own_route(*, route_id: UUID, owner: User) -> Route:
-    """Raises a 404 for a route that `owner` may not see, and a 403 for another user's route."""
-    route = Route.objects.filter_visible(owner).select_for_update().get(id=route_id)
-    if not route.is_owned_by(owner):
-        raise PermissionDenied("Only its owner can change a route.")
-    return route

@@ -1,6 +1,5 @@
-"""Walks made on the spot from the murals around a position."""
+"""Walks generated on request from the murals around a position."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
@@ -10,8 +9,8 @@ from django.contrib.gis.db.models.functions import GeometryDistance
 from django.db.models import Exists, IntegerField, OuterRef, Value
 
 from murada.accounts.models import User
-from murada.common.geometry import EARTH_RADIUS_M, Position, compute_haversine_m
-from murada.common.spatial import IndexDistance
+from murada.common.geometry import Position, compute_haversine_m
+from murada.common.spatial import BoundingBox, IndexDistance, match_bounding_box
 from murada.geo.walking.orienteering import STOP_DURATION_S, choose_stops
 from murada.geo.walking.walk import WALKING_SPEED_M_PER_S, Walk
 from murada.murals.models import Mural, Sighting
@@ -117,9 +116,8 @@ def _load_candidates(murals: MuralQuerySet, row_count: int) -> list[Candidate]:
 
 
 def _load_popular(murals: MuralQuerySet, start: Position, reach_m: float) -> list[Candidate]:
-    # Degrees of longitude are the shorter ones, so this radius covers reach_m in every direction.
-    radius = math.degrees(reach_m / EARTH_RADIUS_M) / math.cos(math.radians(start.lat))
-    murals = murals.filter(public_location__dwithin=(start.to_point(), radius))
+    box = BoundingBox.enclose_circle(start, reach_m)
+    murals = murals.filter(match_bounding_box("public_location", box))
     index_distance = IndexDistance(ENGAGEMENT, Value(RANK_CEILING), output_field=IntegerField())
     return _load_candidates(murals.order_by(index_distance), POPULAR_CANDIDATE_COUNT)
 

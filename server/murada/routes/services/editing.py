@@ -13,7 +13,7 @@ from murada.murals.models import Mural
 from murada.murals.models.tag import TagKind, get_neighbourhood_tag_name
 from murada.murals.services.tags import get_or_create_tags
 from murada.routes.models import Route
-from murada.routes.selectors.details import lock_own_route
+from murada.routes.services.locks import lock_own_route
 from murada.routes.services.stops import replace_stops
 from murada.routes.services.validation import check_stop_count, check_stop_limit, check_stops
 from murada.routes.signals import route_published, routes_changed

@@ -1,4 +1,4 @@
-"""Keeps a route's line and measures in step with its active stops."""
+"""Keeps a route's line and measures in sync with its active stops."""
 
 from uuid import UUID
 

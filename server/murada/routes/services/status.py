@@ -8,7 +8,7 @@ from django.db.models import F
 from murada.accounts.models import User
 from murada.accounts.models.content import ContentStatus
 from murada.routes.models import Route, RouteFollow, RouteSave
-from murada.routes.selectors.details import lock_own_route
+from murada.routes.services.locks import lock_own_route
 from murada.routes.services.stops import replace_stops
 from murada.routes.signals import routes_changed
 

@@ -22,6 +22,8 @@ def block_user(*, blocker: User, blocked_id: UUID) -> None:
     _, is_created = Block.objects.get_or_create(blocker=blocker, blocked=blocked)
     if not is_created:
         return
+    # Its receivers lock murals, which every write locks before routes.
+    user_blocked.send(Block, blocker_id=blocker.id, blocked_id=blocked.id)
     end_follow(follower_id=blocker.id, followee_id=blocked.id)
     end_follow(follower_id=blocked.id, followee_id=blocker.id)
     route_follows = RouteFollow.objects.filter(
@@ -29,7 +31,6 @@ def block_user(*, blocker: User, blocked_id: UUID) -> None:
     )
     for route_follow in route_follows.order_by("route_id"):
         unfollow_route(user_id=route_follow.user_id, route_id=route_follow.route_id)
-    user_blocked.send(Block, blocker_id=blocker.id, blocked_id=blocked.id)
 
 
 @transaction.atomic

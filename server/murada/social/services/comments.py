@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
+from rest_framework.exceptions import PermissionDenied
 
 from murada.accounts.models import User
 from murada.accounts.models.user import NotificationType
@@ -89,8 +90,7 @@ def recount_comments(*, mural_id: UUID) -> None:
 def _lock_own_comment(comment_id: UUID, author: User) -> Comment:
     comment = lock_row(Comment.objects.filter_visible(author), comment_id)
     if comment.author_id != author.id:
-        message = f"Comment {comment_id} belongs to another user."
-        raise ApiError("permission_denied", message, status_code=403)
+        raise PermissionDenied("Only the author may change this comment.")
     return comment
 
 

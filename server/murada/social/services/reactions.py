@@ -8,11 +8,11 @@ from django.db.models import Model
 
 from murada.accounts.models import User
 from murada.accounts.models.user import NotificationType
-from murada.common.locks import lock_row
 from murada.murals.models import Like, Mural, MuralSave
 from murada.murals.services.locks import lock_visible_mural
 from murada.notifications.services.direct import create_notification
 from murada.routes.models import Route, RouteFollow, RouteSave
+from murada.routes.services.locks import lock_visible_route
 from murada.social.services.receipts import record_toggle
 
 
@@ -52,7 +52,7 @@ def set_mural_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: boo
 @transaction.atomic
 def set_route_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: bool) -> ToggleState:
     is_new = record_toggle(write_id=write_id, user=user, signature=f"save:{target_id}:{is_saved}")
-    route = lock_row(Route.objects.filter_visible(user), target_id)
+    route = lock_visible_route(viewer=user, route_id=target_id)
     if is_new:
         _set_row_presence(RouteSave, is_saved, user=user, route=route)
     saves = RouteSave.objects.filter(route=route)
@@ -62,7 +62,7 @@ def set_route_save(*, write_id: UUID, user: User, target_id: UUID, is_saved: boo
 @transaction.atomic
 def follow_route(*, write_id: UUID, user: User, route_id: UUID) -> ToggleState:
     is_new = record_toggle(write_id=write_id, user=user, signature=f"follow:{route_id}")
-    route = lock_row(Route.objects.filter_visible(user), route_id)
+    route = lock_visible_route(viewer=user, route_id=route_id)
     if is_new:
         count_change = _set_row_presence(RouteFollow, True, user=user, route=route)
         _change_counter(route, "follower_count", count_change)

@@ -1,8 +1,4 @@
-from django.conf import settings
-from django.http import HttpRequest, HttpResponse, StreamingHttpResponse
-from django.shortcuts import render
-from django.utils import translation
-from django.views.decorators.http import require_safe
+from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
@@ -43,16 +39,3 @@ class DataExportView(FileView):
             "Content-Disposition": f'attachment; filename="murada-{user.handle}.zip"',
         }
         return StreamingHttpResponse(stream_archive(user), "application/zip", headers=headers)
-
-
-@require_safe
-def render_legal_page(request: HttpRequest, page_name: str) -> HttpResponse:
-    """`?lang=` overrides Accept-Language, since the app's language can differ from the phone's."""
-    language = request.GET.get("lang", "")
-    if language not in dict(settings.LANGUAGES):
-        language = request.LANGUAGE_CODE
-    context = {"operator": settings.OPERATOR_NAME, "contact_email": settings.CONTACT_EMAIL}
-    with translation.override(language):
-        response = render(request, f"privacy/{page_name}.html", context)
-    response["Content-Language"] = language
-    return response
