@@ -16,13 +16,18 @@ def upload_avatar(user_client):
     )
 
 
-def test_avatar_is_served_square_and_without_metadata(upload_avatar, client):
-    content = encode_image(Image.new("RGB", (1200, 900)), comment="home address")
+def test_avatar_is_served_square(upload_avatar, client):
+    content = encode_image(Image.new("RGB", (1200, 900)))
 
     response = client.get(upload_avatar(content).json()["avatar_url"])
 
     assert Image.open(io.BytesIO(response.content)).size == (400, 400)
-    assert b"home address" not in response.content
+
+
+def test_avatar_is_served_without_metadata(upload_avatar, client):
+    url = upload_avatar(encode_image(comment="home address")).json()["avatar_url"]
+
+    assert b"home address" not in client.get(url).content
 
 
 def test_new_avatar_deletes_previous_file(upload_avatar, client):

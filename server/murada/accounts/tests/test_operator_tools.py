@@ -30,14 +30,20 @@ def test_appoint_moderator_names_unknown_user():
         call_command("appoint_moderator", "nobody")
 
 
-def test_created_superuser_edits_user_in_admin(client, monkeypatch, user):
+def test_created_superuser_signs_in_to_admin(client, monkeypatch):
     monkeypatch.setenv("DJANGO_SUPERUSER_PASSWORD", "password")
     call_command("createsuperuser", email="Operator@example.com", interactive=False)
+
     client.post("/admin/login/", {"username": "Operator@example.com", "password": "password"})
 
+    assert client.get("/admin/accounts/user/").status_code == 200
+
+
+def test_operator_edits_a_user_in_admin(client, user):
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
     form = {"handle": user.handle, "display_name": "Renamed"}
+
     client.post(f"/admin/accounts/user/{user.id}/change/", form)
 
     user.refresh_from_db()
     assert user.display_name == "Renamed"
-    assert user.handle in client.get("/admin/accounts/user/").text

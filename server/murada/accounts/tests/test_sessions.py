@@ -17,7 +17,7 @@ def tokens(user):
 
 
 @pytest.fixture
-def refresh(guest_client):
+def post_refresh(guest_client):
     return lambda token: guest_client.post("/auth/refresh", {"refresh": token})
 
 
@@ -49,24 +49,24 @@ def test_refresh_ignores_expired_bearer_token(tokens, create_bearer_client, time
     assert create_bearer_client(access).get("/me").status_code == 200
 
 
-def test_refresh_token_expires_after_60_days(tokens, refresh, time_machine):
+def test_refresh_token_expires_after_60_days(tokens, post_refresh, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=61))
 
-    assert refresh(tokens.refresh).status_code == 401
+    assert post_refresh(tokens.refresh).status_code == 401
 
 
-def test_previous_refresh_token_works_after_lost_response(tokens, refresh):
-    refresh(tokens.refresh)
+def test_previous_refresh_token_works_after_lost_response(tokens, post_refresh):
+    post_refresh(tokens.refresh)
 
-    successor = refresh(tokens.refresh).json()["refresh"]
+    successor = post_refresh(tokens.refresh).json()["refresh"]
 
-    assert refresh(successor).status_code == 200
+    assert post_refresh(successor).status_code == 200
 
 
-def test_previous_refresh_token_is_refused_once_successor_is_used(tokens, refresh):
-    refresh(refresh(tokens.refresh).json()["refresh"])
+def test_previous_refresh_token_is_refused_once_successor_is_used(tokens, post_refresh):
+    post_refresh(post_refresh(tokens.refresh).json()["refresh"])
 
-    assert refresh(tokens.refresh).status_code == 401
+    assert post_refresh(tokens.refresh).status_code == 401
 
 
 @pytest.mark.django_db(transaction=True)
@@ -84,21 +84,23 @@ def test_concurrent_refreshes_rotate_once(tokens):
 
 
 @pytest.mark.parametrize("status", ["suspended", "deleted"])
-def test_tokens_of_disabled_user_return_401(tokens, refresh, create_bearer_client, status):
+def test_tokens_of_disabled_user_return_401(tokens, post_refresh, create_bearer_client, status):
     User.objects.update(status=status)
 
     assert create_bearer_client(tokens.access).get("/me").status_code == 401
-    assert refresh(tokens.refresh).status_code == 401
+    assert post_refresh(tokens.refresh).status_code == 401
 
 
-def test_sign_out_ends_only_its_session(user, tokens, refresh, create_bearer_client, guest_client):
+def test_sign_out_ends_only_its_session(
+    user, tokens, post_refresh, create_bearer_client, guest_client
+):
     other_tokens = start_session(user=user)
 
     guest_client.post("/auth/sign-out", {"refresh": tokens.refresh})
 
     assert create_bearer_client(tokens.access).get("/me").status_code == 401
-    assert refresh(tokens.refresh).status_code == 401
-    assert refresh(other_tokens.refresh).status_code == 200
+    assert post_refresh(tokens.refresh).status_code == 401
+    assert post_refresh(other_tokens.refresh).status_code == 200
 
 
 def test_sign_out_removes_push_token(tokens, create_bearer_client):

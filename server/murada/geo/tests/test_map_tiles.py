@@ -52,12 +52,19 @@ def test_tile_holds_streets_with_translations_buildings_parks_and_water(client, 
     assert [string for string in expected_strings if string not in content] == []
 
 
-def test_current_tile_is_gzipped_and_immutable(client, get_tile_url):
+def test_tile_is_gzipped_for_a_client_that_accepts_it(client, get_tile_url):
     import_grid(size=2)
 
     response = client.get(get_tile_url("cities", STREET_TILE), headers={"Accept-Encoding": "gzip"})
 
     assert b"roads" in gzip.decompress(response.content)
+
+
+def test_current_tile_is_immutable(client, get_tile_url):
+    import_grid(size=2)
+
+    response = client.get(get_tile_url("cities", STREET_TILE))
+
     assert response["Cache-Control"] == "public, max-age=31536000, immutable"
 
 

@@ -47,13 +47,20 @@ def test_photo_id_of_another_mural_gets_409_and_changes_nothing(post_mural):
     assert mural.photos.get().position == 0
 
 
-def test_address_and_place_tag_come_from_the_position(post_mural):
+def test_address_comes_from_the_position(post_mural):
     import_grid()
     lat, lng = get_grid_position(1.5, 1)
 
-    mural = post_mural(lat=lat, lng=lng, tags=[{"name": "El Poblenou"}]).json()
+    assert post_mural(lat=lat, lng=lng).json()["address"] == "Carrer Horitzontal 1, 2"
 
-    assert mural["address"] == "Carrer Horitzontal 1, 2"
+
+@pytest.mark.parametrize("tags", [[], [{"name": "El Poblenou"}]], ids=["untyped", "typed"])
+def test_neighbourhood_becomes_one_place_tag(post_mural, tags):
+    import_grid()
+    lat, lng = get_grid_position(1.5, 1)
+
+    mural = post_mural(lat=lat, lng=lng, tags=tags).json()
+
     assert mural["tags"] == [{"name": "el poblenou", "kind": "place", "is_neighbourhood": True}]
 
 
@@ -61,10 +68,12 @@ def test_address_is_empty_outside_imported_cities(post_mural):
     assert post_mural().json()["address"] == ""
 
 
-def test_position_keeps_six_decimals_and_a_zero_longitude(post_mural):
-    mural = post_mural(lat=39.99000049, lng=0).json()
+def test_position_is_rounded_to_six_decimals(post_mural):
+    assert post_mural(lat=39.99000149).json()["lat"] == 39.990001
 
-    assert (mural["lat"], mural["lng"]) == (39.99, 0)
+
+def test_zero_longitude_is_accepted(post_mural):
+    assert post_mural(lat=39.99, lng=0).json()["lng"] == 0
 
 
 def test_mural_follows_the_owners_location_setting(user, post_mural):

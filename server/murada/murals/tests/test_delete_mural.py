@@ -11,14 +11,21 @@ from murada.murals.tests.factories import MuralFactory
 pytestmark = pytest.mark.django_db
 
 
-def test_deleted_mural_loses_its_page_and_files(publish_mural, user_client, run_jobs):
+def test_deleted_mural_gets_404(user, user_client):
+    path = f"/murals/{MuralFactory(owner=user).id}"
+
+    user_client.delete(path)
+
+    assert user_client.get(path).status_code == 404
+
+
+def test_deleted_mural_loses_its_files(publish_mural, user_client, run_jobs):
     path = f"/murals/{publish_mural()['id']}"
     photo = Photo.objects.get()
 
     with run_jobs():
         user_client.delete(path)
 
-    assert user_client.get(path).status_code == 404
     assert not any(map(default_storage.exists, (photo.storage_key, photo.thumbnail_key)))
 
 

@@ -33,8 +33,13 @@ def test_radius_is_15_metres(user_client, lat, expected_count):
     assert count_duplicates(user_client, lat) == expected_count
 
 
-def test_omits_other_titles_and_private_murals(user_client):
+def test_omits_another_title(user_client):
     MuralFactory(title="Red tram")
+
+    assert count_duplicates(user_client, 41.400123) == 0
+
+
+def test_omits_a_private_mural(user_client):
     MuralFactory(title="Blue cat", visibility="private")
 
     assert count_duplicates(user_client, 41.400123) == 0

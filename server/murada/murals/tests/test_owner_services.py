@@ -21,14 +21,21 @@ def test_location_setting_updates_existing_murals(user, sent_signals):
     assert (Mural.objects.get().public_lat, sent_signals) == (41.4, [murals_changed])
 
 
-def test_account_deletion_erases_the_users_murals_and_credits(user, run_jobs):
+def test_account_deletion_erases_the_users_murals(user, run_jobs):
     MuralFactory(owner=user)
-    credited_mural = MuralFactory(artist=user)
 
     with run_jobs():
         detach_user_murals(user=user, should_keep_public=False)
 
-    assert list(Mural.objects.values_list("id", "artist")) == [(credited_mural.id, None)]
+    assert not Mural.objects.exists()
+
+
+def test_account_deletion_removes_the_users_credits(user):
+    MuralFactory(artist=user)
+
+    detach_user_murals(user=user, should_keep_public=False)
+
+    assert Mural.objects.get().artist is None
 
 
 def test_anonymising_keeps_public_murals_at_their_public_position(user, run_jobs):

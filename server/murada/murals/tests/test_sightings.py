@@ -18,7 +18,7 @@ def mural():
 
 
 @pytest.fixture
-def report(create_client, mural):
+def put_sighting(create_client, mural):
     """Returns a function that reports a state as `user`, or as a new user."""
 
     def report_state(state, user=None, write_id=None, age_s=0):
@@ -32,8 +32,8 @@ def mark_seen(client, mural):
     return client.put(f"/murals/{mural.id}/sighting", {"id": uuid.uuid4(), "state": "seen"})
 
 
-def test_seen_confirms_the_work(report):
-    presence = report("seen")
+def test_seen_confirms_the_work(put_sighting):
+    presence = put_sighting("seen")
 
     assert (presence["is_seen"], presence["sighting_state"]) == (True, "seen")
     assert presence["confirmed_at"] is not None
@@ -51,74 +51,76 @@ def test_seen_confirms_the_work(report):
         (["gone", "gone", "seen", "seen", "gone"], False),
     ],
 )
-def test_other_users_need_two_reports_since_the_last_change(report, states, is_expected_gone):
-    assert [report(state) for state in states][-1]["is_gone"] is is_expected_gone
+def test_other_users_need_two_reports_since_the_last_change(put_sighting, states, is_expected_gone):
+    assert [put_sighting(state) for state in states][-1]["is_gone"] is is_expected_gone
 
 
 @pytest.mark.parametrize("role", ["owner", "artist"])
-def test_owner_or_artist_decides_alone(mural, report, role):
-    presences = [report(state, getattr(mural, role)) for state in ("gone", "seen")]
+def test_owner_or_artist_decides_alone(mural, put_sighting, role):
+    presences = [put_sighting(state, getattr(mural, role)) for state in ("gone", "seen")]
 
     assert [presence["is_gone"] for presence in presences] == [True, False]
 
 
-def test_one_user_counts_once(user, report):
-    report("gone", user)
+def test_one_user_counts_once(user, put_sighting):
+    put_sighting("gone", user)
 
-    assert report("gone", user)["is_gone"] is False
+    assert put_sighting("gone", user)["is_gone"] is False
 
 
-def test_replay_does_not_restore_a_work_marked_gone_since(mural, report):
+def test_replay_does_not_restore_a_work_marked_gone_since(mural, put_sighting):
     write_id = uuid.uuid4()
-    report("seen", mural.owner, write_id)
-    report("gone", mural.artist)
+    put_sighting("seen", mural.owner, write_id)
+    put_sighting("gone", mural.artist)
 
-    assert report("seen", mural.owner, write_id)["is_gone"] is True
+    assert put_sighting("seen", mural.owner, write_id)["is_gone"] is True
 
 
-def test_late_sighting_is_dated_when_it_was_made(report):
-    confirmed_at = datetime.fromisoformat(report("seen", age_s=3 * DAY_S)["confirmed_at"])
+def test_late_sighting_is_dated_when_it_was_made(put_sighting):
+    confirmed_at = datetime.fromisoformat(put_sighting("seen", age_s=3 * DAY_S)["confirmed_at"])
 
     assert (timezone.now() - confirmed_at) // timedelta(days=1) == 3
 
 
-def test_late_sighting_keeps_a_more_recent_confirmation(report):
-    expected_date = report("seen")["confirmed_at"]
+def test_late_sighting_keeps_a_more_recent_confirmation(put_sighting):
+    expected_date = put_sighting("seen")["confirmed_at"]
 
-    assert report("seen", age_s=DAY_S)["confirmed_at"] == expected_date
+    assert put_sighting("seen", age_s=DAY_S)["confirmed_at"] == expected_date
 
 
 @pytest.mark.parametrize(("recent_state", "late_state"), [("gone", "seen"), ("seen", "gone")])
-def test_late_sighting_does_not_override_a_recent_decision(mural, report, recent_state, late_state):
-    is_expected_gone = report(recent_state, mural.artist)["is_gone"]
+def test_late_sighting_does_not_override_a_recent_decision(
+    mural, put_sighting, recent_state, late_state
+):
+    is_expected_gone = put_sighting(recent_state, mural.artist)["is_gone"]
 
-    assert report(late_state, mural.owner, age_s=DAY_S)["is_gone"] is is_expected_gone
-
-
-def test_users_correction_follows_their_previous_sighting_at_any_age(mural, report):
-    report("seen", mural.owner)
-
-    assert report("gone", mural.owner, age_s=10**15)["is_gone"] is True
+    assert put_sighting(late_state, mural.owner, age_s=DAY_S)["is_gone"] is is_expected_gone
 
 
-def test_gone_report_keeps_the_seen_mark(user, report):
-    report("seen", user)
+def test_users_correction_follows_their_previous_sighting_at_any_age(mural, put_sighting):
+    put_sighting("seen", mural.owner)
 
-    assert report("gone", user)["is_seen"] is True
+    assert put_sighting("gone", mural.owner, age_s=10**15)["is_gone"] is True
 
 
-def test_undo_returns_to_the_previous_confirmation(mural, user, user_client, report):
-    expected_date = report("seen")["confirmed_at"]
-    report("seen", user)
+def test_gone_report_keeps_the_seen_mark(user, put_sighting):
+    put_sighting("seen", user)
+
+    assert put_sighting("gone", user)["is_seen"] is True
+
+
+def test_undo_returns_to_the_previous_confirmation(mural, user, user_client, put_sighting):
+    expected_date = put_sighting("seen")["confirmed_at"]
+    put_sighting("seen", user)
 
     presence = user_client.delete(f"/murals/{mural.id}/sighting").json()
 
     assert (presence["is_seen"], presence["confirmed_at"]) == (False, expected_date)
 
 
-def test_undo_of_a_deciding_gone_report_restores_the_work(mural, user, user_client, report):
-    report("gone")
-    report("gone", user)
+def test_undo_of_a_deciding_gone_report_restores_the_work(mural, user, user_client, put_sighting):
+    put_sighting("gone")
+    put_sighting("gone", user)
 
     assert user_client.delete(f"/murals/{mural.id}/sighting").json()["is_gone"] is False
 
@@ -127,11 +129,11 @@ def test_invisible_mural_returns_404(user_client):
     assert mark_seen(user_client, MuralFactory(visibility="private")).status_code == 404
 
 
-def test_seen_log_pages_through_the_users_own_marks(user_client, report):
+def test_seen_log_pages_through_the_users_own_marks(user_client, put_sighting):
     murals = MuralFactory.create_batch(2)
     for mural in murals:
         mark_seen(user_client, mural)
-    report("seen")
+    put_sighting("seen")
 
     first_page = user_client.get("/me/seen-murals", {"limit": 1}).json()
     last_page = user_client.get("/me/seen-murals", {"cursor": first_page["next_cursor"]}).json()

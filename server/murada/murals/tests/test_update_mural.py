@@ -51,13 +51,19 @@ def test_moving_replaces_the_address_and_the_place_tag(post_mural, patch_mural):
     assert (detail["address"], [tag["name"] for tag in detail["tags"]]) == ("", ["cat"])
 
 
-def test_edit_ends_the_moderation_exemption_and_is_signalled(user, patch_mural, sent_signals):
-    mural = MuralFactory(owner=user, is_auto_hide_exempt=True)
+def test_edit_ends_the_exemption_from_automatic_hiding(user, patch_mural):
+    patch_mural(MuralFactory(owner=user, is_auto_hide_exempt=True).id, title="Changed")
+
+    assert not Mural.objects.get().is_auto_hide_exempt
+
+
+def test_edit_sends_murals_changed(user, patch_mural, sent_signals):
+    mural = MuralFactory(owner=user)
     sent_signals.clear()
 
     patch_mural(mural.id, title="Changed")
 
-    assert (Mural.objects.get().is_auto_hide_exempt, sent_signals) == (False, [murals_changed])
+    assert sent_signals == [murals_changed]
 
 
 def test_linking_an_artist_is_signalled_once(user, patch_mural, sent_signals):

@@ -46,12 +46,20 @@ def test_last_photo_publishes_the_mural(publish_mural):
     assert (mural["photo_count"], mural["cover_photo"]) == (2, mural["photos"][0])
 
 
-def test_photo_gets_its_size_thumbnail_and_blurhash(publish_mural):
-    publish_mural(content=encode_image(Image.new("RGB", (3000, 1500))))
+def test_photo_is_resized_to_2048_px(publish_mural):
+    photo = publish_mural(content=encode_image(Image.new("RGB", (3000, 1500))))["cover_photo"]
 
-    photo = Photo.objects.get()
-    assert (photo.width, photo.height, len(photo.blurhash)) == (2048, 1024, 28)
-    assert Image.open(default_storage.open(photo.thumbnail_key)).size == (400, 200)
+    assert (photo["width"], photo["height"]) == (2048, 1024)
+
+
+def test_photo_gets_a_400_px_thumbnail(publish_mural):
+    publish_mural(content=encode_image(Image.new("RGB", (800, 400))))
+
+    assert Image.open(default_storage.open(Photo.objects.get().thumbnail_key)).size == (400, 200)
+
+
+def test_photo_gets_a_blurhash(publish_mural):
+    assert len(publish_mural()["cover_photo"]["blurhash"]) == 28
 
 
 def test_received_file_is_deleted_after_processing(publish_mural):

@@ -11,7 +11,7 @@ from murada.accounts.models import Identity, User
 from murada.accounts.services.avatars import get_avatar_key, set_avatar
 from murada.accounts.services.sessions import start_session
 from murada.accounts.services.users import get_or_create_user
-from murada.accounts.tests.factories import UserFactory
+from murada.accounts.tests.factories import BlockFactory, UserFactory
 from murada.common.tests.images import build_upload
 from murada.murals.models import Mural
 from murada.murals.tests.factories import CommentFactory, MuralFactory
@@ -34,7 +34,7 @@ def delete_account(user_client, run_jobs):
 
 
 @pytest.fixture
-def resume_later(time_machine, run_jobs):
+def resume_deletions(time_machine, run_jobs):
     def run_periodic_task():
         time_machine.move_to(timezone.now() + timedelta(minutes=5))
         with run_jobs():
@@ -77,14 +77,40 @@ def test_another_users_handle_cannot_prevent_deletion(user, delete_account, crea
     assert not User.objects.filter(id=user.id).exists()
 
 
-def test_default_erases_user_murals_and_files(user, delete_account):
+def test_default_erases_the_user_with_their_murals(user, delete_account):
+    MuralFactory(owner=user)
+
+    delete_account()
+
+    assert not any(model.objects.exists() for model in (User, Mural, AccountDeletion))
+
+
+def test_files_are_deleted(user, delete_account):
     photo_key = create_stored_mural(owner=user).cover_photo.storage_key
     avatar_key = get_avatar_key(set_avatar(user=user, file=build_upload()).avatar_id)
 
     delete_account()
 
-    assert not any(model.objects.exists() for model in (User, Mural, AccountDeletion))
     assert not any(default_storage.exists(key) for key in (photo_key, avatar_key))
+
+
+def test_anonymised_mural_is_listed_for_a_user_with_a_block(user, delete_account, create_client):
+    mural = MuralFactory(owner=user)
+    client = create_client(BlockFactory().blocker)
+
+    delete_account("?murals=anonymize")
+
+    assert [row["id"] for row in client.get("/murals").json()["results"]] == [str(mural.id)]
+
+
+def test_inactive_credit_does_not_prevent_deletion(user, user_client, delete_account):
+    user_client.patch("/me", {"is_artist": True})
+    MuralFactory(artist=user)
+    user_client.patch("/me", {"is_artist": False})
+
+    delete_account()
+
+    assert not User.objects.filter(id=user.id).exists()
 
 
 def test_anonymize_keeps_only_public_murals_without_owner(user, delete_account, guest_client):
@@ -118,13 +144,13 @@ def test_counters_of_others_are_corrected(user, delete_account):
     assert (route.follower_count, other_user.follower_count, other_user.following_count) == (0,) * 3
 
 
-def test_job_resumes_after_crash_without_counting_twice(user, delete_account, resume_later):
+def test_job_resumes_after_crash_without_counting_twice(user, delete_account, resume_deletions):
     mural = MuralFactory(like_count=5)
     set_like(write_id=uuid4(), user=user, mural_id=mural.id, is_liked=True)
     with patch.object(User, "delete", side_effect=MemoryError), pytest.raises(MemoryError):
         delete_account()
 
-    resume_later()
+    resume_deletions()
 
     mural.refresh_from_db()
     assert mural.like_count == 5
@@ -139,14 +165,16 @@ def test_apple_token_is_revoked(user, delete_account, identity_provider):
     assert identity_provider.forms["/auth/revoke"]["token"] == "token-1"
 
 
-def test_apple_outage_delays_only_revocation(user, delete_account, identity_provider, resume_later):
+def test_apple_outage_delays_only_revocation(
+    user, delete_account, identity_provider, resume_deletions
+):
     Identity.objects.create(user=user, provider="apple", subject="1", revocation_token="token-1")
     identity_provider.failing_paths = {"/auth/revoke"}
     delete_account()
     assert AccountDeletion.objects.get().user is None
     identity_provider.failing_paths = set()
 
-    resume_later()
+    resume_deletions()
 
     assert not AccountDeletion.objects.exists()
 

@@ -122,10 +122,15 @@ def test_deleted_route_cannot_be_restored():
     assert Route.objects.get().status == "deleted"
 
 
-def test_erasing_a_user_removes_their_routes_and_follows(user, route):
-    followed_route = RouteFactory(follower_count=1)
-    RouteFollow.objects.create(user=user, route=followed_route)
+def test_erasing_a_user_removes_their_routes(user, route):
+    erase_user_routes(user=user)
+
+    assert not Route.objects.exists()
+
+
+def test_erasing_a_user_corrects_the_follower_count_of_a_route(user):
+    RouteFollow.objects.create(user=user, route=RouteFactory(follower_count=1))
 
     erase_user_routes(user=user)
 
-    assert list(Route.objects.values_list("id", "follower_count")) == [(followed_route.id, 0)]
+    assert Route.objects.get().follower_count == 0

@@ -70,10 +70,8 @@ def test_only_the_owner_can_edit(create_client, user_client):
 
     clients = [create_client(route.owner), user_client]
 
-    assert [client.get(f"/routes/{route.id}").json()["can_edit"] for client in clients] == [
-        True,
-        False,
-    ]
+    flags = [client.get(f"/routes/{route.id}").json()["can_edit"] for client in clients]
+    assert flags == [True, False]
 
 
 def test_query_count_does_not_grow_with_stops(user_client, count_queries):

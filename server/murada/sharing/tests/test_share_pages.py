@@ -31,14 +31,19 @@ def test_mural_page_lists_a_photo_unless_an_edit_removed_it(client, is_removed):
     assert (str(photo.id) in page) is not is_removed
 
 
-def test_user_text_is_escaped_and_no_email_address_is_shown(client):
+def test_user_text_is_escaped(client):
     mural = MuralFactory(title="Tom & Jerry <3", artist_name='"><b>', description="<b>")
 
     page = client.get(f"/m/{mural.id}").text
 
     assert '<meta property="og:title" content="Tom &amp; Jerry &lt;3">' in page
     assert "<b>" not in page
-    assert mural.owner.email not in page
+
+
+def test_mural_page_holds_no_email_address(client):
+    mural = MuralFactory()
+
+    assert mural.owner.email not in client.get(f"/m/{mural.id}").text
 
 
 def test_hidden_location_shows_no_house_number(client):

@@ -16,12 +16,18 @@ def create_expired_comment(author):
     return CommentFactory(author=author, created_at=timezone.now() - timedelta(minutes=16))
 
 
-def test_comment_is_trimmed_and_counted(user_client):
+def test_body_is_trimmed(user_client):
+    response = post_comment(user_client, MuralFactory(), "  Tom & Jerry <3 ")
+
+    assert response.json()["body"] == "Tom & Jerry <3"
+
+
+def test_comment_is_counted(user_client):
     mural = MuralFactory()
 
-    response = post_comment(user_client, mural, "  Tom & Jerry <3 ")
+    post_comment(user_client, mural)
 
-    assert (response.json()["body"], reload_row(mural).comment_count) == ("Tom & Jerry <3", 1)
+    assert reload_row(mural).comment_count == 1
 
 
 def test_replay_creates_one_comment(user_client):
@@ -78,23 +84,34 @@ def test_only_the_author_changes_a_comment(user_client, method):
     assert response.status_code == 403
 
 
-def test_deleted_comment_stays_listed_without_its_body_and_is_uncounted(user_client):
+def test_deleted_comment_stays_listed_without_its_body(user, user_client):
+    comment = CommentFactory(author=user)
+
+    user_client.delete(f"/comments/{comment.id}")
+
+    [row] = user_client.get(f"/murals/{comment.mural_id}/comments").json()["results"]
+    assert (row["status"], row["body"]) == ("deleted", "")
+
+
+def test_deleted_comment_is_not_counted(user, user_client):
+    comment = CommentFactory(author=user, mural__comment_count=1)
+
+    user_client.delete(f"/comments/{comment.id}")
+
+    assert reload_row(comment.mural).comment_count == 0
+
+
+def test_list_is_newest_first(user_client):
     mural = MuralFactory()
-    comment_id = post_comment(user_client, mural).json()["id"]
+    comments = CommentFactory.create_batch(2, mural=mural)
 
-    user_client.delete(f"/comments/{comment_id}")
-
-    [row] = user_client.get(f"/murals/{mural.id}/comments").json()["results"]
-    assert (row["status"], row["body"], reload_row(mural).comment_count) == ("deleted", "", 0)
+    assert list_result_ids(user_client, f"/murals/{mural.id}/comments") == list_ids(comments[::-1])
 
 
-def test_list_is_newest_first_without_blocked_authors(user, user_client):
-    mural = MuralFactory()
-    older_comment, newer_comment = CommentFactory.create_batch(2, mural=mural)
-    CommentFactory(mural=mural, author=BlockFactory(blocker=user).blocked)
+def test_list_omits_a_blocked_author(user, user_client):
+    comment = CommentFactory(author=BlockFactory(blocker=user).blocked)
 
-    expected_ids = list_ids([newer_comment, older_comment])
-    assert list_result_ids(user_client, f"/murals/{mural.id}/comments") == expected_ids
+    assert list_result_ids(user_client, f"/murals/{comment.mural_id}/comments") == []
 
 
 def test_list_of_a_private_mural_gets_404(guest_client):
