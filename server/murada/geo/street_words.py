@@ -12,6 +12,8 @@ STREET_TYPES = [
     {"travessera", "travesera", "travesia", "trav"},
     {"carretera", "road", "ctra"},
 ]
+# These follow the name, and the others precede it: "street art" names no street.
+ENGLISH_TYPE_WORDS = {"street", "st", "avenue", "ave", "passage", "square", "road"}
 # "nº" is normalised to "no".
 HOUSE_NUMBER_MARKERS = {"n", "no", "num", "numero", "number"}
 
@@ -28,5 +30,5 @@ def remove_house_number(words: list[str]) -> list[str]:
 
 def find_street_type(words: list[str]) -> set[str]:
     """Returns every name of the type that starts or ends `words`, or an empty set."""
-    outer_words = {*words[:1], *words[-1:]}
-    return next((names for names in STREET_TYPES if names & outer_words), set())
+    type_words = ({*words[:1]} - ENGLISH_TYPE_WORDS) | ({*words[-1:]} & ENGLISH_TYPE_WORDS)
+    return next((names for names in STREET_TYPES if names & type_words), set())

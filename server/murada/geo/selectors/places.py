@@ -145,7 +145,7 @@ def _match_similar(places: QuerySet[Place], text: str) -> list[Place]:
 
 
 def _drop_duplicates(places: Iterable[Place]) -> list[Place]:
-    """Keep the first of a place that the world data and the imports each hold."""
+    """Keep the first of a place that several sources hold, and of namesakes in one context."""
     unique_places: list[Place] = []
     for place in places:
         if not any(_is_duplicate(place, other) for other in unique_places):
@@ -154,6 +154,8 @@ def _drop_duplicates(places: Iterable[Place]) -> list[Place]:
 
 
 def _is_duplicate(place: Place, other: Place) -> bool:
+    if place.context and (place.name, place.context) == (other.name, other.context):
+        return True
     max_distance = scale_distance(DUPLICATE_DISTANCE_M, at=place.location)
     return (
         place.search_name == other.search_name

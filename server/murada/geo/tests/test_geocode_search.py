@@ -90,6 +90,24 @@ def test_translated_street_type_ranks_that_type_first(search_places):
     ]
 
 
+def test_leading_english_type_is_no_street_type(search_places):
+    import_street("Carrer de l'Art")
+
+    assert search_places("street art") == []
+
+
+def test_namesakes_in_one_context_give_only_the_longest_street(search_places):
+    document = build_grid(size=2)
+    for row, length in [(20, 1), (40, 3)]:
+        positions = [get_grid_position(0, row), get_grid_position(length, row)]
+        document.add_way(positions, {"highway": "residential", "name": "Carrer de Mallorca"})
+    import_document(document)
+
+    [result] = search_places("mallorca")
+
+    assert result["lat"] == pytest.approx(get_grid_position(0, 40)[0], abs=1e-5)
+
+
 def test_name_typed_as_two_words_finds_the_neighbourhood(search_places):
     import_grid(size=2)
 
