@@ -44,6 +44,7 @@ export const common: typeof english = {
   style: "Estil",
   theme: "Tema",
   title: "Títol",
+  today: "Avui",
   undo: "Desfés",
   artist: "Artista",
   unknownArtist: "Artista desconegut",

@@ -53,8 +53,13 @@ export const moderation: typeof english = {
     dismiss: "Denúncies descartades",
     suspend: "Compte suspès",
   },
+  hiding: {
+    title: "Vols amagar aquest contingut?",
+    message: "Els altres ja no el veuran. No es pot desfer des de l’aplicació.",
+    confirm: "Amaga’l per a tothom",
+  },
   suspension: {
-    title: "Vols suspendre {{name}}?",
+    title: "Vols suspendre el compte @{{handle}}?",
     message:
       "Se li tancarà la sessió i no podrà tornar a entrar. Els seus murals, rutes i comentaris s’amagaran.",
     confirm: "Suspèn el compte",

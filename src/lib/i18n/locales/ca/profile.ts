@@ -55,12 +55,12 @@ export const profile: typeof english = {
   follow: {
     labels: {
       none: "Segueix",
-      pending: "Sol·licitat",
+      pending: "Pendent",
       accepted: "Seguint",
     },
     descriptions: {
       none: "Segueix {{name}}",
-      pending: "Sol·licitat: seguir {{name}}",
+      pending: "Pendent: has demanat seguir {{name}}",
       accepted: "Seguint {{name}}",
     },
     unfollowTitle: "Vols deixar de seguir {{name}}?",
@@ -69,12 +69,14 @@ export const profile: typeof english = {
   followers: {
     title: "Seguidors",
     emptyTitle: "No hi ha seguidors",
-    emptyMessage: "Aquí apareix la gent que segueix @{{handle}}.",
+    emptyMessage: "Aquí apareixen els seguidors de @{{handle}}.",
+    ownEmptyMessage: "Aquí apareix la gent que et segueix.",
   },
   following: {
     title: "Seguint",
-    emptyTitle: "Ningú per aquí",
-    emptyMessage: "Aquí apareix la gent a qui segueix @{{handle}}.",
+    emptyTitle: "Encara no hi ha ningú",
+    emptyMessage: "Aquí apareix la gent que @{{handle}} segueix.",
+    ownEmptyMessage: "Segueix artistes per veure’n les obres a Novetats.",
   },
   removeFollower: {
     label: "Treu el seguidor",
@@ -98,6 +100,10 @@ export const profile: typeof english = {
   favourites: {
     title: "Preferits",
     emptyTitle: "Encara no has desat res",
+    saved: "Desades",
+    followed: "Seguint",
+    noFollowedTitle: "No segueixes cap ruta",
+    noFollowedMessage: "Segueix una ruta per tenir-la aquí i saber quan canvia.",
     emptyMurals: "Desa un mural i el tindràs a mà, fins i tot sense connexió.",
     emptyRoutes: "Desa una ruta i la podràs fer sense connexió.",
   },
@@ -107,7 +113,6 @@ export const profile: typeof english = {
     unsent_one: "{{count}} canvi pendent d’enviar",
     unsent_other: "{{count}} canvis pendents d’enviar",
     states: {
-      published: "Publicat",
       unpublished: "Esperant les fotos",
       hidden: "En revisió",
       gone: "Desaparegut",

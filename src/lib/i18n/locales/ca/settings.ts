@@ -2,7 +2,7 @@ import type { settings as english } from "@/lib/i18n/locales/en/settings";
 
 export const settings: typeof english = {
   title: "Configuració",
-  offline: "Els canvis del compte necessiten connexió",
+  offline: "Els canvis s’enviaran després",
   app: {
     title: "Aplicació",
     language: "Llengua",
@@ -15,7 +15,7 @@ export const settings: typeof english = {
   },
   homeCity: {
     label: "La teva ciutat",
-    none: "Sense triar",
+    none: "Cap",
     search: "Cerca una ciutat",
     hint: "El mapa s’obre aquí quan no sap on ets. Només tu la pots veure.",
     noResults: "Cap ciutat no coincideix amb «{{query}}». Prova’n una de propera més gran.",
@@ -29,6 +29,7 @@ export const settings: typeof english = {
     publicProfile: "Perfil públic",
     publicHint: "Tothom pot veure la teva galeria de murals",
     privateHint: "Només veuen la teva galeria els seguidors que acceptis",
+    notApplied: "No s’aplicarà fins que s’enviï",
     showLocation: "Mostra la meva ubicació a les publicacions",
     showLocationHint: "Si ho desactives, només es veu el carrer",
   },
@@ -81,7 +82,7 @@ export const settings: typeof english = {
     title: "Elimina el compte",
     heading: "No es pot desfer",
     message:
-      "S’eliminaran el teu perfil, les rutes, els comentaris, els m’agrada, els preferits, els seguiments i les atribucions, i es tancarà la sessió a tots els dispositius.",
+      "S’eliminaran el teu perfil, les rutes, els comentaris, els m’agrada, els preferits, els seguidors i les atribucions, i es tancarà la sessió a tots els dispositius.",
     murals: "I els teus murals?",
     delete: {
       label: "Elimina els meus murals",
@@ -94,8 +95,7 @@ export const settings: typeof english = {
       confirmation:
         "El teu compte s’eliminarà per sempre. Els murals públics es queden i ja no els podràs editar.",
     },
-    exportHint:
-      "Per quedar-te una còpia de les fotos, fes servir abans «Baixa les meves dades» a Configuració.",
+    exportTitle: "Abans, desa’n una còpia",
     action: "Elimina el meu compte",
     confirmTitle: "Vols eliminar el compte?",
     confirmAction: "Elimina’l per sempre",
@@ -118,16 +118,17 @@ export const settings: typeof english = {
     bioPlaceholder: "Què pintes o què busques?",
     artist: "Soc artista",
     artistHint: "Mostra la insígnia d’artista i permet que t’atribueixin murals",
+    offline: "Per desar cal connexió",
     saved: "S’ha desat el perfil",
   },
   recovery: {
     title: "Alguna cosa ha fallat",
-    message: "Murada ha tingut un error. El teu compte i el que quedi per enviar no s’han perdut.",
+    message: "S’ha produït un error. El teu compte i el que quedi per enviar no s’han perdut.",
     restart: "Buida la memòria cau i reinicia",
   },
   errors: {
     handle_taken: "Aquest nom d’usuari ja està en ús. Prova’n un altre.",
     handle_invalid:
-      "Fes servir de 3 a 30 caràcters: lletres sense accents, xifres o guions baixos. Pot portar punts al mig.",
+      "Fes servir de 3 a 30 caràcters: lletres sense accents, xifres o guions baixos. Hi pot haver punts al mig.",
   },
 };

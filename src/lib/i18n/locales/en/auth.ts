@@ -9,11 +9,10 @@ export const auth = {
     apple: "Continue with Apple",
     google: "Continue with Google",
     browse: "Look around first",
-    legalNotice:
-      "By continuing you accept the <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.",
+    legalNotice: "By continuing you accept:",
   },
   code: {
-    title: "Check your mail",
+    title: "Check your email",
     message: "Open the sign-in link that we sent to",
     label: "Or type the six-digit code",
     hint: "It lasts 15 minutes. No email? Look in your spam folder.",

@@ -42,6 +42,7 @@ export const common = {
   style: "Style",
   theme: "Theme",
   title: "Title",
+  today: "Today",
   undo: "Undo",
   artist: "Artist",
   unknownArtist: "Unknown artist",

@@ -51,8 +51,13 @@ export const moderation = {
     dismiss: "Reports dismissed",
     suspend: "Account suspended",
   },
+  hiding: {
+    title: "Hide it?",
+    message: "Other people will no longer see it. You can’t undo this in the app.",
+    confirm: "Hide for everyone",
+  },
   suspension: {
-    title: "Suspend {{name}}?",
+    title: "Suspend @{{handle}}?",
     message:
       "They will be signed out and can’t sign in again. Their murals, routes and comments will be hidden.",
     confirm: "Suspend account",

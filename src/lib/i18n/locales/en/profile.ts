@@ -68,11 +68,13 @@ export const profile = {
     title: "Followers",
     emptyTitle: "No followers to show",
     emptyMessage: "People who follow @{{handle}} appear here.",
+    ownEmptyMessage: "People who follow you appear here.",
   },
   following: {
     title: "Following",
     emptyTitle: "Nobody to show",
     emptyMessage: "People that @{{handle}} follows appear here.",
+    ownEmptyMessage: "Follow artists to see their new work in your feed.",
   },
   removeFollower: {
     label: "Remove follower",
@@ -96,6 +98,10 @@ export const profile = {
   favourites: {
     title: "Favourites",
     emptyTitle: "Nothing saved yet",
+    saved: "Saved",
+    followed: "Following",
+    noFollowedTitle: "No routes followed",
+    noFollowedMessage: "Follow a route to keep it here and see when it changes.",
     emptyMurals: "Save a mural and it stays with you, even without a connection.",
     emptyRoutes: "Save a route and you can walk it without a connection.",
   },
@@ -105,7 +111,6 @@ export const profile = {
     unsent_one: "{{count}} change waiting to send",
     unsent_other: "{{count}} changes waiting to send",
     states: {
-      published: "Published",
       unpublished: "Waiting for photos",
       hidden: "Under review",
       gone: "Gone from the wall",

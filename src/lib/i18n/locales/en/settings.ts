@@ -1,6 +1,6 @@
 export const settings = {
   title: "Settings",
-  offline: "Account changes need a connection",
+  offline: "Changes send later",
   app: {
     title: "App",
     language: "Language",
@@ -27,6 +27,7 @@ export const settings = {
     publicProfile: "Public profile",
     publicHint: "Anyone can see your murals grid",
     privateHint: "Only followers you approve see your grid",
+    notApplied: "Not in effect until it’s sent",
     showLocation: "Show my location on posts",
     showLocationHint: "Off shows only the street",
   },
@@ -93,7 +94,7 @@ export const settings = {
       confirmation:
         "Your account will be deleted for good. Your public murals stay, and you won’t be able to edit them.",
     },
-    exportHint: "To keep a copy of your photos, use “Download my data” in Settings first.",
+    exportTitle: "Keep a copy first",
     action: "Delete my account",
     confirmTitle: "Delete your account?",
     confirmAction: "Delete for good",
@@ -116,6 +117,7 @@ export const settings = {
     bioPlaceholder: "What do you paint, or look for?",
     artist: "I’m an artist",
     artistHint: "Shows the Artist badge, and lets people credit you on murals",
+    offline: "Saving needs a connection",
     saved: "Profile saved",
   },
   recovery: {

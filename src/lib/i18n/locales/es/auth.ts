@@ -11,8 +11,7 @@ export const auth: typeof english = {
     apple: "Continuar con Apple",
     google: "Continuar con Google",
     browse: "Echar un vistazo primero",
-    legalNotice:
-      "Al continuar aceptas las <terms>Condiciones</terms> y la <privacy>Política de privacidad</privacy>.",
+    legalNotice: "Al continuar aceptas:",
   },
   code: {
     title: "Revisa tu correo",
@@ -51,7 +50,7 @@ export const auth: typeof english = {
     code_incorrect: "El código no es correcto. Revisa el correo y vuelve a intentarlo.",
     code_expired: "El código ha caducado o has agotado los intentos. Pide otro correo.",
     account_suspended: "Esta cuenta está suspendida por incumplir las condiciones de uso.",
-    email_in_use: "Este correo ya tiene una cuenta. Entra con un enlace de acceso.",
+    email_in_use: "Ya hay una cuenta con este correo. Entra con un enlace de acceso.",
     email_unverified: "Esa cuenta no tiene un correo verificado. Entra con un enlace de acceso.",
     id_token_invalid: "No hemos podido confirmar esa cuenta. Vuelve a intentarlo.",
     provider_disabled: "Este método de acceso está desactivado. Usa un enlace por correo.",

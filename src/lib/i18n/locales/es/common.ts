@@ -44,6 +44,7 @@ export const common: typeof english = {
   style: "Estilo",
   theme: "Tema",
   title: "Título",
+  today: "Hoy",
   undo: "Deshacer",
   artist: "Artista",
   unknownArtist: "Artista desconocido",
@@ -61,7 +62,7 @@ export const common: typeof english = {
     profile: "Perfil",
   },
   addMenu: {
-    title: "Añade al mapa",
+    title: "Añadir al mapa",
     mural: "Mural",
     muralDescription: "Fotografía un muro y ponlo en el mapa",
     route: "Ruta",

@@ -53,8 +53,13 @@ export const moderation: typeof english = {
     dismiss: "Denuncias descartadas",
     suspend: "Cuenta suspendida",
   },
+  hiding: {
+    title: "¿Ocultar este contenido?",
+    message: "Los demás dejarán de verlo. No se puede deshacer desde la aplicación.",
+    confirm: "Ocultar para todos",
+  },
   suspension: {
-    title: "¿Suspender a {{name}}?",
+    title: "¿Suspender la cuenta @{{handle}}?",
     message:
       "Se cerrará su sesión y no podrá volver a entrar. Sus murales, rutas y comentarios se ocultarán.",
     confirm: "Suspender la cuenta",

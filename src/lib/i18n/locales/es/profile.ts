@@ -55,12 +55,12 @@ export const profile: typeof english = {
   follow: {
     labels: {
       none: "Seguir",
-      pending: "Solicitado",
+      pending: "Pendiente",
       accepted: "Siguiendo",
     },
     descriptions: {
       none: "Seguir a {{name}}",
-      pending: "Solicitado: seguir a {{name}}",
+      pending: "Pendiente: has pedido seguir a {{name}}",
       accepted: "Siguiendo a {{name}}",
     },
     unfollowTitle: "¿Dejar de seguir a {{name}}?",
@@ -70,11 +70,13 @@ export const profile: typeof english = {
     title: "Seguidores",
     emptyTitle: "No hay seguidores",
     emptyMessage: "Aquí aparece la gente que sigue a @{{handle}}.",
+    ownEmptyMessage: "Aquí aparece la gente que te sigue.",
   },
   following: {
     title: "Siguiendo",
     emptyTitle: "Nadie por aquí",
     emptyMessage: "Aquí aparece la gente a la que sigue @{{handle}}.",
+    ownEmptyMessage: "Sigue a artistas para ver sus obras en Novedades.",
   },
   removeFollower: {
     label: "Quitar seguidor",
@@ -98,6 +100,10 @@ export const profile: typeof english = {
   favourites: {
     title: "Favoritos",
     emptyTitle: "Aún no has guardado nada",
+    saved: "Guardadas",
+    followed: "Siguiendo",
+    noFollowedTitle: "No sigues ninguna ruta",
+    noFollowedMessage: "Sigue una ruta para tenerla aquí y saber cuándo cambia.",
     emptyMurals: "Guarda un mural y lo tendrás contigo, incluso sin conexión.",
     emptyRoutes: "Guarda una ruta y podrás recorrerla sin conexión.",
   },
@@ -107,7 +113,6 @@ export const profile: typeof english = {
     unsent_one: "{{count}} cambio pendiente de enviar",
     unsent_other: "{{count}} cambios pendientes de enviar",
     states: {
-      published: "Publicado",
       unpublished: "Esperando las fotos",
       hidden: "En revisión",
       gone: "Desaparecido",

@@ -2,7 +2,7 @@ import type { settings as english } from "@/lib/i18n/locales/en/settings";
 
 export const settings: typeof english = {
   title: "Ajustes",
-  offline: "Los cambios de la cuenta necesitan conexión",
+  offline: "Los cambios se enviarán luego",
   app: {
     title: "Aplicación",
     language: "Idioma",
@@ -15,7 +15,7 @@ export const settings: typeof english = {
   },
   homeCity: {
     label: "Tu ciudad",
-    none: "Sin elegir",
+    none: "Ninguna",
     search: "Busca una ciudad",
     hint: "El mapa se abre aquí cuando no sabe dónde estás. Solo tú puedes verla.",
     noResults: "Ninguna ciudad coincide con «{{query}}». Prueba con una cercana más grande.",
@@ -29,6 +29,7 @@ export const settings: typeof english = {
     publicProfile: "Perfil público",
     publicHint: "Cualquiera puede ver tu galería de murales",
     privateHint: "Solo ven tu galería los seguidores que aceptes",
+    notApplied: "No se aplicará hasta que se envíe",
     showLocation: "Mostrar mi ubicación en las publicaciones",
     showLocationHint: "Si lo desactivas, solo se ve la calle",
   },
@@ -81,7 +82,7 @@ export const settings: typeof english = {
     title: "Eliminar la cuenta",
     heading: "No se puede deshacer",
     message:
-      "Se eliminarán tu perfil, tus rutas, comentarios, me gusta, favoritos, seguimientos y atribuciones, y se cerrará tu sesión en todos los dispositivos.",
+      "Se eliminarán tu perfil, tus rutas, comentarios, me gusta, favoritos, seguidores y atribuciones, y se cerrará tu sesión en todos los dispositivos.",
     murals: "¿Y tus murales?",
     delete: {
       label: "Eliminar mis murales",
@@ -94,8 +95,7 @@ export const settings: typeof english = {
       confirmation:
         "Tu cuenta se eliminará para siempre. Tus murales públicos se quedan y ya no podrás editarlos.",
     },
-    exportHint:
-      "Para quedarte con una copia de tus fotos, usa antes «Descargar mis datos» en Ajustes.",
+    exportTitle: "Antes, guarda una copia",
     action: "Eliminar mi cuenta",
     confirmTitle: "¿Eliminar tu cuenta?",
     confirmAction: "Eliminar para siempre",
@@ -118,11 +118,12 @@ export const settings: typeof english = {
     bioPlaceholder: "¿Qué pintas o qué buscas?",
     artist: "Soy artista",
     artistHint: "Muestra la insignia de artista y permite que te atribuyan murales",
+    offline: "Para guardar hace falta conexión",
     saved: "Perfil guardado",
   },
   recovery: {
     title: "Algo ha fallado",
-    message: "Murada ha tenido un error. Tu cuenta y lo que quede por enviar están a salvo.",
+    message: "Se ha producido un error. Tu cuenta y lo que quede por enviar están a salvo.",
     restart: "Vaciar la caché y reiniciar",
   },
   errors: {
