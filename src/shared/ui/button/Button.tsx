@@ -7,6 +7,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable, type TouchableProps } from "@/shared/ui/touchable/Touchable";
 import type { ColorName } from "@/theme/colors";
 import { borderWidth, controlHeight, spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 import { useTheme } from "@/theme/useTheme";
 
 const variants = {
@@ -28,7 +29,7 @@ export type ButtonProps = Omit<TouchableProps, "children"> & {
   /** Takes the place of `icon`, for an animated one. */
   leading?: ReactNode;
   isCompact?: boolean;
-  /** Shares the width of a row equally with its flexible siblings. */
+  /** Shares the width of a row equally with its flexible siblings. Give that row `shouldWrap`. */
   isFlexible?: boolean;
   isLoading?: boolean;
 };
@@ -48,6 +49,7 @@ export const Button = ({
   ...props
 }: ButtonProps) => {
   const { colors } = useTheme();
+  const flexibleStyle = useIsLargeText() ? styles.contentWidth : styles.equalWidth;
   const selectedVariant = selectedTone === "route" ? "selectedRoute" : "selected";
   const { fill, border, content } = variants[props.isSelected ? selectedVariant : variant];
 
@@ -62,7 +64,7 @@ export const Button = ({
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border] },
         isCompact && styles.compact,
-        isFlexible && styles.flexible,
+        isFlexible && flexibleStyle,
         style,
       ]}
     >
@@ -72,8 +74,6 @@ export const Button = ({
       <Text
         variant="bodyStrong"
         color={content}
-        // In a shared row, a larger scale breaks a long label inside a word.
-        maxFontSizeMultiplier={isFlexible ? 1.5 : 2}
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}
@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
     borderWidth,
   },
   compact: { minHeight: controlHeight.compact, paddingHorizontal: spacing.md },
-  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  equalWidth: { flex: 1, paddingHorizontal: spacing.sm },
+  contentWidth: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: "center", lineHeight: 19 },
   compactLabel: { fontSize: 14 },
 });

@@ -6,12 +6,14 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useFormatters } from "@/lib/i18n/formatters";
 import { useLanguage } from "@/lib/i18n/language-store";
 import { localeTags } from "@/lib/i18n/languages";
+import { serializeCalendarDate } from "@/services/date-picker/calendar-date";
 import { getServices } from "@/services/provider";
 import { Field } from "@/shared/ui/field/Field";
 import { useInputFrameStyles } from "@/shared/ui/field/useInputFrameStyles";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Text } from "@/shared/ui/text/Text";
+import { TextButton } from "@/shared/ui/text-button/TextButton";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { minimumTouchSize, spacing } from "@/theme/scales";
 
@@ -28,7 +30,7 @@ type DateFieldProps = {
 };
 
 export const DateField = ({ placeholder, hint, error, ...pickerProps }: DateFieldProps) => {
-  const { label, value, onChange } = pickerProps;
+  const { label, value, minimumDate, maximumDate, onChange } = pickerProps;
   const { DatePicker } = getServices();
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
@@ -36,14 +38,16 @@ export const DateField = ({ placeholder, hint, error, ...pickerProps }: DateFiel
   const frameStyles = useInputFrameStyles();
   const [isOpen, setIsOpen] = useState(false);
   const valueText = value ? formatCalendarDate(value) : (placeholder ?? t("common.chooseDate"));
+  const today = serializeCalendarDate(new Date());
+  const isTodayAllowed = (minimumDate ?? today) <= today && today <= (maximumDate ?? today);
 
   const togglePicker = () => {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
   };
-  const clearDate = () => {
+  const closeWithDate = (date: string | null) => {
     setIsOpen(false);
-    onChange(null);
+    onChange(date);
   };
 
   return (
@@ -63,10 +67,19 @@ export const DateField = ({ placeholder, hint, error, ...pickerProps }: DateFiel
           </Text>
         </Touchable>
         {value ? (
-          <IconButton variant="plain" icon={X} label={t("common.clear")} onPress={clearDate} />
+          <IconButton
+            variant="plain"
+            icon={X}
+            label={t("common.clear")}
+            onPress={() => closeWithDate(null)}
+          />
         ) : null}
       </View>
       {isOpen && <DatePicker {...pickerProps} locale={locale} onClose={() => setIsOpen(false)} />}
+      {/* iOS highlights today in an empty calendar, and ignores a tap on the highlighted day. */}
+      {isOpen && !value && isTodayAllowed && (
+        <TextButton label={t("common.today")} onPress={() => closeWithDate(today)} />
+      )}
     </Field>
   );
 };

@@ -9,10 +9,13 @@ import { Touchable, type TouchableProps } from "@/shared/ui/touchable/Touchable"
 import type { ColorName } from "@/theme/colors";
 import { controlHeight, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 export type ListRowProps = Omit<TouchableProps, "children"> & {
   label: string;
   description?: string;
+  /** Shown under `description`, in the warning colour. */
+  warning?: string;
   value?: string;
   icon?: LucideIcon;
   color?: ColorName;
@@ -23,6 +26,7 @@ export type ListRowProps = Omit<TouchableProps, "children"> & {
 export const ListRow = ({
   label,
   description,
+  warning,
   value,
   icon,
   color,
@@ -31,6 +35,7 @@ export const ListRow = ({
   ...props
 }: ListRowProps) => {
   const styles = useStyles();
+  const isValueStacked = useIsLargeText();
   const hasChevron = trailing === undefined && !!props.onPress;
 
   const content = (
@@ -39,8 +44,14 @@ export const ListRow = ({
       <Column isFlexible>
         <Text color={color}>{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}
+        {warning ? (
+          <Text variant="caption" color="warning">
+            {warning}
+          </Text>
+        ) : null}
+        {value && isValueStacked ? <Text color="textSecondary">{value}</Text> : null}
       </Column>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text color="textSecondary" style={styles.value}>
           {value}
         </Text>

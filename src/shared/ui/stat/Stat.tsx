@@ -5,18 +5,14 @@ import { minimumTouchSize } from "@/theme/scales";
 
 type StatProps = { value: string; label: string; onPress?: () => void };
 
-/** A figure above its label. Stats in a `Row` share its width. */
+/** A figure above its label. Stats in a `Row` share its width, and wrap with `shouldWrap`. */
 export const Stat = ({ value, label, onPress }: StatProps) => {
   const Container = onPress ? Touchable : View;
 
   return (
     <Container accessible {...(onPress && { onPress })} style={styles.stat}>
-      <Text variant="figure" maxFontSizeMultiplier={1.5}>
-        {value}
-      </Text>
-      <Text variant="label" maxFontSizeMultiplier={1.5}>
-        {label}
-      </Text>
+      <Text variant="figure">{value}</Text>
+      <Text variant="label">{label}</Text>
     </Container>
   );
 };

@@ -3,12 +3,14 @@ import { View } from "react-native";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { borderWidth, radius } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 export type StateIllustrationProps = { icon: LucideIcon; tone?: "accent" | "route" | "neutral" };
 
-/** A poster pasted over the outline of a missing one. */
+/** A poster pasted over the outline of a missing one. Large text needs its space. */
 export const StateIllustration = ({ icon, tone = "accent" }: StateIllustrationProps) => {
   const styles = useStyles();
+  if (useIsLargeText()) return null;
 
   return (
     <View aria-hidden style={styles.canvas}>

@@ -5,7 +5,10 @@ import { ListRow, type ListRowProps } from "@/shared/ui/list-row/ListRow";
 import { radius } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-type SwitchRowProps = Pick<ListRowProps, "label" | "description" | "icon" | "isDisabled"> & {
+type SwitchRowProps = Pick<
+  ListRowProps,
+  "label" | "description" | "warning" | "icon" | "isDisabled"
+> & {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };
@@ -26,7 +29,7 @@ export const SwitchRow = ({ isOn, onChange, ...props }: SwitchRowProps) => {
       {...props}
       role="switch"
       aria-label={props.label}
-      accessibilityHint={props.description}
+      accessibilityHint={props.warning ?? props.description}
       aria-checked={isOn}
       onPress={() => {
         playHaptic("selection");

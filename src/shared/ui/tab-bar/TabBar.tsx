@@ -23,6 +23,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
     const route = state.routes.find((candidate) => candidate.name === name);
     const isActive = route === state.routes[state.index];
     const color = isActive ? "accentText" : "textTertiary";
+    const label = t(`common.tabs.${name}`);
     const openTab = () => {
       // useScrollToTop listens for this event.
       navigation.emit({ type: "tabPress", target: route?.key, canPreventDefault: true });
@@ -30,7 +31,15 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
     };
 
     return (
-      <Touchable role="tab" aria-selected={isActive} onPress={openTab} style={styles.tab}>
+      <Touchable
+        role="tab"
+        aria-selected={isActive}
+        // Like the system's tab bar, it keeps its size, and iOS enlarges a label on a long press.
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
+        onPress={openTab}
+        style={styles.tab}
+      >
         <Icon icon={tabIcons[name]} color={color} />
         <Text
           variant="mono"
@@ -39,7 +48,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
           maxFontSizeMultiplier={1.2}
           style={styles.label}
         >
-          {t(`common.tabs.${name}`)}
+          {label}
         </Text>
       </Touchable>
     );

@@ -3,6 +3,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { minimumTouchSize, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 type TabsProps<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -18,9 +19,10 @@ export const Tabs = <Value extends string>({
   style,
 }: TabsProps<Value>) => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View role="tablist" style={[styles.list, style]}>
+    <View role="tablist" style={[styles.list, isLargeText && styles.wrappingList, style]}>
       {options.map((option) => {
         const isActive = option.value === value;
         return (
@@ -29,14 +31,13 @@ export const Tabs = <Value extends string>({
             role="tab"
             aria-selected={isActive}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isActive && styles.activeTab]}
+            style={[
+              styles.tab,
+              isLargeText ? styles.contentWidth : styles.equalWidth,
+              isActive && styles.activeTab,
+            ]}
           >
-            <Text
-              variant="bodyStrong"
-              color={isActive ? "textPrimary" : "textTertiary"}
-              maxFontSizeMultiplier={1.4}
-              isCentered
-            >
+            <Text variant="bodyStrong" color={isActive ? "textPrimary" : "textTertiary"} isCentered>
               {option.label}
             </Text>
           </Touchable>
@@ -48,8 +49,10 @@ export const Tabs = <Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   list: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.divider },
+  wrappingList: { flexWrap: "wrap" },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   tab: {
-    flex: 1,
     justifyContent: "center",
     minHeight: minimumTouchSize,
     marginBottom: -1,

@@ -15,12 +15,13 @@ const defaultColors: Partial<Record<TextVariant, ColorName>> = {
   label: "textTertiary",
 };
 
-// Large headings scale less, so that a long word still fits a narrow screen.
+// Both platforms scale headings less than body text. These follow Android's curve at 200 %.
 const maximumFontScales: Partial<Record<TextVariant, number>> = {
-  display: 1.1,
-  title: 1.3,
-  heading: 1.4,
-  subheading: 1.6,
+  display: 1.15,
+  title: 1.35,
+  heading: 1.5,
+  figure: 1.7,
+  subheading: 1.7,
 };
 
 export const Text = ({ variant = "body", color, isCentered, style, ...props }: TextProps) => {
