@@ -2,8 +2,10 @@ import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { controlHeight, minimumTouchSize } from "@/theme/scales";
 
-const CONTROL_SELECTOR =
-  "button, input, textarea, [role=button], [role=tab], [role=switch], [role=radio], [role=checkbox]";
+const CONTROL_ROLES = ["button", "checkbox", "link", "radio", "switch", "tab"];
+const CONTROL_SELECTOR = `button, input, textarea, ${CONTROL_ROLES.map((role) => `[role=${role}]`)}`;
+/** The map's attribution link has its own `hitSlop`. */
+const EXEMPT_TEXT = /^© OpenStreetMap$/;
 
 /** The UI kit extends controls of these heights with `hitSlop`, which a browser does not have. */
 const HIT_SLOP_HEIGHTS: number[] = [controlHeight.compact, controlHeight.chip];
@@ -22,7 +24,7 @@ export const listSeriousViolations = async (page: Page) => {
 export const listSmallTargets = async (page: Page) => {
   const targets = await page
     .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
+    .filter({ visible: true, hasNotText: EXEMPT_TEXT })
     .evaluateAll((controls: HTMLElement[]) =>
       controls.map((control) => ({
         name: control.ariaLabel ?? control.textContent,

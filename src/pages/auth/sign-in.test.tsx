@@ -2,28 +2,25 @@ import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildMe, buildTokens, USER_ID } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
-import { pressButton } from "@dev/testing/interactions";
+import { pressButton, pressControl, typeText } from "@dev/testing/interactions";
 import { renderApp } from "@dev/testing/render";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { openBrowserAsync } from "expo-web-browser";
 import { requireAccount } from "@/lib/auth/guest-prompt";
 import { getUserId } from "@/lib/auth/session-store";
 import { useOnboardingStore } from "@/pages/auth/onboarding-store";
 
-const CODE_URL = "/sign-in/code?email=name@example.com";
+jest.mock("expo-web-browser");
 
-const typeText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const CODE_URL = "/sign-in/code?email=name@example.com";
 
 const requestLink = async (email: string) => {
   await typeText("Email address", email);
   await pressButton("Email me a sign-in link");
 };
 
-const typeCode = async (code: string) => {
-  await typeText("Or type the six-digit code", code);
-  await flushTasks();
-};
+const typeCode = (code: string) => typeText("Or type the six-digit code", code);
 
 beforeEach(() => {
   fakeApi.on("POST /auth/magic", {});
@@ -91,6 +88,17 @@ describe("email form", () => {
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("name@example.com")).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ["Terms of use", "/terms?lang=en"],
+  ["Privacy policy", "/privacy?lang=en"],
+])("opens %s from Sign-in", async (label, path) => {
+  await renderApp("/sign-in");
+
+  await pressControl(label, "link");
+
+  expect(openBrowserAsync).toHaveBeenCalledWith(expect.stringContaining(path));
 });
 
 describe("code", () => {

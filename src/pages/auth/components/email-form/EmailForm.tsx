@@ -8,7 +8,7 @@ import { useSignInLinkRequest } from "@/pages/auth/hooks/useSignInLinkRequest";
 import { Button } from "@/shared/ui/button/Button";
 import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 
-// Catches slips before a request; the server decides what is valid.
+// Rejects obvious typos without a request. The server validates the address.
 const EMAIL_PATTERN = /^\s*\S+@\S+\.\S+\s*$/;
 
 export const EmailForm = () => {

@@ -1,29 +1,41 @@
-import { Trans, useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { type LegalPage, openLegalPage } from "@/shared/legal/legal-pages";
+import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
-import { spacing } from "@/theme/scales";
+import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { minimumTouchSize, spacing } from "@/theme/scales";
 
-const createLink = (page: LegalPage) => (
-  <Text role="link" variant="caption" style={styles.link} onPress={() => openLegalPage(page)} />
-);
+const ACCEPTED_PAGES: LegalPage[] = ["terms", "privacy"];
 
 export const LegalNotice = () => {
-  // Trans does not subscribe to language changes by itself.
   const { t } = useTranslation();
 
   return (
-    <Text variant="caption" isCentered style={styles.notice}>
-      <Trans
-        t={t}
-        i18nKey="auth.signIn.legalNotice"
-        components={{ terms: createLink("terms"), privacy: createLink("privacy") }}
-      />
-    </Text>
+    <View>
+      <Text variant="caption" isCentered>
+        {t("auth.signIn.legalNotice")}
+      </Text>
+      <Row shouldWrap justify="center" style={styles.links}>
+        {ACCEPTED_PAGES.map((page) => (
+          <Touchable key={page} role="link" onPress={() => openLegalPage(page)} style={styles.link}>
+            <Text variant="caption" color="textSecondary" isCentered style={styles.label}>
+              {t(`settings.about.${page}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  notice: { paddingBottom: spacing.md },
-  link: { textDecorationLine: "underline" },
+  links: { rowGap: 0, marginTop: -spacing.sm },
+  link: {
+    flexShrink: 1,
+    justifyContent: "center",
+    minHeight: minimumTouchSize,
+    paddingHorizontal: spacing.xs,
+  },
+  label: { textDecorationLine: "underline" },
 });

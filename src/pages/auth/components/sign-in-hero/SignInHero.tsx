@@ -53,7 +53,7 @@ export const SignInHero = () => {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "flex-end" },
   statusBarFade: { position: "absolute", top: 0, width: "100%" },
-  wallFade: { height: 64, marginTop: spacing.xxxl },
+  wallFade: { height: 64, marginTop: spacing.xxl },
   tagline: { marginBottom: -1 },
   taglineText: { gap: spacing.xs, paddingHorizontal: screenMargin, paddingBottom: spacing.md },
   mark: { width: 26, height: 26 },

@@ -16,7 +16,7 @@ import { Screen } from "@/shared/ui/screen/Screen";
 import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { Tabs } from "@/shared/ui/tabs/Tabs";
 import { Text } from "@/shared/ui/text/Text";
-import { screenMargin, spacing } from "@/theme/scales";
+import { screenMargin } from "@/theme/scales";
 
 const languageOptions = LANGUAGES.map((value) => ({ value, label: languageNames[value] }));
 
@@ -29,7 +29,7 @@ export const SignInScreen = () => {
 
   return (
     <Screen isFullBleed>
-      <ScrollBody isFullBleed contentContainerStyle={{ paddingBottom: bottom + spacing.xs }}>
+      <ScrollBody isFullBleed contentContainerStyle={{ paddingBottom: bottom }}>
         <SignInHero />
         <Column gap="md" style={styles.form}>
           <Tabs options={languageOptions} value={language} onChange={setLanguage} />
