@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { createAccount, createEmail, startSession } from "../support/accounts";
+import { getButton, pressButton } from "../support/buttons";
 import { API_URL } from "../support/environment";
 import { defineScreenshots } from "../support/screenshots";
 
@@ -7,6 +8,10 @@ defineScreenshots("sign-in", async ({ openApp, t, capture }) => {
   const page = await openApp("/", { isFirstLaunch: true });
   await expect(page.getByText(t("auth.signIn.tagline"))).toBeVisible();
   await capture(page, "sign-in");
+
+  await page.getByLabel(t("auth.signIn.email")).fill("name@example");
+  await pressButton(page, t("auth.signIn.sendLink"));
+  await capture(page, "sign-in-invalid");
 
   await page.getByLabel(t("auth.signIn.email")).fill(createEmail().slice(24));
   await page.getByRole("button", { name: t("auth.signIn.sendLink") }).click();
@@ -47,6 +52,32 @@ defineScreenshots("settings", async ({ openApp, t, capture }) => {
   await capture(page, "home-city");
 });
 
+defineScreenshots("settings of a guest", async ({ openApp, t, capture }) => {
+  const page = await openApp("/settings");
+  await capture(page, "settings-guest");
+
+  await getButton(page, t("settings.app.theme")).click();
+  await capture(page, "settings-theme");
+});
+
+defineScreenshots("settings offline", async ({ openApp, t, capture }) => {
+  const page = await openApp("/settings", { account: await createAccount() });
+  const profileSwitch = page.getByRole("switch", { name: t("settings.privacy.publicProfile") });
+  await expect(profileSwitch).toBeVisible();
+  await page.context().setOffline(true);
+  await profileSwitch.click();
+  await capture(page, "settings-pending");
+
+  await getButton(page, t("settings.signOut.action")).click();
+  await capture(page, "sign-out-unsent");
+
+  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("settings.profile.title"));
+  await page.getByLabel(t("settings.profile.bio")).fill("Plantilles i cartells.");
+  await pressButton(page, t("common.save"));
+  await capture(page, "profile-edit-offline");
+});
+
 defineScreenshots("profile edit", async ({ openApp, t, capture }) => {
   const page = await openApp("/profile-edit", { account: await createAccount() });
   await expect(page.getByLabel(t("settings.profile.handle"))).toBeVisible();
@@ -56,6 +87,9 @@ defineScreenshots("profile edit", async ({ openApp, t, capture }) => {
   await page.getByRole("button", { name: t("common.save") }).click();
   await expect(page.getByText(t("settings.errors.handle_taken"))).toBeVisible();
   await capture(page, "profile-edit-handle-taken");
+
+  await pressButton(page, t("settings.profile.addPhoto"));
+  await capture(page, "profile-edit-photo");
 });
 
 defineScreenshots("server pages", async ({ openApp, capture }) => {

@@ -25,6 +25,7 @@ export const useProfileForm = (me: Me) => {
   }, [isSubmitSuccessful]);
 
   const submit = handleSubmit(async (values) => {
+    if (!isDirty) return;
     const hasNewAvatar = values.avatarUri !== defaultValues?.avatarUri;
     try {
       await saveAccount(toAccountChanges(values));

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { Me } from "@/lib/api/generated/types.gen";
-import type { SettingChange } from "@/lib/outbox/actions/setting-action";
+import { enqueueSetting } from "@/lib/outbox/settings";
 import { Section } from "@/shared/ui/section/Section";
 import { SwitchRow } from "@/shared/ui/switch-row/SwitchRow";
 
 type NotificationType = Me["disabled_notification_types"][number];
-type NotificationSectionProps = { me: Me; onChange: (change: SettingChange) => void };
 
 const NOTIFICATION_TYPES: NotificationType[] = [
   "new_mural",
@@ -17,13 +16,13 @@ const NOTIFICATION_TYPES: NotificationType[] = [
   "credit",
 ];
 
-export const NotificationSection = ({ me, onChange }: NotificationSectionProps) => {
+export const NotificationSection = ({ me }: { me: Me }) => {
   const { t } = useTranslation();
   const disabledTypes = me.disabled_notification_types;
 
   const setIsEnabled = (type: NotificationType, isEnabled: boolean) => {
     const otherTypes = disabledTypes.filter((disabledType) => disabledType !== type);
-    onChange({ disabled_notification_types: isEnabled ? otherTypes : [...otherTypes, type] });
+    enqueueSetting({ disabled_notification_types: isEnabled ? otherTypes : [...otherTypes, type] });
   };
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { deleteAccount } from "@/lib/api/generated/sdk.gen";
+import { DataExportRow } from "@/pages/settings/components/data-export-row/DataExportRow";
 import { endSession } from "@/pages/settings/end-session";
 import { AccountGate } from "@/shared/account-gate/AccountGate";
 import { Button } from "@/shared/ui/button/Button";
@@ -64,7 +65,9 @@ export const DeleteAccountScreen = () => {
               ))}
             </View>
           </Section>
-          <Text variant="caption">{t("settings.deletion.exportHint")}</Text>
+          <Section title={t("settings.deletion.exportTitle")}>
+            <DataExportRow />
+          </Section>
         </ScrollBody>
         <Footer>
           <Field error={deletion.error ? getErrorMessage(deletion.error) : undefined}>

@@ -12,12 +12,14 @@ import { PrivacySection } from "@/pages/settings/components/privacy-section/Priv
 import { StorageSection } from "@/pages/settings/components/storage-section/StorageSection";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { Button } from "@/shared/ui/button/Button";
+import { Column } from "@/shared/ui/column/Column";
 import { Header } from "@/shared/ui/header/Header";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
 import { QueryPlaceholder } from "@/shared/ui/query-state/QueryPlaceholder";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { Section } from "@/shared/ui/section/Section";
+import { Text } from "@/shared/ui/text/Text";
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
@@ -28,8 +30,18 @@ export const SettingsScreen = () => {
   return (
     <Screen>
       <Header title={t("settings.title")} />
-      <OfflineBanner message={t("settings.offline")} />
+      <OfflineBanner message={isSignedIn ? t("settings.offline") : undefined} />
       <ScrollBody>
+        {!isSignedIn && (
+          <Column gap="md">
+            <Text color="textSecondary">{t("profile.guest.message")}</Text>
+            <Button
+              variant="primary"
+              label={t("common.signIn")}
+              onPress={() => router.push("/sign-in")}
+            />
+          </Column>
+        )}
         {me?.is_moderator && (
           <Section title={t("settings.moderation.title")}>
             <ListRow label={t("moderation.queue.title")} onPress={() => router.push("/reports")} />
@@ -38,19 +50,12 @@ export const SettingsScreen = () => {
         <AppSection>
           {me && <HomeCityRow cityName={me.home_city} onChange={enqueueSetting} />}
         </AppSection>
-        {me && <PrivacySection me={me} onChange={enqueueSetting} />}
+        {me && <PrivacySection me={me} />}
         {isSignedIn && !me && <QueryPlaceholder query={query} />}
         <StorageSection />
-        {me && <NotificationSection me={me} onChange={enqueueSetting} />}
+        {me && <NotificationSection me={me} />}
         {isSignedIn && <AccountSection me={me} />}
         <AboutSection />
-        {!isSignedIn && (
-          <Button
-            variant="primary"
-            label={t("common.signIn")}
-            onPress={() => router.push("/sign-in")}
-          />
-        )}
       </ScrollBody>
     </Screen>
   );
