@@ -48,20 +48,20 @@ export const OwnLinks = ({ requestCount }: { requestCount: number }) => {
           onPress={() => router.push("/reports")}
         />
       )}
-      <Row align="stretch">
+      <Row shouldWrap>
         <Button
           isCompact
-          isFlexible
           icon={Bookmark}
           label={t("profile.favourites.title")}
           onPress={() => router.push("/favourites")}
+          style={styles.link}
         />
         <Button
           isCompact
-          isFlexible
           icon={LayoutList}
           label={t("profile.content.title")}
           onPress={() => router.push("/my-content")}
+          style={styles.link}
         />
       </Row>
     </Column>
@@ -69,6 +69,7 @@ export const OwnLinks = ({ requestCount }: { requestCount: number }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
+  link: { flexGrow: 1, flexShrink: 1 },
   notice: {
     paddingHorizontal: spacing.md,
     borderWidth,

@@ -5,6 +5,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import type { Visibility } from "@/lib/api/generated/types.gen";
+import { useFormatters } from "@/lib/i18n/formatters";
 import type { PendingWrite } from "@/lib/outbox/outbox-store";
 import { WriteStatus } from "@/shared/offline/write-status/WriteStatus";
 import { Column } from "@/shared/ui/column/Column";
@@ -30,7 +31,7 @@ const stateColors = {
 export type OwnItemState = keyof typeof stateColors;
 
 type OwnItemRowProps = {
-  item: { title: string; visibility: Visibility };
+  item: { title: string; visibility: Visibility; published_at: string | null };
   photo: PhotoSource | null | undefined;
   path: string;
   state: OwnItemState;
@@ -39,10 +40,15 @@ type OwnItemRowProps = {
   write?: PendingWrite;
 };
 
-/** One of the user's murals or routes, with its visibility and state. */
+/** One of the user's murals or routes, with its visibility and its state or age. */
 export const OwnItemRow = ({ item, photo, path, state, editPath, write }: OwnItemRowProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { formatTimeAgo } = useFormatters();
+  const stateText =
+    state === "published"
+      ? item.published_at && formatTimeAgo(item.published_at)
+      : t(`profile.content.states.${state}`);
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -61,7 +67,7 @@ export const OwnItemRow = ({ item, photo, path, state, editPath, write }: OwnIte
             </Row>
             {!write && (
               <Text variant="mono" color={stateColors[state]}>
-                {t(`profile.content.states.${state}`)}
+                {stateText}
               </Text>
             )}
           </Column>

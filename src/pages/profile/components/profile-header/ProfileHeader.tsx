@@ -35,7 +35,7 @@ export const ProfileHeader = ({ profile }: { profile: Profile }) => {
     <View>
       <ProfileCover profile={profile} />
       <Column gap="md" style={styles.body}>
-        <Row align="flex-end">
+        <Row shouldWrap align="flex-end">
           <View style={styles.avatar}>
             <Avatar name={user.display_name} url={user.avatar_url} size="lg" />
           </View>

@@ -1,6 +1,9 @@
-import { useState } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Profile } from "@/lib/api/generated/types.gen";
 import { EmptyProfileTab } from "@/pages/profile/components/empty-profile-tab/EmptyProfileTab";
 import { COVER_HEIGHT } from "@/pages/profile/components/profile-cover/ProfileCover";
@@ -15,6 +18,7 @@ import { getCellStyle } from "@/shared/cards/mural-grid/grid-layout";
 import { MuralGridSkeleton } from "@/shared/cards/mural-grid/MuralGridSkeleton";
 import { MuralTile } from "@/shared/cards/mural-tile/MuralTile";
 import { RouteCard } from "@/shared/cards/route-card/RouteCard";
+import { useRefreshControl } from "@/shared/hooks/useRefreshControl";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { Tabs } from "@/shared/ui/tabs/Tabs";
 import { screenMargin, spacing } from "@/theme/scales";
@@ -34,6 +38,10 @@ export const ProfileList = ({ profile, onRefresh, onCoverVisibilityChange }: Pro
   const { t } = useTranslation();
   const [tab, setTab] = useState<ProfileTab>("murals");
   const { query, rows } = useProfileRows(profile, tab);
+  const { top } = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh()]), top);
+  const listRef = useRef<FlashListRef<ProfileRow>>(null);
+  useScrollToTop(listRef);
   const tabs = (profile.is_own ? OWN_TABS : PUBLIC_TABS).map((value) => ({
     value,
     label: t(`profile.tabs.${value}`),
@@ -43,14 +51,20 @@ export const ProfileList = ({ profile, onRefresh, onCoverVisibilityChange }: Pro
     if (item.type === "mural") {
       return <MuralTile mural={item.mural} isPhotoOnly style={getCellStyle(index, true)} />;
     }
-    if (item.type === "map") return <WorksMap murals={item.murals} query={query} />;
+    if (item.type === "map") {
+      return <WorksMap profile={profile} murals={item.murals} hasMoreMurals={query.hasNextPage} />;
+    }
     return <RouteCard route={item.route} style={styles.route} />;
   };
 
   return (
     <PagedList
-      query={{ ...query, refetch: () => Promise.all([query.refetch(), onRefresh()]) }}
+      ref={listRef}
+      query={query}
+      refreshControl={refreshControl}
       items={rows}
+      // The map fetches its own pins.
+      {...(tab === "map" && { onEndReached: undefined })}
       numColumns={tab === "murals" || tab === "seen" ? GRID_COLUMN_COUNT : 1}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}

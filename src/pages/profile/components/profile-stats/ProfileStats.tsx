@@ -40,11 +40,11 @@ export const ProfileStats = ({ profile }: { profile: Profile }) => {
         />
       </Row>
       {hasSeenProgress && (
-        <Row gap="md">
+        <Row shouldWrap gap="md">
           <Text variant="mono" color="routeText">
             {seenText}
           </Text>
-          <Column isFlexible>
+          <Column style={{ flexGrow: 1, minWidth: 80 }}>
             <ProgressBar tone="route" fraction={seen / total} label={seenText} />
           </Column>
         </Row>

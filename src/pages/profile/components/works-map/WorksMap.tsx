@@ -1,17 +1,22 @@
 import { router } from "expo-router";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
-import type { MuralSummary } from "@/lib/api/generated/types.gen";
+import type { MuralSummary, Profile } from "@/lib/api/generated/types.gen";
 import { fitCamera, type MapRegion } from "@/shared/map/camera";
 import { type MapHandle, MapView } from "@/shared/map/map-view/MapView";
 import { MuralPins } from "@/shared/map/mural-pins/MuralPins";
 import { listPinsAt, type MuralPin } from "@/shared/map/mural-pins/mural-pin";
+import { usePinsInRegion } from "@/shared/map/mural-pins/usePinsInRegion";
 import { showActionMenu } from "@/shared/ui/dialog/action-menu";
-import type { PagedQuery } from "@/shared/ui/paged-list/PagedList";
 
-type WorksMapProps = { murals: MuralSummary[]; query: PagedQuery<unknown> };
+type WorksMapProps = {
+  profile: Profile;
+  /** The loaded rows of the grid, which the camera fits. */
+  murals: MuralSummary[];
+  /** Makes the map fetch the profile's pins for its viewport, instead of showing `murals`. */
+  hasMoreMurals: boolean;
+};
 
-const MAXIMUM_PIN_COUNT = 480;
 const HEIGHT_FRACTION = 0.5;
 
 /** Opens the mural, or lets the user choose among those that share one point. */
@@ -23,19 +28,19 @@ const openMurals = (pins: MuralPin[]) => {
   return actions.length === 1 ? actions[0]?.onPress() : showActionMenu({ actions });
 };
 
-export const WorksMap = ({ murals, query }: WorksMapProps) => {
+export const WorksMap = ({ profile, murals, hasMoreMurals }: WorksMapProps) => {
   // The list cell has a grid column's width for one layout pass, which would skew the camera fit.
   const { width, height } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState<MapRegion>();
-  const { fetchNextPage } = query;
-  const canFetchPage =
-    query.hasNextPage && query.fetchStatus === "idle" && !query.isFetchNextPageError;
-  const shouldFetchPage = canFetchPage && murals.length < MAXIMUM_PIN_COUNT;
-
-  useEffect(() => {
-    if (shouldFetchPage) fetchNextPage();
-  }, [shouldFetchPage, fetchNextPage]);
+  const fetched = usePinsInRegion(hasMoreMurals ? region : undefined, {
+    profile: profile.user.handle,
+    include_gone: true,
+  });
+  const isFetched = hasMoreMurals && fetched.hasLoaded;
+  // `fetched.pins` includes the viewer's pending uploads.
+  const fetchedPins = fetched.pins.filter((pin) => profile.is_own || pin.published_at !== null);
+  const pins = isFetched ? fetchedPins : murals;
 
   return (
     <MapView
@@ -45,9 +50,10 @@ export const WorksMap = ({ murals, query }: WorksMapProps) => {
       style={{ width, height: height * HEIGHT_FRACTION }}
     >
       <MuralPins
-        pins={murals}
+        pins={pins}
+        cells={isFetched ? fetched.cells : undefined}
         region={region}
-        onPressPin={(pin) => openMurals(listPinsAt(murals, pin))}
+        onPressPin={(pin) => openMurals(listPinsAt(pins, pin))}
         onPressCluster={(camera) => mapRef.current?.moveCamera(camera)}
       />
     </MapView>

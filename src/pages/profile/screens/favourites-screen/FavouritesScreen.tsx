@@ -1,8 +1,8 @@
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { useTranslation } from "react-i18next";
 import { LibraryScreen } from "@/pages/profile/components/library-screen/LibraryScreen";
+import { FavouriteRoutes } from "@/pages/profile/components/saved-lists/FavouriteRoutes";
 import { SavedMurals } from "@/pages/profile/components/saved-lists/SavedMurals";
-import { SavedRoutes } from "@/pages/profile/components/saved-lists/SavedRoutes";
 import { useHasOnlySavedRoutes } from "@/pages/profile/screens/favourites-screen/useHasOnlySavedRoutes";
 
 export const FavouritesScreen = () => {
@@ -15,7 +15,7 @@ export const FavouritesScreen = () => {
       icon={Bookmark}
       defaultTab={hasOnlyRoutes ? "routes" : "murals"}
       murals={<SavedMurals />}
-      routes={<SavedRoutes />}
+      routes={<FavouriteRoutes />}
     />
   );
 };

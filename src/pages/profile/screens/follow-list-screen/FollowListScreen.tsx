@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import {
   listFollowersInfiniteOptions,
   listFollowingInfiniteOptions,
@@ -31,7 +33,12 @@ type FollowListScreenProps = { handle: string; list: keyof typeof listOptions };
 export const FollowListScreen = ({ handle, list }: FollowListScreenProps) => {
   const { t } = useTranslation();
   const query = usePagedQuery({ ...listOptions[list]({ path: { handle } }), staleTime: 0 });
-  const canRemove = useMe().data?.handle === handle && list === "followers";
+  const isOwn = useMe().data?.handle === handle;
+  const canRemove = isOwn && list === "followers";
+  const searchAction = {
+    label: t("profile.findArtists"),
+    onPress: () => router.navigate("/search?tab=artists"),
+  };
   const users = useRemainingRows(
     getPagedRows(query.data),
     removeFollowerAction,
@@ -51,7 +58,8 @@ export const FollowListScreen = ({ handle, list }: FollowListScreenProps) => {
             icon={Users}
             tone="neutral"
             title={t(`profile.${list}.emptyTitle`)}
-            message={t(`profile.${list}.emptyMessage`, { handle })}
+            message={t(`profile.${list}.${isOwn ? "ownEmptyMessage" : "emptyMessage"}`, { handle })}
+            action={isOwn && list === "following" ? searchAction : undefined}
           />
         }
         keyExtractor={(user) => user.id}
@@ -68,7 +76,7 @@ export const FollowListScreen = ({ handle, list }: FollowListScreenProps) => {
                     color="textSecondary"
                     label={t("profile.removeFollower.description", { name: user.display_name })}
                     onPress={() => confirmRemoveFollower(user)}
-                    style={{ marginLeft: -spacing.xs, marginRight: -spacing.md }}
+                    style={styles.remove}
                   />
                 )}
               </>
@@ -79,3 +87,7 @@ export const FollowListScreen = ({ handle, list }: FollowListScreenProps) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  remove: { marginLeft: -spacing.xs, marginRight: -spacing.md },
+});

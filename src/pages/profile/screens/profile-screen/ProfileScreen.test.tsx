@@ -8,14 +8,14 @@ import {
   USER_ID,
 } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
-import { getSourceData, loadMaps } from "@dev/testing/map";
-import { renderApp } from "@dev/testing/render";
-import { buildProfile, buildRelatedUser } from "@dev/testing/social-factories";
+import { typeText } from "@dev/testing/interactions";
+import { buildPinFeature, getSourceData, loadMaps } from "@dev/testing/map";
+import { CENTER, servePins, showRegion } from "@dev/testing/map-screen";
+import { expectText, pressButton } from "@dev/testing/mural-screen";
+import { openPath, renderApp } from "@dev/testing/render";
+import { buildProfile } from "@dev/testing/social-factories";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { router } from "expo-router";
 import type { MuralSummary, Profile } from "@/lib/api/generated/types.gen";
-import { saveAction } from "@/lib/outbox/actions/save-action";
-import { enqueueWrite } from "@/lib/outbox/outbox";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
 
 const openProfile = (profile: Profile, murals: MuralSummary[] = []) => {
@@ -24,24 +24,20 @@ const openProfile = (profile: Profile, murals: MuralSummary[] = []) => {
   return renderApp(profile.is_own ? "/profile" : "/u/kobalt");
 };
 
-const pressButton = async (name: string | RegExp) => {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
-};
-
 const pressTab = async (name: string) => fireEvent.press(await screen.findByRole("tab", { name }));
-
-const expectText = async (text: string) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 beforeEach(() => signIn());
 
 describe("another user's profile", () => {
-  it("shows an artist's badge and how many works the viewer has seen", async () => {
-    await openProfile(
-      buildProfile({ is_artist: true }, { credited_count: 17, seen_credited_count: 5 }),
-    );
+  it("shows an artist's badge", async () => {
+    await openProfile(buildProfile({ is_artist: true }));
 
     await expectText("Artist");
+  });
+
+  it("shows how many credited works the viewer has seen", async () => {
+    await openProfile(buildProfile({}, { credited_count: 17, seen_credited_count: 5 }));
+
     await expectText("Seen 5 of 17");
   });
 
@@ -93,6 +89,22 @@ describe("another user's profile", () => {
     expect(JSON.stringify(getSourceData("murals"))).toContain("2.1953");
   });
 
+  it("fetches the viewport's pins when the murals exceed one page", async () => {
+    fakeApi.on("GET /users/:handle", buildProfile());
+    fakeApi.on("GET /users/:handle/murals", buildPage([buildMuralSummary()], "next"));
+    servePins([buildPinFeature(CENTER, { title: "Old wall" })]);
+    await openPath("/u/kobalt");
+    await pressTab("Map");
+    await loadMaps();
+
+    await showRegion(CENTER);
+
+    expect(fakeApi.getRequests("GET /murals/pins")).toMatchObject([
+      { query: { profile: "kobalt" } },
+    ]);
+    expect(await screen.findByLabelText("Pin: Old wall")).toBeOnTheScreen();
+  });
+
   it("blocks the user after a confirmation", async () => {
     const profile = buildProfile();
     fakeApi.on("PUT /blocks/:id", {});
@@ -137,26 +149,22 @@ describe("the own profile", () => {
     await expectText("Make it yours");
   });
 
-  it("removes a follower from the list while offline", async () => {
-    fakeApi.on("GET /users/walker/followers", buildPage([buildRelatedUser()]));
-    await renderApp("/u/walker/followers");
-    await pressButton("Remove follower Kobalt");
-    await setConnection({ isOnline: false });
+  it("stays available by link after its handle changes", async () => {
+    fakeApi.on(
+      "GET /users/walker",
+      buildProfile({ id: USER_ID, handle: "walker" }, { is_own: true }),
+    );
+    fakeApi.on("GET /users/:handle/murals", buildPage([]));
+    await openPath("/u/walker");
+    await pressButton("Edit profile");
+    fakeApi.on("PATCH /me", buildMe({ id: USER_ID, handle: "ona" }));
+    fakeApi.on("GET /users/walker", replyWithError(404, "not_found"));
+    fakeApi.on("GET /users/ona", buildProfile({ id: USER_ID, handle: "ona" }, { is_own: true }));
 
-    await pressButton("Remove follower");
+    await typeText("Handle", "ona");
+    await pressButton("Save");
 
-    await expectText("No followers to show");
-  });
-
-  it("unblocks a user while offline", async () => {
-    fakeApi.on("GET /blocks", buildPage([buildRelatedUser()]));
-    await renderApp("/blocked");
-    await pressButton("Unblock Kobalt");
-    await setConnection({ isOnline: false });
-
-    await pressButton("Unblock");
-
-    await expectText("Nobody is blocked");
+    await expectText("@ona");
   });
 
   it("still leads to Favourites when the profile fails to load", async () => {
@@ -174,58 +182,5 @@ describe("the own profile", () => {
     await pressButton("Reports queue");
 
     expect(app.getPathname()).toBe("/reports");
-  });
-
-  it("opens Favourites on Routes when only routes are saved", async () => {
-    fakeApi.on("GET /me/saved-murals", buildPage([]));
-    fakeApi.on("GET /me/saved-routes", buildPage([buildRouteSummary()]));
-
-    await renderApp("/favourites");
-
-    await expectText("Poblenou walls");
-  });
-
-  it("lists a mural saved offline in Favourites", async () => {
-    const mural = buildMuralSummary();
-    fakeApi.on("GET /me/saved-murals", buildPage([]));
-    await openProfile(buildProfile(), [mural]);
-    await screen.findByRole("button", { name: /La veïna/ });
-    await act(async () => router.push("/favourites"));
-    await expectText("Nothing saved yet");
-    await setConnection({ isOnline: false });
-
-    await act(() =>
-      enqueueWrite(saveAction, {
-        targetType: "mural",
-        targetId: mural.id,
-        title: mural.title,
-        isSaved: true,
-      }),
-    );
-
-    await expectText("La veïna");
-  });
-
-  it("shows each item's visibility and state in My content", async () => {
-    fakeApi.on(
-      "GET /me/murals",
-      buildPage([buildMuralSummary({ visibility: "private", status: "hidden" })]),
-    );
-
-    await renderApp("/my-content");
-
-    await expectText("Only me");
-    await expectText("Under review");
-  });
-
-  it("lists a pending upload in My content", async () => {
-    await setConnection({ isOnline: false });
-    const mural = { id: "pending", title: "Four roses", lat: 41.4, lng: 2.2 };
-    await act(async () => enqueueMural(mural, await buildLocalPhotos(1)));
-
-    await renderApp("/my-content");
-
-    await expectText("Four roses");
-    await expectText("1 change waiting to send");
   });
 });
