@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { listRoutes } from "@/lib/api/generated/sdk.gen";
 import { createAccount, startSession } from "../support/accounts";
+import { getButton } from "../support/buttons";
 import { API_URL } from "../support/environment";
 import { MODERATOR_EMAIL } from "../support/reports";
 import { findSampleMural } from "../support/sample-content";
@@ -37,6 +38,11 @@ defineScreenshots("reports queue", async ({ openApp, t, capture }) => {
   await expect(page.getByRole("group").first()).toBeVisible();
   await capture(page, "reports");
 
+  await page.context().setOffline(true);
+  await getButton(page, t("moderation.decisions.hide")).first().click();
+  await capture(page, "reports-hide-offline");
+  await page.context().setOffline(false);
+
   const [route] = (await listRoutes({ client: account.client })).data.results;
   const user = { ...account.me, display_name: "Cheap Prints", handle: "cheapprints" };
   const showQueue = async (results: object[]) => {
@@ -65,13 +71,22 @@ defineScreenshots("reports queue", async ({ openApp, t, capture }) => {
   await expect(page.getByText("Cheap Prints")).toBeVisible();
   await capture(page, "reports-user-and-route");
 
-  await page
-    .getByRole("button", { name: t("moderation.decisions.hide") })
-    .first()
-    .click();
+  await getButton(page, t("moderation.decisions.hide")).first().click();
   await capture(page, "reports-suspend");
 
   await showQueue([]);
   await expect(page.getByText(t("moderation.queue.emptyTitle"))).toBeVisible();
   await capture(page, "reports-empty");
+});
+
+defineScreenshots("reports queue while loading and failing", async ({ openApp, t, capture }) => {
+  const page = await openApp(`${API_URL}/health`, { account: await startSession(MODERATOR_EMAIL) });
+  await page.route(QUEUE_URL, () => undefined);
+  await page.goto("/reports");
+  await capture(page, "reports-loading");
+
+  await page.route(QUEUE_URL, (route) => route.fulfill({ status: 400, json: {} }));
+  await page.reload();
+  await expect(page.getByText(t("moderation.queue.loadError"))).toBeVisible();
+  await capture(page, "reports-error");
 });

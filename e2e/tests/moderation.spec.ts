@@ -1,9 +1,9 @@
-import { expect, type Page } from "@playwright/test";
-import { listMurals } from "@/lib/api/generated/sdk.gen";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { createAccount, startSession } from "../support/accounts";
 import { getExactButton } from "../support/buttons";
 import { createEmptyArea, publishMural } from "../support/content";
-import { test } from "../support/fixtures";
+import { API_URL } from "../support/environment";
+import { type OpenApp, test } from "../support/fixtures";
 import { swipeHorizontally } from "../support/gestures";
 import { MODERATOR_EMAIL, sendReport } from "../support/reports";
 
@@ -52,19 +52,55 @@ test("acceptance check 11: three reports move a mural from Map and Search to the
   await expect(card).toContainText("It is two streets away.");
 });
 
-test("a swipe to the right dismisses the reports and restores the mural", async ({ openApp }) => {
-  const owner = await createAccount();
-  const mural = await publishMural(owner);
+/** Publishes a mural, reports it `reportCount` times, and opens the queue at its card. */
+const openReportedMural = async (openApp: OpenApp, reportCount: number) => {
+  const mural = await publishMural(await createAccount());
   const report = { target_type: "mural", target_id: mural.id, reason: "offensive" } as const;
-  await Promise.all([1, 2, 3].map(() => sendReport(report)));
+  await Promise.all(Array.from({ length: reportCount }, () => sendReport(report)));
   const page = await openApp("/reports", { account: await startSession(MODERATOR_EMAIL) });
   const card = await scrollToCard(page, mural.title);
-  const box = await card.getByText("Offensive × 3").boundingBox();
+  const getGuestStatus = async () => (await fetch(`${API_URL}/murals/${mural.id}`)).status;
+  return { page, card, getGuestStatus };
+};
 
-  await swipeHorizontally(page, box?.y ?? 0, 40, 360);
+const swipeCard = async (card: Locator, startX: number, endX: number) => {
+  const box = await card.getByText("Offensive ×").boundingBox();
+  await swipeHorizontally(card.page(), box?.y ?? 0, startX, endX);
+};
 
-  await expect(page.getByText("Reports dismissed")).toBeVisible();
+test("a swipe to the right restores a hidden mural", async ({ openApp }) => {
+  const { card, getGuestStatus } = await openReportedMural(openApp, 3);
+
+  await swipeCard(card, 40, 360);
+
+  await expect.poll(getGuestStatus).toBe(200);
   await expect(card).toBeHidden();
-  const { data } = await listMurals({ client: owner.client, query: { q: mural.title } });
-  expect(data.results).toMatchObject([{ id: mural.id, status: "active" }]);
+});
+
+test("Dismiss restores a hidden mural", async ({ openApp }) => {
+  const { card, getGuestStatus } = await openReportedMural(openApp, 3);
+
+  await card.getByRole("button", { name: "Dismiss" }).click();
+
+  await expect.poll(getGuestStatus).toBe(200);
+  await expect(card).toBeHidden();
+});
+
+test("a swipe to the left hides a visible mural", async ({ openApp }) => {
+  const { card, getGuestStatus } = await openReportedMural(openApp, 1);
+
+  await swipeCard(card, 350, 30);
+
+  await expect.poll(getGuestStatus).toBe(404);
+  await expect(card).toBeHidden();
+});
+
+test("Hide hides a visible mural after a confirmation", async ({ openApp }) => {
+  const { page, card, getGuestStatus } = await openReportedMural(openApp, 1);
+
+  await card.getByRole("button", { name: "Hide" }).click();
+  await getExactButton(page, "Hide for everyone").click();
+
+  await expect.poll(getGuestStatus).toBe(404);
+  await expect(card).toBeHidden();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { QueueItem } from "@/lib/api/generated/types.gen";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { SwipeDecision } from "@/pages/moderation/components/queue-card/SwipeDecision";
+import { useCardStyles } from "@/pages/moderation/components/queue-card/useCardStyles";
 import { useDecision } from "@/pages/moderation/components/queue-card/useDecision";
 import { ReportSummary } from "@/pages/moderation/components/report-summary/ReportSummary";
 import { TargetPreview } from "@/pages/moderation/components/target-preview/TargetPreview";
@@ -12,12 +13,10 @@ import { Column } from "@/shared/ui/column/Column";
 import { Divider } from "@/shared/ui/divider/Divider";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
-import { borderWidth, radius, screenMargin, spacing } from "@/theme/scales";
-import { createThemedStyles } from "@/theme/themed-styles";
 
 export const QueueCard = ({ item }: { item: QueueItem }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useCardStyles();
   const { applyDecision, pendingDecision } = useDecision(item);
   const summary = joinDetails(
     t(`moderation.targets.${item.target_type}`),
@@ -27,7 +26,7 @@ export const QueueCard = ({ item }: { item: QueueItem }) => {
   return (
     <SwipeDecision onDecide={applyDecision} style={styles.margins}>
       <Column role="group" aria-label={summary} gap="md" style={styles.card}>
-        <Row shouldWrap justify="space-between">
+        <Row shouldWrap gap="xs" justify="space-between">
           <Text variant="label">{summary}</Text>
           <Text variant="label" color={item.is_hidden ? "warning" : "textTertiary"}>
             {t(item.is_hidden ? "moderation.queue.hidden" : "moderation.queue.visible")}
@@ -36,7 +35,7 @@ export const QueueCard = ({ item }: { item: QueueItem }) => {
         <TargetPreview item={item} />
         <Divider />
         <ReportSummary reports={item.reports} />
-        <Row align="stretch">
+        <Row shouldWrap align="stretch">
           <Button
             isFlexible
             icon={Check}
@@ -50,21 +49,10 @@ export const QueueCard = ({ item }: { item: QueueItem }) => {
             icon={EyeOff}
             label={t("moderation.decisions.hide")}
             isLoading={pendingDecision === "hide"}
-            onPress={() => applyDecision("hide")}
+            onPress={() => applyDecision("hide", { shouldConfirm: true })}
           />
         </Row>
       </Column>
     </SwipeDecision>
   );
 };
-
-const useStyles = createThemedStyles((colors) => ({
-  margins: { marginHorizontal: screenMargin, marginBottom: spacing.md },
-  card: {
-    padding: spacing.md,
-    borderWidth,
-    borderRadius: radius.control,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));

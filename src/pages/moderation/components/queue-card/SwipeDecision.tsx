@@ -14,7 +14,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { radius, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-// A decision has no undo, so a stray swipe must fall short.
+// Of the screen width. A decision has no undo, so an accidental swipe must stay below it.
 const THRESHOLD_FRACTION = 0.45;
 
 type SwipeDecisionProps = {

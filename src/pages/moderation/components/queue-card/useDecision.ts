@@ -26,13 +26,16 @@ const removeFromCachedQueue = (targetId: string) =>
     return { ...data, pages };
   });
 
-const confirmSuspension = (user: ReportedUser) =>
-  confirmAction({
-    title: i18n.t("moderation.suspension.title", { name: user.display_name }),
-    message: i18n.t("moderation.suspension.message"),
-    confirmLabel: i18n.t("moderation.suspension.confirm"),
+/** Hiding a reported `user` suspends the account. */
+const confirmHide = (user: ReportedUser | null) => {
+  const kind = user ? "suspension" : "hiding";
+  return confirmAction({
+    title: i18n.t(`moderation.${kind}.title`, { handle: user?.handle }),
+    message: i18n.t(`moderation.${kind}.message`),
+    confirmLabel: i18n.t(`moderation.${kind}.confirm`),
     isDestructive: true,
   });
+};
 
 /** Decisions bypass the outbox: a late one could overrule another moderator's. */
 export const useDecision = ({ target_type, target_id, user }: QueueItem) => {
@@ -52,10 +55,16 @@ export const useDecision = ({ target_type, target_id, user }: QueueItem) => {
     },
   });
 
-  /** Resolves once the decision has been applied, has failed or was cancelled. */
-  const applyDecision = async (decision: Decision): Promise<void> => {
+  /**
+   * Resolves once the decision has been applied, has failed or was cancelled. A suspension is
+   * confirmed even without `shouldConfirm`.
+   */
+  const applyDecision = async (
+    decision: Decision,
+    { shouldConfirm = false } = {},
+  ): Promise<void> => {
     if (mutation.isPending) return;
-    if (decision === "hide" && user && !(await confirmSuspension(user))) return;
+    if (decision === "hide" && (shouldConfirm || user) && !(await confirmHide(user))) return;
     // onError reports the failure.
     await mutation.mutateAsync(decision).catch(() => undefined);
   };

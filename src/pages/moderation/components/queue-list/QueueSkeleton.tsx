@@ -1,13 +1,26 @@
-import { StyleSheet } from "react-native";
+import { useCardStyles } from "@/pages/moderation/components/queue-card/useCardStyles";
 import { Column } from "@/shared/ui/column/Column";
+import { Row } from "@/shared/ui/row/Row";
 import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
-import { screenMargin } from "@/theme/scales";
+import { controlHeight } from "@/theme/scales";
 
-export const QueueSkeleton = () => (
-  <Column gap="md" style={styles.cards}>
-    <Skeleton height={232} />
-    <Skeleton height={232} />
-  </Column>
-);
+const TITLE_WIDTHS = ["70%", "50%"] as const;
 
-const styles = StyleSheet.create({ cards: { paddingHorizontal: screenMargin } });
+export const QueueSkeleton = () => {
+  const styles = useCardStyles();
+
+  return TITLE_WIDTHS.map((width) => (
+    <Column key={width} gap="md" style={[styles.card, styles.margins]}>
+      <Skeleton width="40%" height={12} />
+      <Row gap="md" align="flex-start">
+        <Skeleton width={104} height={104} />
+        <Column gap="md" isFlexible>
+          <Skeleton width={width} height={18} />
+          <Skeleton width="80%" height={12} />
+        </Column>
+      </Row>
+      <Skeleton width="35%" height={controlHeight.chip} />
+      <Skeleton height={controlHeight.regular} />
+    </Column>
+  ));
+};
