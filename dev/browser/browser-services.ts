@@ -21,6 +21,7 @@ export const browserServices = {
   offlineMaps: createMemoryOfflineMaps(),
   DatePicker: BrowserDatePicker,
   mapRenderer: browserMapRenderer,
+  compass: { watchHeading: () => () => {} },
   shareSheet: browserShareSheet,
   systemSettings: browserSystemSettings,
 } satisfies Partial<Services>;

@@ -1,4 +1,5 @@
 import { createDataFakes } from "@dev/testing/data-layer";
+import { phoneCompass } from "@/services/compass/phone-compass";
 import { PhoneDatePicker } from "@/services/date-picker/PhoneDatePicker";
 import { phoneMapRenderer } from "@/services/map-renderer/phone-map-renderer";
 import type { Services } from "@/services/types";
@@ -8,6 +9,7 @@ export const createFakeServices = (): Services => ({
   ...createDataFakes(),
   DatePicker: PhoneDatePicker,
   mapRenderer: phoneMapRenderer,
+  compass: phoneCompass,
   shareSheet: {
     shareLink: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),

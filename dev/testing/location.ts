@@ -22,8 +22,14 @@ export const setDevicePosition = (position: Coordinates | null): void => {
   for (const [, reportFix] of mocks.watchPositionAsync.mock.calls) reportFix(fix);
 };
 
+export const setDeviceHeading = (trueHeading: number, magHeading = trueHeading): void => {
+  for (const [reportHeading] of jest.mocked(Location.watchHeadingAsync).mock.calls) {
+    reportHeading({ trueHeading, magHeading, accuracy: 3 });
+  }
+};
+
 export const resetLocation = (): void => {
   setDevicePosition(null);
-  useLastAreaStore.setState({ area: null });
+  useLastAreaStore.setState({ area: null, visibleArea: null });
   useLocationStore.setState(useLocationStore.getInitialState());
 };

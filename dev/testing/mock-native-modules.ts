@@ -27,6 +27,7 @@ jest.mock("expo-location", () => ({
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(async () => ({ remove: () => {} })),
 }));
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,

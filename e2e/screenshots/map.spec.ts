@@ -51,10 +51,39 @@ defineScreenshots("map without murals", async ({ openApp, t, capture }) => {
   await expect(page.getByText(t("map.empty.title"))).toBeVisible();
   await capture(page, "map-empty");
 
-  await page.route("**/murals/pins*", (route) => route.fulfill({ status: 500 }));
+  const routesChip = page.getByRole("button", { name: t("map.routes"), exact: true });
+  await routesChip.click();
+  await expect(page.getByText(t("map.noRoutes.title"))).toBeVisible();
+  await capture(page, "map-routes-empty");
+
+  await routesChip.click();
   await page.getByRole("button", { name: "#" }).first().click();
+  await expect(page.getByText(t("map.noMatch.title"))).toBeVisible();
+  await capture(page, "map-no-match");
+
+  await page.route("**/murals/pins*", (route) => route.fulfill({ status: 500 }));
+  await page.getByRole("button", { name: "#" }).nth(1).click();
   await expect(page.getByText(t("map.error.murals"))).toBeVisible();
   await capture(page, "map-error");
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t("map.offline.title"))).toBeVisible();
+  await capture(page, "map-offline-empty");
+});
+
+defineScreenshots("map placeholders", async ({ openApp, t, capture }) => {
+  const url = buildMapUrl(POBLENOU, 12.5);
+  const page = await openApp(url);
+  await page.route("**/map/styles/*", (route) => route.abort());
+  await page.goto(url);
+  await expect(page.getByRole("group", { name: t("map.muralsInView") })).toBeVisible();
+  await capture(page, "map-without-basemap");
+
+  await page.unrouteAll();
+  await page.route("**/murals/pins*", () => undefined);
+  await page.goto(buildMapUrl(createEmptyArea(), 15));
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await capture(page, "map-loading");
 });
 
 defineScreenshots("map with murals at one point", async ({ openApp, t, capture }) => {

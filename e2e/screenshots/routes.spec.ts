@@ -41,7 +41,13 @@ defineScreenshots("route detail", async ({ openApp, t, capture }) => {
   await expect(page.getByRole("heading", { name: route.title })).toBeVisible();
   await capture(page, "route");
 
+  await page.context().setOffline(true);
+  await capture(page, "route-offline");
+
+  await page.context().setOffline(false);
   await pressButton(page, t("route.detail.expandMap"));
+  await capture(page, "route-map");
+
   await pressButton(page, t("common.more"));
   await capture(page, "route-menu");
 
@@ -149,6 +155,24 @@ defineScreenshots("route builder", async ({ openApp, t, capture }) => {
   await pressButton(page, t("route.form.publish"));
   await expect(page.getByText(t("offline.status.offline"))).toBeVisible();
   await capture(page, "route-pending");
+
+  await page.route(`${API_URL}/routes`, (request) =>
+    request.fulfill({ status: 400, json: { code: "stop_not_found" } }),
+  );
+  await page.context().setOffline(false);
+  await expect(page.getByRole("button", { name: t("common.discard") })).toBeVisible();
+  await capture(page, "route-refused");
+});
+
+defineScreenshots("route builder without favourites", async ({ openApp, t, capture }) => {
+  const page = await openApp("/route-builder", { account: await createAccount() });
+  await pressButton(page, t("route.builder.fromFavourites"));
+  await expect(page.getByText(t("route.picker.noFavouritesMessage"))).toBeVisible();
+  await capture(page, "route-builder-favourites-empty");
+
+  await pressButton(page, t("route.picker.useMap"));
+  await expect(page.getByText(t("route.picker.mapHint"))).toBeVisible();
+  await capture(page, "route-builder-map-empty");
 });
 
 defineScreenshots("add to route", async ({ openApp, t, capture }) => {
@@ -177,4 +201,13 @@ defineScreenshots("walk from here", async ({ openApp, t, capture }) => {
   await pressButton(page, t("walk.plan.walkThere"));
   await expect(page.getByText(t("walk.plan.totalTime"))).toBeVisible();
   await capture(page, "walk-plan");
+
+  await pressButton(page, t("route.detail.startWalk"));
+  await pressButton(page, t("walk.markVisited"));
+  await capture(page, "walk-generated");
+
+  await page.goto(`/walk-from-here?lat=${lat}&lng=${lng}`);
+  await expect(page.getByText(t("route.detail.continueWalk"))).toBeVisible();
+  await page.context().setOffline(true);
+  await capture(page, "walk-options-offline");
 });

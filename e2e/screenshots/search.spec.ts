@@ -33,6 +33,7 @@ defineScreenshots("search results", async ({ openApp, t, capture }) => {
   await openTab(t("search.tabs.tags"));
   await capture(page, "search-tags");
   await openTab(t("search.tabs.artists"));
+  await capture(page, "search-artists-all");
   await field.fill("l");
   await capture(page, "search-artists");
 });
@@ -65,5 +66,6 @@ defineScreenshots("works", async ({ openApp, t, capture }) => {
   await page.locator(".maplibregl-marker").getByRole("button").first().click();
   await capture(page, "works-map");
 
+  await capture(await openApp("/works?tag=el%20poblenou"), "works-place");
   await capture(await openApp("/works?tag=submarine"), "works-empty");
 });

@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
-import { getRoute, listSeenMurals, setSave } from "@/lib/api/generated/sdk.gen";
+import {
+  createFollow,
+  getRoute,
+  listSeenMurals,
+  setSave,
+  updateRoute,
+} from "@/lib/api/generated/sdk.gen";
 import type { CreateMuralRequest } from "@/lib/api/generated/types.gen";
 import { colorsByScheme } from "@/theme/colors";
 import { type Account, createAccount } from "../support/accounts";
@@ -140,6 +146,24 @@ test("dragging a stop reorders a route", async ({ openApp }) => {
 
   const { stops } = await fetchOpenRoute(page, account);
   expect(stops.map(({ title }) => title)).toEqual(["Bravo", "Charlie", "Alpha"]);
+});
+
+test("a follower is told of a route's change once", async ({ openApp }) => {
+  const [owner, account] = await Promise.all([createAccount(), createAccount()]);
+  const route = await publishRoute(owner, await publishMurals(owner, 2, createEmptyArea()));
+  const path = { route_id: route.id };
+  await createFollow({
+    client: account.client,
+    body: { id: randomUUID(), target_type: "route", target_id: route.id },
+  });
+  await updateRoute({ client: owner.client, path, body: { title: "Renamed" } });
+
+  const page = await openApp(`/r/${route.id}`, { account });
+
+  await expect(getVisibleText(page, /^Changed since/)).toBeVisible();
+  await expect
+    .poll(async () => (await getRoute({ client: account.client, path })).data.has_changed)
+    .toBe(false);
 });
 
 test("a generated walk is shortened, walked and saved as a route", async ({ openApp }) => {

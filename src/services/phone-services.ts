@@ -1,3 +1,4 @@
+import { phoneCompass } from "@/services/compass/phone-compass";
 import { phoneConnectivity } from "@/services/connectivity/phone-connectivity";
 import { PhoneDatePicker } from "@/services/date-picker/PhoneDatePicker";
 import { createPhoneFileStorage } from "@/services/file-storage/phone-file-storage";
@@ -24,6 +25,7 @@ export const phoneServices: Omit<Services, "crashReporter" | "signInProviders"> 
   offlineMaps: mapLibreOfflineMaps,
   DatePicker: PhoneDatePicker,
   mapRenderer: phoneMapRenderer,
+  compass: phoneCompass,
   shareSheet: phoneShareSheet,
   systemSettings: phoneSystemSettings,
 };

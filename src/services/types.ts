@@ -1,3 +1,4 @@
+import type { Compass } from "@/services/compass/types";
 import type { Connectivity } from "@/services/connectivity/types";
 import type { CrashReporter } from "@/services/crash-reporter/types";
 import type { DatePicker } from "@/services/date-picker/types";
@@ -27,6 +28,7 @@ export type Services = {
   offlineMaps: OfflineMaps;
   DatePicker: DatePicker;
   mapRenderer: MapRenderer;
+  compass: Compass;
   shareSheet: ShareSheet;
   systemSettings: SystemSettings;
   crashReporter: CrashReporter;

@@ -2,13 +2,22 @@ import { getMuralOptions, getRouteQueryKey } from "@/lib/api/generated/@tanstack
 import type { MuralSummary, RouteDetail } from "@/lib/api/generated/types.gen";
 import { loadPhoto, type PhotoTier } from "@/lib/cache/photo-cache";
 import { queryClient } from "@/lib/cache/query-client";
-import { type Bounds, calculateBounds } from "@/lib/geo/coordinates";
+import { type Bounds, type Coordinates, calculateBounds } from "@/lib/geo/coordinates";
 import { useConnectionStore } from "@/lib/network/connection-store";
 import type { MapPack } from "@/services/offline-maps/types";
 import { getServices } from "@/services/provider";
 
 /** `without_map`: the line and pins draw, but the basemap needs a connection. */
 export type OfflineRouteStatus = "storing" | "ready" | "without_map" | "unavailable";
+
+/** A route, or a generated walk, which starts at `origin`. */
+export type OfflineRoute = Pick<RouteDetail, "id" | "stops"> & {
+  is_saved?: boolean;
+  origin?: Coordinates;
+};
+
+/** There is one generated walk at a time: starting another replaces it, its progress and its map. */
+export const GENERATED_WALK_ID = "generated";
 
 // About 500 m, enough for the streets that the line takes between the stops.
 const MAP_MARGIN_DEGREES = 0.006;
@@ -21,8 +30,8 @@ const getCanPrefetch = () => {
 const getIsFulfilled = async (promises: Promise<unknown>[]) =>
   (await Promise.allSettled(promises)).every(({ status }) => status === "fulfilled");
 
-const describePacks = ({ id, stops }: RouteDetail, styleUrls: string[]): MapPack[] => {
-  const [west, south, east, north] = calculateBounds(stops);
+const describePacks = ({ id, stops, origin }: OfflineRoute, styleUrls: string[]): MapPack[] => {
+  const [west, south, east, north] = calculateBounds(origin ? [origin, ...stops] : stops);
   const margin = MAP_MARGIN_DEGREES;
   const bounds: Bounds = [west - margin, south - margin, east + margin, north + margin];
   return styleUrls.map((styleUrl) => ({ name: `${id} ${bounds} ${styleUrl}`, styleUrl, bounds }));
@@ -36,12 +45,13 @@ const removeUnusedPacks = async (routeId: string, currentPacks: MapPack[]): Prom
     const isUsed =
       packRouteId === routeId
         ? currentPacks.some((pack) => pack.name === name)
-        : queryClient.getQueryData(getRouteQueryKey({ path: { route_id: packRouteId } }));
+        : packRouteId === GENERATED_WALK_ID ||
+          queryClient.getQueryData(getRouteQueryKey({ path: { route_id: packRouteId } }));
     if (!isUsed) await offlineMaps.remove(name);
   }
 };
 
-const storeMap = async (route: RouteDetail, styleUrls: string[]): Promise<boolean> => {
+const storeMap = async (route: OfflineRoute, styleUrls: string[]): Promise<boolean> => {
   const { offlineMaps } = getServices();
   const packs = describePacks(route, styleUrls);
   if (getCanPrefetch() && (await getIsFulfilled(packs.map(offlineMaps.download)))) {
@@ -72,7 +82,7 @@ const prefetchStops = async (stops: readonly MuralSummary[], tier: PhotoTier): P
 
 /** Stores what a walk needs. On cellular it downloads only the stops' thumbnails. */
 export const storeRouteOffline = async (
-  route: RouteDetail,
+  route: OfflineRoute,
   styleUrls: string[],
 ): Promise<OfflineRouteStatus> => {
   if (route.stops.length === 0) return "unavailable";

@@ -9,9 +9,11 @@ import { queryClient } from "@/lib/cache/query-client";
 import { persistQueries, restoreQueries } from "@/lib/cache/query-persistence";
 import { useConnectionStore } from "@/lib/network/connection-store";
 import { subscribeToResume } from "@/lib/network/subscribe-to-resume";
+import { enqueueGuestVisits } from "@/lib/outbox/guest-visits";
 import { readStoredWrites, resumeWrites } from "@/lib/outbox/load-outbox";
 import { flushOutbox } from "@/lib/outbox/outbox";
 import { unloadWrites } from "@/lib/outbox/outbox-sender";
+import { reportStorageFull } from "@/lib/storage/storage-errors";
 import { getServices } from "@/services/provider";
 
 let startup: Promise<void> | undefined;
@@ -30,11 +32,12 @@ const trackFocus = () => {
   return () => subscription.remove();
 };
 
-const handleUserChange = (_userId: string | null, previousUserId: string | null) => {
+const handleUserChange = (userId: string | null, previousUserId: string | null) => {
   unloadWrites();
   // A guest's cache is public, so it stays on screen while it reloads for the user.
   if (previousUserId) clearViewerCache();
   else void queryClient.invalidateQueries();
+  if (userId) enqueueGuestVisits().catch(reportStorageFull);
 };
 
 const restoreAndSubscribe = async (): Promise<void> => {

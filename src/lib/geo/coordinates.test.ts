@@ -3,6 +3,7 @@ import {
   calculateBearing,
   calculateBounds,
   calculateDistance,
+  calculateRotation,
   fromLngLat,
   isInBounds,
 } from "@/lib/geo/coordinates";
@@ -51,4 +52,12 @@ it.each([
 
 it("wraps a longitude past the antimeridian", () => {
   expect(fromLngLat([181, 10])).toEqual({ lat: 10, lng: -179 });
+});
+
+it.each([
+  [350, 10, 20],
+  [10, 350, -20],
+  [725, 0, -5],
+])("rotates from %d to %d degrees by %d", (from, to, expected) => {
+  expect(calculateRotation(from, to)).toBe(expected);
 });

@@ -31,6 +31,10 @@ export const calculateBearing = (from: Coordinates, to: Coordinates): number => 
   return ((radians * 180) / Math.PI + 360) % 360;
 };
 
+/** The shorter rotation from the angle `from` to `to`, in degrees within [-180, 180]. */
+export const calculateRotation = (from: number, to: number): number =>
+  to - from - 360 * Math.round((to - from) / 360);
+
 /** The smallest bounds around `points`, which must not be empty. */
 export const calculateBounds = (points: Coordinates[]): Bounds => {
   const lats = points.map(({ lat }) => lat);

@@ -1,10 +1,7 @@
 import { useShallow } from "zustand/react/shallow";
 import type { Coordinates } from "@/lib/geo/coordinates";
-import { type Area, DEFAULT_AREA, useLastAreaStore } from "@/lib/geo/last-area-store";
+import { selectMapArea, useLastAreaStore } from "@/lib/geo/last-area-store";
 import { useLocationStore } from "@/lib/geo/user-location";
-
-const selectOrigin = (position: Coordinates | null, area: Area | null): Coordinates =>
-  position ?? (area ?? DEFAULT_AREA).center;
 
 // Four decimals are 11 m, so GPS jitter rarely changes a query key.
 const roundCoordinates = ({ lat, lng }: Coordinates): Coordinates => ({
@@ -14,7 +11,7 @@ const roundCoordinates = ({ lat, lng }: Coordinates): Coordinates => ({
 
 /** The point that distances are measured from: the user's position, or else the map's centre. */
 export const getDistanceOrigin = (): Coordinates =>
-  selectOrigin(useLocationStore.getState().position, useLastAreaStore.getState().area);
+  useLocationStore.getState().position ?? selectMapArea(useLastAreaStore.getState()).center;
 
 /** Subscribes to the distance origin, rounded for use in a query key. */
 export const useDistanceOrigin = (): { origin: Coordinates; isUserPosition: boolean } => {
@@ -22,7 +19,7 @@ export const useDistanceOrigin = (): { origin: Coordinates; isUserPosition: bool
     useShallow((state) => state.position && roundCoordinates(state.position)),
   );
   const origin = useLastAreaStore(
-    useShallow(({ area }) => roundCoordinates(selectOrigin(position, area))),
+    useShallow((state) => position ?? roundCoordinates(selectMapArea(state).center)),
   );
   return { origin, isUserPosition: position !== null };
 };

@@ -1,6 +1,7 @@
 import * as Location from "expo-location";
 import { create } from "zustand";
 import type { Coordinates } from "@/lib/geo/coordinates";
+import { resolveWithin } from "@/lib/geo/resolve-within";
 
 type LocationState = {
   /** `unknown` lasts until the first check, which asks the user nothing. */
@@ -30,12 +31,10 @@ const storePermission = ({ status, granted }: Location.LocationPermissionRespons
 
 /** Resolves to `null` if location services are off, or no fix arrives within `FIX_TIMEOUT_MS`. */
 const fetchFix = () =>
-  new Promise<Location.LocationObject | null>((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+  resolveWithin(
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    FIX_TIMEOUT_MS,
+  );
 
 /** Reads the permission and the system's last fix, without asking the user. */
 export const refreshUserLocation = async (): Promise<void> => {

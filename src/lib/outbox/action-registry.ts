@@ -19,6 +19,7 @@ import {
   addRouteStopAction,
   createRouteAction,
   deleteRouteAction,
+  markRouteSeenAction,
   updateRouteAction,
 } from "@/lib/outbox/actions/route-actions";
 import { saveAction } from "@/lib/outbox/actions/save-action";
@@ -47,6 +48,7 @@ export const OUTBOX_ACTIONS: OutboxAction[] = [
   addRouteStopAction,
   createRouteAction,
   deleteRouteAction,
+  markRouteSeenAction,
   sightingAction,
   updateRouteAction,
   // Reactions

@@ -2,6 +2,7 @@ import { getMeOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import { getUserId } from "@/lib/auth/session-store";
 import { queryClient } from "@/lib/cache/query-client";
 import { DEFAULT_AREA, useLastAreaStore } from "@/lib/geo/last-area-store";
+import { resolveWithin } from "@/lib/geo/resolve-within";
 import {
   refreshUserLocation,
   requestUserPosition,
@@ -12,17 +13,14 @@ import { type MapCamera, ZOOM } from "@/shared/map/camera";
 /** How long the map waits for a first fix or for the account before it opens elsewhere. */
 const LOOKUP_TIMEOUT_MS = 1500;
 
-const limitWait = <Value>(lookup: Promise<Value>) =>
-  new Promise<Value | null>((resolve) => {
-    const timer = setTimeout(() => resolve(null), LOOKUP_TIMEOUT_MS);
-    lookup.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
-
 const findUserArea = async () => {
   await refreshUserLocation();
   const { permission, position } = useLocationStore.getState();
   const center =
-    position ?? (permission === "granted" ? await limitWait(requestUserPosition()) : null);
+    position ??
+    (permission === "granted"
+      ? await resolveWithin(requestUserPosition(), LOOKUP_TIMEOUT_MS)
+      : null);
   return center && { center, zoom: ZOOM.neighbourhood };
 };
 
@@ -32,7 +30,9 @@ const findLastArea = async () => {
 };
 
 const findHomeArea = async () => {
-  const me = getUserId() ? await limitWait(queryClient.ensureQueryData(getMeOptions())) : null;
+  const me = getUserId()
+    ? await resolveWithin(queryClient.ensureQueryData(getMeOptions()), LOOKUP_TIMEOUT_MS)
+    : null;
   if (me?.home_lat == null || me.home_lng === null) return null;
   return { center: { lat: me.home_lat, lng: me.home_lng }, zoom: ZOOM.city };
 };

@@ -8,17 +8,17 @@ import { resetFilters, setMapSubject, useFilterStore } from "@/shared/filters/fi
 import type { SearchSubject } from "@/shared/filters/search-subject";
 import { fitCamera, type MapCamera } from "@/shared/map/camera";
 
-const FRAME_RADIUS_METERS = 25_000;
+const FIT_RADIUS_METERS = 25_000;
 
 export const getNearestMuralsOptions = (parameters: MuralParameters) =>
   listMuralsOptions({ query: { ...parameters, sort: "nearest" } });
 
-/** Frames the first of `positions` and those in its city. One abroad would zoom out too far. */
-export const frameNearest = (positions: Coordinates[]): MapCamera | null => {
+/** Fits the first of `positions` and those in its city. One abroad would zoom out too far. */
+export const fitNearest = (positions: Coordinates[]): MapCamera | null => {
   const [nearest] = positions;
   if (!nearest) return null;
   return fitCamera(
-    positions.filter((position) => calculateDistance(nearest, position) <= FRAME_RADIUS_METERS),
+    positions.filter((position) => calculateDistance(nearest, position) <= FIT_RADIUS_METERS),
   );
 };
 
@@ -34,7 +34,7 @@ export const showSearchOnMap = async (subject: SearchSubject | null, origin: Coo
   const parameters = buildMuralParameters(useFilterStore.getState().filters, origin, subject);
   const page = await queryClient.fetchQuery(getNearestMuralsOptions(parameters)).catch(() => null);
   setMapSubject(subject);
-  openMap(frameNearest(page?.results ?? []));
+  openMap(fitNearest(page?.results ?? []));
 };
 
 /** Moves the map to `place`, and drops a distance filter that would leave it without pins. */

@@ -2,6 +2,7 @@ import { Marker, ViewAnnotation, type ViewAnnotationRef } from "@maplibre/maplib
 import { useEffect, useRef } from "react";
 import { Platform, View } from "react-native";
 import type { RendererMarkerProps } from "@/services/map-renderer/types";
+import { useTransientSelection } from "@/services/map-renderer/useTransientSelection";
 
 export const PhoneMarker = ({
   label,
@@ -12,6 +13,7 @@ export const PhoneMarker = ({
   ...placement
 }: RendererMarkerProps) => {
   const annotationRef = useRef<ViewAnnotationRef>(null);
+  const { isSelected, selectMarker } = useTransientSelection();
 
   useEffect(() => annotationRef.current?.refresh());
 
@@ -44,9 +46,11 @@ export const PhoneMarker = ({
       key={Platform.OS === "android" ? zIndex : undefined}
       {...placement}
       style={{ zIndex }}
+      selected={isSelected}
       onPress={(event) => {
         // The event would otherwise bubble to the map's onPress.
         event?.stopPropagation();
+        selectMarker();
         onPress?.();
       }}
     >

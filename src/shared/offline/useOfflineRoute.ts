@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import type { RouteDetail } from "@/lib/api/generated/types.gen";
-import { type OfflineRouteStatus, storeRouteOffline } from "@/lib/cache/offline-routes";
+import {
+  type OfflineRoute,
+  type OfflineRouteStatus,
+  storeRouteOffline,
+} from "@/lib/cache/offline-routes";
 import { useConnectionStore } from "@/lib/network/connection-store";
 import { getOfflineStyleUrls } from "@/shared/offline/offline-style-urls";
 
 /** Stores a route for offline use, again whenever its stops or the connection change. */
-export const useOfflineRoute = (route: RouteDetail): OfflineRouteStatus => {
+export const useOfflineRoute = (route: OfflineRoute): OfflineRouteStatus => {
   const { isOnline, isCellular } = useConnectionStore();
   const [status, setStatus] = useState<OfflineRouteStatus>("storing");
   const storeRoute = useEffectEvent(() => storeRouteOffline(route, getOfflineStyleUrls()));

@@ -1,6 +1,12 @@
 import { isNotFoundError } from "@/lib/api/errors";
 import { getRouteQueryKey } from "@/lib/api/generated/@tanstack/react-query.gen";
-import { addRouteStop, createRoute, deleteRoute, updateRoute } from "@/lib/api/generated/sdk.gen";
+import {
+  addRouteStop,
+  createRoute,
+  deleteRoute,
+  markRouteSeen,
+  updateRoute,
+} from "@/lib/api/generated/sdk.gen";
 import type { MuralSummary, RouteDetail } from "@/lib/api/generated/types.gen";
 import { queryClient } from "@/lib/cache/query-client";
 import {
@@ -111,4 +117,15 @@ export const deleteRouteAction: OutboxAction<RoutePayload> = {
     invalidateOperations("getProfile", "listFeed");
   },
   describe: ({ title }, t) => ({ label: t("route.actions.delete"), subject: title }),
+};
+
+/** `updatedAt` is the `updated_at` of the route that the follower has seen. */
+export const markRouteSeenAction: OutboxAction<RoutePayload & { updatedAt: string }> = {
+  name: "mark_route_seen",
+  kind: "toggle",
+  getEntityKey: ({ routeId }) => `route-seen:${routeId}`,
+  send: ({ routeId, updatedAt }) =>
+    markRouteSeen({ path: { route_id: routeId }, body: { updated_at: updatedAt } }),
+  onSuccess: (_response, { routeId }) => patchCachedEntity(routeId, { has_changed: false }),
+  describe: ({ title }, t) => ({ label: t("route.actions.markSeen"), subject: title }),
 };

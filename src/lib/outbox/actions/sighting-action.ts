@@ -4,7 +4,7 @@ import { invalidateOperations, patchCachedEntity } from "@/lib/cache/update-cach
 import type { OutboxAction } from "@/lib/outbox/outbox-types";
 
 /** A `state` of null withdraws the user's sighting. */
-type SightingPayload = {
+export type SightingPayload = {
   muralId: string;
   title: string;
   state: SightingState | null;

@@ -16,8 +16,8 @@ const GUEST_ID = "guest";
 
 const getKey = (name: string) => getUserStorageKey(getUserId() ?? GUEST_ID, name);
 
-/** A guest who signs in during a walk keeps it. */
-const adoptGuestRecord = async (name: string): Promise<void> => {
+/** Moves the guest's record `name` to the signed-in user, so that a walk survives sign-in. */
+const migrateGuestRecord = async (name: string): Promise<void> => {
   const guestKey = getUserStorageKey(GUEST_ID, name);
   const text = getUserId() && (await AsyncStorage.getItem(guestKey));
   if (!text) return;
@@ -28,7 +28,7 @@ const adoptGuestRecord = async (name: string): Promise<void> => {
 export const defineRecord = <Value>(name: string, version: number): StoredRecord<Value> => ({
   name,
   read: async () => {
-    await adoptGuestRecord(name).catch(reportStorageFull);
+    await migrateGuestRecord(name).catch(reportStorageFull);
     const text = await AsyncStorage.getItem(getKey(name)).catch(() => "");
     if (text === null) return null;
     const record = parseRecord<Value>(version, text);

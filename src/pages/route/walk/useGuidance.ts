@@ -11,22 +11,22 @@ const ARRIVAL_RADIUS_METERS = 30;
 
 export type Guidance = { distanceM: number; bearing: number; hasArrived: boolean };
 
-/** Where `stop` lies from the user, or null without a position. It cues each arrival once. */
+/** Where `stop` lies from the user, or null without a position. It announces each arrival once. */
 export const useGuidance = (stop: MuralSummary): Guidance | null => {
   const { t } = useTranslation();
   const position = useLocationStore((state) => state.position);
   const distanceM = position ? calculateDistance(position, stop) : Number.POSITIVE_INFINITY;
   const hasArrived = distanceM <= ARRIVAL_RADIUS_METERS;
-  const cuedStopIdRef = useRef<string>(null);
+  const announcedStopIdRef = useRef<string>(null);
 
-  const playCue = useEffectEvent(() => {
+  const announceArrival = useEffectEvent(() => {
     playHaptic("success");
     AccessibilityInfo.announceForAccessibility(t("walk.arrivedAt", { title: stop.title }));
   });
   useEffect(() => {
-    if (!hasArrived || cuedStopIdRef.current === stop.id) return;
-    cuedStopIdRef.current = stop.id;
-    playCue();
+    if (!hasArrived || announcedStopIdRef.current === stop.id) return;
+    announcedStopIdRef.current = stop.id;
+    announceArrival();
   }, [hasArrived, stop.id]);
 
   return position && { distanceM, bearing: calculateBearing(position, stop), hasArrived };

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { getUserId } from "@/lib/auth/session-store";
+import { removeGuestVisit, storeGuestVisit } from "@/lib/outbox/guest-visits";
 import { enqueueSighting } from "@/lib/outbox/sightings";
 import { useStoredRecord } from "@/pages/route/storage/useStoredRecord";
 import type { Walk } from "@/pages/route/walk/walk";
@@ -17,17 +18,19 @@ import {
 export type WalkSession = ReturnType<typeof useWalkSession>;
 
 const sendSighting = (stop: MuralSummary, { outcome }: WalkStep): void => {
-  if (outcome === "skipped" || !getUserId()) return;
-  enqueueSighting(stop, outcome === "visited" ? "seen" : "gone");
+  if (outcome === "skipped") return;
+  if (getUserId()) enqueueSighting(stop, outcome === "visited" ? "seen" : "gone");
+  else if (outcome === "visited") void storeGuestVisit(stop);
 };
 
 const revertSighting = (stop: MuralSummary, { outcome, wasSeen }: WalkStep): void => {
-  if (outcome === "skipped" || !getUserId()) return;
-  if (!wasSeen) enqueueSighting(stop, null);
+  if (outcome === "skipped") return;
+  if (!getUserId()) void removeGuestVisit(stop.id);
+  else if (!wasSeen) enqueueSighting(stop, null);
   else if (outcome === "gone") enqueueSighting(stop, "seen");
 };
 
-/** A walk's stored progress and the actions that change it. A guest's visits stay on the phone. */
+/** A walk's stored progress and the actions that change it. */
 export const useWalkSession = (walk: Walk) => {
   const [storedProgress, storeProgress] = useStoredRecord(defineProgressRecord(walk.id));
   const [emptyProgress] = useState(createProgress);
@@ -61,6 +64,6 @@ export const useWalkSession = (walk: Walk) => {
           stops.map(({ id }) => id),
         ),
       ),
-    restart: () => storeProgress(createProgress()),
+    restartWalk: () => storeProgress(createProgress()),
   };
 };

@@ -1,17 +1,20 @@
-import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { subscribeToUserChange } from "@/lib/auth/session-store";
 import { type RecentSearch, useRecentSearches } from "@/pages/search/hooks/useRecentSearches";
+import { clearLinkParams } from "@/shared/filters/clear-link-params";
 import { SEARCH_TABS, type SearchTab } from "@/shared/filters/filters";
+
+type SearchLink = { tab?: string; focus?: string };
 
 const DEBOUNCE_DELAY_MS = 300;
 
 /** The field's `text`, the debounced `query` and the tab. Links may pass `tab` and `focus`. */
 export const useSearchInput = () => {
   const navigation = useNavigation();
-  const link = useLocalSearchParams<{ tab?: string; focus?: string }>();
+  const link = useLocalSearchParams<SearchLink>();
   const recentSearches = useRecentSearches();
   const { addSearch } = recentSearches;
   const inputRef = useRef<TextInput>(null);
@@ -42,8 +45,7 @@ export const useSearchInput = () => {
     if (!link.tab && !link.focus) return;
     setTab((currentTab) => SEARCH_TABS.find((name) => name === link.tab) ?? currentTab);
     if (link.focus) inputRef.current?.focus();
-    // Removing the parameters lets the same link work again.
-    router.setParams({ tab: undefined, focus: undefined });
+    clearLinkParams(["tab", "focus"]);
   }, [link.tab, link.focus]);
 
   useEffect(

@@ -22,7 +22,7 @@ export const FilterSheet = ({ names, onClose }: FilterSheetProps) => {
   }, [isGuestPromptOpen, onClose]);
 
   const footer = (
-    <Row>
+    <Row shouldWrap>
       <Button
         isFlexible
         label={t("common.clear")}

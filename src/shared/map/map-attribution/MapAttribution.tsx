@@ -2,11 +2,13 @@ import { openURL } from "expo-linking";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { spacing } from "@/theme/scales";
+import { radius, spacing } from "@/theme/scales";
+import { useTheme } from "@/theme/useTheme";
 
 const LICENCE_URL = "https://www.openstreetmap.org/copyright";
 
 export const MapAttribution = ({ bottom, isLink }: { bottom: number; isLink: boolean }) => {
+  const { colors } = useTheme();
   const credit = (
     <Text variant="mono" color="textSecondary" allowFontScaling={false} style={styles.text}>
       © OpenStreetMap
@@ -14,7 +16,9 @@ export const MapAttribution = ({ bottom, isLink }: { bottom: number; isLink: boo
   );
 
   return (
-    <View style={[styles.attribution, { bottom: bottom + spacing.xs }]}>
+    <View
+      style={[styles.attribution, { bottom: bottom + spacing.xs, backgroundColor: colors.mapLand }]}
+    >
       {isLink ? (
         <Touchable role="link" hitSlop={spacing.lg} onPress={() => openURL(LICENCE_URL)}>
           {credit}
@@ -27,6 +31,11 @@ export const MapAttribution = ({ bottom, isLink }: { bottom: number; isLink: boo
 };
 
 const styles = StyleSheet.create({
-  attribution: { position: "absolute", left: spacing.md },
+  attribution: {
+    position: "absolute",
+    left: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+  },
   text: { fontSize: 9 },
 });

@@ -50,7 +50,7 @@ export const MapView = ({
       style={[
         { overflow: "hidden", backgroundColor: colors.mapLand },
         style ?? { flex: 1 },
-        !isInteractive && styles.picture,
+        !isInteractive && styles.nonInteractive,
       ]}
     >
       <HasBasemapContext value={hasBasemap}>
@@ -76,4 +76,4 @@ export const MapView = ({
   );
 };
 
-const styles = StyleSheet.create({ picture: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ nonInteractive: { pointerEvents: "none" } });

@@ -26,11 +26,11 @@ export const useCamera = (camera: MapCamera) => {
   };
 
   const cameraKey = JSON.stringify(camera);
-  const followedKeyRef = useRef(cameraKey);
-  const followCamera = useEffectEvent(() => moveCamera(camera));
+  const appliedKeyRef = useRef(cameraKey);
+  const applyCamera = useEffectEvent(() => moveCamera(camera));
   useEffect(() => {
-    if (followedKeyRef.current !== cameraKey) followCamera();
-    followedKeyRef.current = cameraKey;
+    if (appliedKeyRef.current !== cameraKey) applyCamera();
+    appliedKeyRef.current = cameraKey;
   }, [cameraKey]);
 
   return { rendererRef, initialCamera, moveCamera, handleStyleLoad };

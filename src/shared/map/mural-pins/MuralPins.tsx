@@ -1,15 +1,14 @@
+import { use } from "react";
 import { type Coordinates, fromLngLat, toLngLat } from "@/lib/geo/coordinates";
 import { type MapCamera, type MapRegion, ZOOM } from "@/shared/map/camera";
 import { MapSource } from "@/shared/map/map-source/MapSource";
+import { HasBasemapContext } from "@/shared/map/map-view/useBasemapStyle";
+import { ClusterMarker } from "@/shared/map/mural-pins/ClusterMarker";
+import { clusterPoints } from "@/shared/map/mural-pins/cluster-points";
 import { MuralPhotoPin } from "@/shared/map/mural-pins/MuralPhotoPin";
 import { type MuralCell, type MuralPin, sortByDistance } from "@/shared/map/mural-pins/mural-pin";
-import { createPinLayers } from "@/shared/map/mural-pins/pin-layers";
-import {
-  CLUSTER_MAX_ZOOM,
-  CLUSTER_MIN_POINTS,
-  CLUSTER_RADIUS,
-  selectPhotoPins,
-} from "@/shared/map/mural-pins/select-photo-pins";
+import { createClusterOptions, createPinLayers } from "@/shared/map/mural-pins/pin-layers";
+import { selectPhotoPins } from "@/shared/map/mural-pins/select-photo-pins";
 import { useTheme } from "@/theme/useTheme";
 
 type MuralPinsProps = {
@@ -17,6 +16,8 @@ type MuralPinsProps = {
   cells?: MuralCell[];
   region: MapRegion | undefined;
   selectedId?: string;
+  /** The positions of markers that no photo may cover. */
+  otherMarkers?: Coordinates[];
   /** `listPinsAt(pins, pin)` gives the other murals at its point. */
   onPressPin: (pin: MuralPin) => void;
   /** Receives a camera that zooms into the cluster. */
@@ -25,23 +26,19 @@ type MuralPinsProps = {
 
 const CLUSTER_ZOOM_STEP = 2;
 
-const createFeature = (
-  position: Coordinates,
-  properties: GeoJSON.GeoJsonProperties,
-): GeoJSON.Feature => ({
+/** A mural without a photo pin, or a cell of the server. */
+type LayerPoint = MuralCell & { pin?: MuralPin };
+
+const getDotState = ({ is_gone, is_seen }: MuralPin) => {
+  if (is_gone) return "gone";
+  return is_seen ? "seen" : "unseen";
+};
+
+const createFeature = ({ pin, muralCount, ...position }: LayerPoint): GeoJSON.Feature => ({
   type: "Feature",
   geometry: { type: "Point", coordinates: toLngLat(position) },
-  properties,
+  properties: { mural_count: muralCount, ...(pin && { id: pin.id, state: getDotState(pin) }) },
 });
-
-const createDot = (pin: MuralPin) => {
-  const presentState = pin.is_seen ? "seen" : "unseen";
-  return createFeature(pin, {
-    id: pin.id,
-    mural_count: 1,
-    state: pin.is_gone ? "gone" : presentState,
-  });
-};
 
 /** Murals on a `MapView`: photos where there is room, then dots, then clusters. */
 export const MuralPins = ({
@@ -49,57 +46,60 @@ export const MuralPins = ({
   cells = [],
   region,
   selectedId,
+  otherMarkers,
   onPressPin,
   onPressCluster,
 }: MuralPinsProps) => {
   const { colors } = useTheme();
-  const photoPins = region ? selectPhotoPins(pins, region, selectedId) : [];
+  const hasBasemap = use(HasBasemapContext);
+  const photoPins = region ? selectPhotoPins(pins, region, selectedId, otherMarkers) : [];
   // An order that survives a pan: each reordered native marker is removed and drawn again.
   const northToSouthPins = [...photoPins].sort((first, second) => second.pin.lat - first.pin.lat);
   const photoIds = new Set(photoPins.flatMap(({ group }) => group.map(({ id }) => id)));
-  const features = [
-    ...pins.filter(({ id }) => !photoIds.has(id)).map(createDot),
-    ...cells.map((cell) => createFeature(cell, { mural_count: cell.muralCount })),
+  const points: LayerPoint[] = [
+    ...pins
+      .filter(({ id }) => !photoIds.has(id))
+      .map((pin) => ({ lat: pin.lat, lng: pin.lng, muralCount: 1, pin })),
+    ...cells,
   ];
-  // Server cells are drawn as large circles, so even two neighbours must merge.
-  const clusterMinPoints = cells.length > 0 ? 2 : CLUSTER_MIN_POINTS;
+  // A layer cannot draw a count without the basemap's glyphs, so those clusters are markers.
+  const markerClustering = !hasBasemap && region ? clusterPoints(points, region) : undefined;
+  const clustering = hasBasemap ? createClusterOptions(cells.length > 0) : undefined;
+
+  const zoomInto = ({ lat, lng }: Coordinates) =>
+    region &&
+    onPressCluster({
+      center: { lat, lng },
+      zoom: Math.min(ZOOM.maximum, region.zoom + CLUSTER_ZOOM_STEP),
+    });
 
   const pressNearestFeature = (hits: GeoJSON.Feature[], lngLat: number[]) => {
-    const points = hits.flatMap(({ geometry, properties }) =>
+    const hitPoints = hits.flatMap(({ geometry, properties }) =>
       geometry.type === "Point" ? { ...fromLngLat(geometry.coordinates), id: properties?.id } : [],
     );
-    const [nearest] = sortByDistance(points, fromLngLat(lngLat));
-    if (!nearest || !region) return;
+    const [nearest] = sortByDistance(hitPoints, fromLngLat(lngLat));
+    if (!nearest) return;
     const pin = pins.find(({ id }) => id === nearest.id);
     if (pin) onPressPin(pin);
-    else
-      onPressCluster({
-        center: nearest,
-        zoom: Math.min(ZOOM.maximum, region.zoom + CLUSTER_ZOOM_STEP),
-      });
+    else zoomInto(nearest);
   };
 
   return (
     <>
       <MapSource
-        key={clusterMinPoints}
+        key={clustering?.clusterMinPoints}
         id="murals"
-        data={{ type: "FeatureCollection", features }}
-        layers={createPinLayers(colors)}
-        clustering={{
-          clusterRadius: CLUSTER_RADIUS,
-          clusterMaxZoom: CLUSTER_MAX_ZOOM,
-          clusterMinPoints,
-          // iOS accepts only the long form of a reducer.
-          clusterProperties: {
-            mural_count: [
-              ["+", ["accumulated"], ["get", "mural_count"]],
-              ["get", "mural_count"],
-            ],
-          },
+        data={{
+          type: "FeatureCollection",
+          features: (markerClustering?.singlePoints ?? points).map(createFeature),
         }}
+        layers={createPinLayers(colors)}
+        clustering={clustering}
         onPress={pressNearestFeature}
       />
+      {markerClustering?.clusters.map((cell) => (
+        <ClusterMarker key={`${cell.lat},${cell.lng}`} cell={cell} onPress={() => zoomInto(cell)} />
+      ))}
       {northToSouthPins.map(({ pin, group }) => (
         <MuralPhotoPin
           key={pin.id}

@@ -2,6 +2,7 @@ import { buildPinFeature } from "@dev/testing/map";
 import fc from "fast-check";
 import { type Bounds, isInBounds } from "@/lib/geo/coordinates";
 import type { MapRegion } from "@/shared/map/camera";
+import { clusterPoints } from "@/shared/map/mural-pins/cluster-points";
 import { parsePins } from "@/shared/map/mural-pins/mural-pin";
 import { getPinViewport } from "@/shared/map/mural-pins/pin-viewport";
 import { selectPhotoPins } from "@/shared/map/mural-pins/select-photo-pins";
@@ -45,10 +46,42 @@ describe("selectPhotoPins", () => {
     expect(selectPhotoPins(pins, buildRegion(13), pins[2]?.id)).toMatchObject([{ pin: pins[2] }]);
   });
 
+  it("leaves a pin that would cover another marker as a dot", () => {
+    const pins = buildPins(16, [0, 200]);
+
+    expect(selectPhotoPins(pins, buildRegion(16), undefined, buildPins(16, [30]))).toMatchObject([
+      { pin: pins[1] },
+    ]);
+  });
+
   it("limits the number of photos", () => {
     const offsets = Array.from({ length: 25 }, (_, index) => (index - 12) * 80);
 
     expect(selectPhotoPins(buildPins(16, offsets), buildRegion(16))).toHaveLength(14);
+  });
+});
+
+describe("clusterPoints", () => {
+  const buildPoints = (zoom: number, offsets: number[], muralCount = 1) =>
+    buildPins(zoom, offsets).map(({ lat, lng }) => ({ lat, lng, muralCount }));
+
+  it("counts a dense group, and keeps a distant point single", () => {
+    const points = buildPoints(13, [0, 5, 10, 15, 200]);
+
+    expect(clusterPoints(points, buildRegion(13))).toEqual({
+      clusters: [{ lat: 0, lng: 0, muralCount: 4 }],
+      singlePoints: [points[4]],
+    });
+  });
+
+  it("sums the counts of neighbouring server cells", () => {
+    const { clusters } = clusterPoints(buildPoints(8, [0, 20], 300), buildRegion(8));
+
+    expect(clusters).toMatchObject([{ muralCount: 600 }]);
+  });
+
+  it("makes no cluster at street zoom", () => {
+    expect(clusterPoints(buildPoints(16, [0, 5, 10, 15]), buildRegion(16)).clusters).toEqual([]);
   });
 });
 

@@ -3,6 +3,11 @@ import type {
   FilterSpecification,
 } from "@maplibre/maplibre-react-native";
 import type { MapLayer } from "@/services/map-renderer/types";
+import {
+  CLUSTER_MAX_ZOOM,
+  CLUSTER_MIN_POINTS,
+  CLUSTER_RADIUS,
+} from "@/shared/map/mural-pins/select-photo-pins";
 import type { Colors } from "@/theme/colors";
 
 type CircleRadius = NonNullable<CircleLayerSpecification["paint"]>["circle-radius"];
@@ -10,19 +15,33 @@ type CircleRadius = NonNullable<CircleLayerSpecification["paint"]>["circle-radiu
 const IS_DOT: FilterSpecification = ["==", ["get", "mural_count"], 1];
 const IS_CLUSTER: FilterSpecification = [">", ["get", "mural_count"], 1];
 
-const createClusterRadius = (extra: number): CircleRadius => [
+const createClusterRadius = (padding: number): CircleRadius => [
   "interpolate",
   ["linear"],
   ["get", "mural_count"],
   2,
-  14 + extra,
+  14 + padding,
   25,
-  21 + extra,
+  21 + padding,
   100,
-  26 + extra,
+  26 + padding,
   10_000,
-  30 + extra,
+  30 + padding,
 ];
+
+export const createClusterOptions = (hasServerCells: boolean) => ({
+  clusterRadius: CLUSTER_RADIUS,
+  clusterMaxZoom: CLUSTER_MAX_ZOOM,
+  // Server cells are drawn as large circles, so even two neighbours must merge.
+  clusterMinPoints: hasServerCells ? 2 : CLUSTER_MIN_POINTS,
+  // iOS accepts only the long form of a reducer.
+  clusterProperties: {
+    mural_count: [
+      ["+", ["accumulated"], ["get", "mural_count"]],
+      ["get", "mural_count"],
+    ],
+  },
+});
 
 export const createPinLayers = (colors: Colors): MapLayer[] => [
   {

@@ -19,7 +19,7 @@ type PhotoPinProps = Pick<MapMarkerProps, "position" | "label" | "onPress"> & {
   isLarge?: boolean;
   badge?: ReactNode;
   /** Raises the pin by this many points, to clear a marker at the same position. */
-  lift?: number;
+  bottomOffset?: number;
 };
 
 export const PhotoPin = ({
@@ -27,11 +27,11 @@ export const PhotoPin = ({
   tone = "plain",
   isLarge,
   badge,
-  lift = 0,
+  bottomOffset = 0,
   ...markerProps
 }: PhotoPinProps) => (
   <MapMarker {...markerProps} anchor="bottom" zIndex={isLarge ? 4 : 2}>
-    <View style={{ paddingBottom: lift }}>
+    <View style={{ paddingBottom: bottomOffset }}>
       <PinFrame
         size={isLarge ? PIN_SIZE.large : PIN_SIZE.regular}
         color={toneColors[tone]}

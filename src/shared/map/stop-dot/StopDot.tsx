@@ -3,13 +3,15 @@ import { MapMarker, type MapMarkerProps } from "@/shared/map/map-marker/MapMarke
 import { radius } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
+type StopDotProps = Pick<MapMarkerProps, "position" | "label"> & { isVisited?: boolean };
+
 /** A route stop that has no room for its number. */
-export const StopDot = (props: Pick<MapMarkerProps, "position" | "label">) => {
+export const StopDot = ({ isVisited, ...props }: StopDotProps) => {
   const styles = useStyles();
 
   return (
     <MapMarker {...props}>
-      <View style={styles.dot} />
+      <View style={[styles.dot, isVisited && styles.visited]} />
     </MapMarker>
   );
 };
@@ -23,4 +25,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.onFill,
     backgroundColor: colors.route,
   },
+  visited: { borderColor: colors.background, backgroundColor: colors.textSecondary },
 }));

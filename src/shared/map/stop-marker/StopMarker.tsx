@@ -10,7 +10,7 @@ type StopMarkerProps = Pick<MapMarkerProps, "position" | "label" | "onPress"> &
   };
 
 export const StopMarker = ({ number, isVisited, isCompact, ...markerProps }: StopMarkerProps) => (
-  <MapMarker {...markerProps} zIndex={isVisited ? 1 : 2}>
+  <MapMarker {...markerProps} zIndex={isVisited ? 2 : 3}>
     <View style={styles.target}>
       <View style={isCompact && styles.compact}>
         <StopBadge number={number} isVisited={isVisited} />

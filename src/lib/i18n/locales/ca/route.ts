@@ -13,13 +13,15 @@ export const route: typeof english = {
   removeStop: "Treu {{title}}",
   stats: {
     walking: "A peu",
-    stops: "Parades",
+    stops_one: "Parada",
+    stops_other: "Parades",
   },
   actions: {
     create: "Ruta nova",
     update: "Edita la ruta",
     addStop: "Afegeix a una ruta",
     delete: "Elimina la ruta",
+    markSeen: "Marca els canvis com a vistos",
   },
   deletion: {
     title: "Vols eliminar aquesta ruta?",
@@ -40,10 +42,11 @@ export const route: typeof english = {
     directions: "Com arribar a l’inici",
     exportGpx: "Exporta en GPX",
     exportGpxDescription: "Per a un rellotge o una app de senderisme",
-    changed: "Ha canviat des que la segueixes. Últim canvi: {{timeAgo}}.",
+    changed: "Ha canviat des de l’última vegada que la vas obrir. Últim canvi: {{timeAgo}}.",
     goneStops_one: "{{count}} mural d’aquesta ruta ja no és al mur.",
     goneStops_other: "{{count}} murals d’aquesta ruta ja no són al mur.",
-    underReview: "En revisió: només tu veus aquesta ruta fins que l’equip de moderació decideixi.",
+    underReview:
+      "En revisió: només tu veus aquesta ruta, tret que l’equip de moderació la restauri.",
     incompleteOwn:
       "Incompleta: un mural s’ha eliminat o ha canviat de visibilitat. La ruta no surt a les cerques fins que torni a tenir 2 parades.",
     incompleteOther: "Incompleta: li queden menys de 2 parades, i de moment no es pot recórrer.",
@@ -51,7 +54,7 @@ export const route: typeof english = {
     findOthers: "Cerca altres rutes",
   },
   guest: {
-    title: "Crea el teu passeig",
+    title: "Crea la teva ruta",
     message: "Inicia la sessió per unir murals en una ruta i compartir-la.",
   },
   builder: {

@@ -5,7 +5,7 @@ export const search: typeof english = {
   sorts: {
     newest: "Més recents",
     popular: "Populars",
-    nearest: "Més propers",
+    nearest: "Més a prop",
   },
   filters: {
     title: "Filtres",
@@ -61,7 +61,7 @@ export const search: typeof english = {
     routesNearMap: "Rutes d’aquesta zona",
     routes: "Rutes que mereixen el viatge",
     artists: "Artistes per seguir",
-    popularNearby: "Populars a prop",
+    popularNearby: "Populars a la zona",
     popular: "Populars a Murada",
   },
   noResults: {
@@ -75,7 +75,7 @@ export const search: typeof english = {
     withFilters: "No hi ha resultats amb aquests filtres.",
     forQuery:
       "No hi ha resultats per a «{{query}}». Prova amb menys paraules o en una altra pestanya.",
-    nothingYet: "Encara no hi ha res per aquí. Torna aviat.",
+    nothingYet: "Encara no hi ha res per aquí. Comença tu.",
     widen: "Amplia a {{distanceKm}} km",
     searchEverywhere: "Cerca a tot arreu",
     clearQuery: "Esborra la cerca",

@@ -11,13 +11,15 @@ export const route = {
   removeStop: "Remove {{title}}",
   stats: {
     walking: "Walking",
-    stops: "Stops",
+    stops_one: "Stop",
+    stops_other: "Stops",
   },
   actions: {
     create: "New route",
     update: "Edit route",
     addStop: "Add to route",
     delete: "Delete route",
+    markSeen: "Mark changes as seen",
   },
   deletion: {
     title: "Delete this route?",
@@ -37,10 +39,10 @@ export const route = {
     directions: "Directions to the start",
     exportGpx: "Export as GPX",
     exportGpxDescription: "For a watch or a hiking app",
-    changed: "Changed since you followed it, {{timeAgo}}.",
+    changed: "Changed since you last opened it. Latest edit: {{timeAgo}}.",
     goneStops_one: "{{count}} mural on this route is no longer on its wall.",
     goneStops_other: "{{count}} murals on this route are no longer on their walls.",
-    underReview: "Under review: only you can see this route until a moderator decides.",
+    underReview: "Under review: only you can see this route unless a moderator restores it.",
     incompleteOwn:
       "Incomplete: a mural was removed or made less visible. The route is out of search until it has 2 stops again.",
     incompleteOther: "Incomplete: fewer than 2 stops are left, so it can’t be walked for now.",
@@ -48,8 +50,8 @@ export const route = {
     findOthers: "Find other routes",
   },
   guest: {
-    title: "Make a walk of your own",
-    message: "Sign in to join murals into a route and share it.",
+    title: "Make your own route",
+    message: "Sign in to link murals into a walk and share it.",
   },
   builder: {
     emptyTitle: "Pick your stops",
@@ -70,12 +72,12 @@ export const route = {
   },
   picker: {
     mapTitle: "Pick stops",
-    mapHint: "Tap the murals that you want to walk to.",
+    mapHint: "Tap the murals you want to walk to.",
     favouritesTitle: "Your favourites",
     done_one: "Done · {{count}} stop",
     done_other: "Done · {{count}} stops",
     noMurals: "No murals here. Move the map.",
-    noFavouritesMessage: "Murals that you save show up here, ready for a route.",
+    noFavouritesMessage: "Murals you save show up here, ready for a route.",
     useMap: "Pick from the map",
   },
   form: {

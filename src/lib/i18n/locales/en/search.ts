@@ -72,7 +72,7 @@ export const search = {
     withinDistance: "Nothing matches within {{distanceKm}} km. There may be more further out.",
     withFilters: "Nothing matches with these filters on.",
     forQuery: "Nothing matches “{{query}}”. Try fewer words, or another tab.",
-    nothingYet: "Nobody has added any yet. Come back soon.",
+    nothingYet: "Nobody has added any yet.  Be the first.",
     widen: "Widen to {{distanceKm}} km",
     searchEverywhere: "Search everywhere",
     clearQuery: "Clear search",

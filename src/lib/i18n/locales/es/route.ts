@@ -13,13 +13,15 @@ export const route: typeof english = {
   removeStop: "Quitar {{title}}",
   stats: {
     walking: "A pie",
-    stops: "Paradas",
+    stops_one: "Parada",
+    stops_other: "Paradas",
   },
   actions: {
-    create: "Ruta nueva",
+    create: "Nueva ruta",
     update: "Editar ruta",
     addStop: "Añadir a una ruta",
     delete: "Eliminar ruta",
+    markSeen: "Marcar los cambios como vistos",
   },
   deletion: {
     title: "¿Eliminar esta ruta?",
@@ -40,10 +42,11 @@ export const route: typeof english = {
     directions: "Cómo llegar al inicio",
     exportGpx: "Exportar en GPX",
     exportGpxDescription: "Para un reloj o una app de senderismo",
-    changed: "Ha cambiado desde que la sigues. Último cambio: {{timeAgo}}.",
+    changed: "Ha cambiado desde la última vez que la abriste. Último cambio: {{timeAgo}}.",
     goneStops_one: "{{count}} mural de esta ruta ya no está en su muro.",
     goneStops_other: "{{count}} murales de esta ruta ya no están en su muro.",
-    underReview: "En revisión: solo tú ves esta ruta hasta que el equipo de moderación decida.",
+    underReview:
+      "En revisión: solo tú ves esta ruta, salvo que el equipo de moderación la restaure.",
     incompleteOwn:
       "Incompleta: un mural se ha eliminado o ha cambiado de visibilidad. La ruta no sale en las búsquedas hasta que vuelva a tener 2 paradas.",
     incompleteOther:
@@ -52,7 +55,7 @@ export const route: typeof english = {
     findOthers: "Buscar otras rutas",
   },
   guest: {
-    title: "Crea tu propio paseo",
+    title: "Crea tu propia ruta",
     message: "Inicia sesión para unir murales en una ruta y compartirla.",
   },
   builder: {

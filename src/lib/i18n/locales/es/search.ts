@@ -5,7 +5,7 @@ export const search: typeof english = {
   sorts: {
     newest: "Más recientes",
     popular: "Populares",
-    nearest: "Más cercanos",
+    nearest: "Más cerca",
   },
   filters: {
     title: "Filtros",
@@ -61,7 +61,7 @@ export const search: typeof english = {
     routesNearMap: "Rutas de esta zona",
     routes: "Rutas que merecen el viaje",
     artists: "Artistas a los que seguir",
-    popularNearby: "Populares cerca",
+    popularNearby: "Populares en la zona",
     popular: "Populares en Murada",
   },
   noResults: {
@@ -74,7 +74,7 @@ export const search: typeof english = {
     withinDistance: "No hay resultados a menos de {{distanceKm}} km. Puede que haya más lejos.",
     withFilters: "No hay resultados con estos filtros.",
     forQuery: "No hay resultados para «{{query}}». Prueba con menos palabras o en otra pestaña.",
-    nothingYet: "Todavía no hay nada por aquí. Vuelve pronto.",
+    nothingYet: "Todavía no hay nada por aquí. Empieza tú.",
     widen: "Ampliar a {{distanceKm}} km",
     searchEverywhere: "Buscar en todas partes",
     clearQuery: "Borrar la búsqueda",

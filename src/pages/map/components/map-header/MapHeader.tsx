@@ -7,6 +7,7 @@ import { MapSearchButton } from "@/pages/map/components/map-header/MapSearchButt
 import { FilterButton } from "@/shared/filters/filter-button/FilterButton";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { Row } from "@/shared/ui/row/Row";
+import { VerticalFade } from "@/shared/ui/vertical-fade/VerticalFade";
 import { screenMargin, spacing } from "@/theme/scales";
 
 /** Search and filters need the server, so the banner takes their place while offline. */
@@ -16,11 +17,15 @@ export const MapHeader = (props: MapChipsProps) => {
   const isOnline = useIsOnline();
 
   return (
-    <View style={[styles.header, { top: top + spacing.md }]}>
+    <View style={[styles.header, { paddingTop: top + spacing.md }]}>
+      {/* Keeps the status bar and the controls legible over photo pins. */}
+      <View style={styles.fade}>
+        <VerticalFade topOpacity={0.95} bottomOpacity={0} />
+      </View>
       {isOnline && (
         <>
           <Row style={styles.margins}>
-            <MapSearchButton />
+            <MapSearchButton tab={props.isShowingRoutes ? "routes" : "murals"} />
             {!props.isShowingRoutes && <FilterButton scope="map" />}
           </Row>
           <MapChips {...props} />
@@ -32,6 +37,14 @@ export const MapHeader = (props: MapChipsProps) => {
 };
 
 const styles = StyleSheet.create({
-  header: { pointerEvents: "box-none", position: "absolute", left: 0, right: 0 },
+  header: { pointerEvents: "box-none", position: "absolute", top: 0, left: 0, right: 0 },
+  fade: {
+    pointerEvents: "none",
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: -spacing.xl,
+  },
   margins: { marginHorizontal: screenMargin },
 });

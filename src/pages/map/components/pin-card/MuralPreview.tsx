@@ -28,7 +28,7 @@ export const MuralPreview = ({ pin }: { pin: MuralPin }) => {
         <MuralCover mural={pin} style={styles.cover} />
         <MuralFacts pin={pin} />
       </Touchable>
-      <Row>
+      <Row shouldWrap>
         <Button variant="primary" isFlexible label={t("map.viewMural")} onPress={openMural} />
         {!isPending && (
           <IconButton

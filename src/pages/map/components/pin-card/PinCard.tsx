@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { SlideOutDown } from "react-native-reanimated";
 import { MuralPreview } from "@/pages/map/components/pin-card/MuralPreview";
 import { MuralRow } from "@/shared/cards/mural-row/MuralRow";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
@@ -19,29 +20,31 @@ export const PinCard = ({ pins, onClose }: { pins: MuralPin[]; onClose: () => vo
   useAndroidBack(onClose, useIsFocused());
 
   return (
-    <BottomSheet {...useSheetProps()} maxDynamicContentSize={height / 2} onClose={onClose}>
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={styles.content}
-        >
-          {onlyPin ? (
-            <MuralPreview pin={onlyPin} />
-          ) : (
-            <>
-              <Text role="heading" variant="subheading" style={styles.title}>
-                {title}
-              </Text>
-              {pins.map((pin) => (
-                <MuralRow key={pin.id} mural={pin} />
-              ))}
-            </>
-          )}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <Animated.View exiting={SlideOutDown} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <BottomSheet {...useSheetProps()} maxDynamicContentSize={height / 2} onClose={onClose}>
+        <BottomSheetScrollView>
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={styles.content}
+          >
+            {onlyPin ? (
+              <MuralPreview pin={onlyPin} />
+            ) : (
+              <>
+                <Text role="heading" variant="subheading" style={styles.title}>
+                  {title}
+                </Text>
+                {pins.map((pin) => (
+                  <MuralRow key={pin.id} mural={pin} />
+                ))}
+              </>
+            )}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Animated.View>
   );
 };
 

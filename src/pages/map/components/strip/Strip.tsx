@@ -9,13 +9,13 @@ type StripProps<Item> = {
   label: string;
   items: Item[];
   selectedId: string | undefined;
-  /** Called when a swipe comes to rest on another item. */
+  /** Called when a swipe ends on another item. */
   onSelect: (id: string) => void;
   renderCard: (item: Item, isSelected: boolean) => ReactElement;
 };
 
 const CARD_INTERVAL = STRIP_CARD_WIDTH + spacing.sm;
-const SCROLL_REST_MS = 120;
+const SCROLL_DEBOUNCE_MS = 120;
 
 /** A row of cards whose first visible card is the selected one. */
 export const Strip = <Item extends { id: string }>({
@@ -26,7 +26,7 @@ export const Strip = <Item extends { id: string }>({
   renderCard,
 }: StripProps<Item>) => {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const restingIndexRef = useRef(0);
+  const scrolledIndexRef = useRef(0);
   const height = useStripHeight();
   const selectedIndex = Math.max(
     0,
@@ -34,8 +34,8 @@ export const Strip = <Item extends { id: string }>({
   );
 
   useEffect(() => {
-    if (restingIndexRef.current === selectedIndex) return;
-    restingIndexRef.current = selectedIndex;
+    if (scrolledIndexRef.current === selectedIndex) return;
+    scrolledIndexRef.current = selectedIndex;
     listRef.current?.scrollToOffset({ offset: selectedIndex * CARD_INTERVAL, animated: false });
   }, [selectedIndex]);
 
@@ -43,10 +43,10 @@ export const Strip = <Item extends { id: string }>({
     // The last card cannot reach the left edge, so an offset rounds up early.
     const index = Math.min(items.length - 1, Math.max(0, Math.ceil(offset / CARD_INTERVAL - 0.2)));
     const item = items[index];
-    if (!item || index === restingIndexRef.current) return;
-    restingIndexRef.current = index;
+    if (!item || index === scrolledIndexRef.current) return;
+    scrolledIndexRef.current = index;
     onSelect(item.id);
-  }, SCROLL_REST_MS);
+  }, SCROLL_DEBOUNCE_MS);
 
   return (
     <View role="group" aria-label={label} style={{ height }}>

@@ -11,6 +11,7 @@ import { RouteStrip } from "@/pages/map/components/route-strip/RouteStrip";
 import { useMapCamera } from "@/pages/map/screens/map-screen/useMapCamera";
 import { useMapMurals } from "@/pages/map/screens/map-screen/useMapMurals";
 import { useMapRoutes } from "@/pages/map/screens/map-screen/useMapRoutes";
+import { setMapSubject, useFilterStore } from "@/shared/filters/filter-store";
 import { useUserLocation } from "@/shared/hooks/useUserLocation";
 import type { MapCamera } from "@/shared/map/camera";
 import { MapView } from "@/shared/map/map-view/MapView";
@@ -27,6 +28,9 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
   const { mapRef, openingCamera, region, moveCamera, handleRegionChange } =
     useMapCamera(requestedCamera);
   const [isRoutesChipOn, setIsRoutesChipOn] = useState(false);
+  const hasSubject = useFilterStore(({ mapSubject }) => mapSubject !== null);
+  // A search result or a link to a position is about murals, which the routes would replace.
+  if (isRoutesChipOn && (hasSubject || requestedCamera)) setIsRoutesChipOn(false);
   const isShowingRoutes = useIsOnline() && isRoutesChipOn;
   const murals = useMapMurals(isShowingRoutes ? undefined : region);
   const routes = useMapRoutes(isShowingRoutes ? region : undefined, moveCamera);
@@ -43,6 +47,7 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
 
   const toggleRoutes = () => {
     murals.closeCard();
+    setMapSubject(null);
     setIsRoutesChipOn(!isRoutesChipOn);
   };
 
@@ -59,7 +64,7 @@ export const MapScreen = ({ requestedCamera }: { requestedCamera?: MapCamera }) 
           {/* Below the clusters, so that it never hides a count. */}
           <UserMarker />
           {isShowingRoutes ? (
-            <RoutePins {...routes} />
+            region && <RoutePins {...routes} region={region} />
           ) : (
             <MuralPins
               pins={murals.pins}

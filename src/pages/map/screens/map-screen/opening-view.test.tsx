@@ -1,5 +1,6 @@
 import { fakeApi, signIn } from "@dev/testing/data-layer";
-import { buildMe } from "@dev/testing/factories";
+import { buildMe, buildPage } from "@dev/testing/factories";
+import { pressControl } from "@dev/testing/interactions";
 import { setDevicePosition } from "@dev/testing/location";
 import { fox, koi, MADRID, NEARBY, openMap, servePins } from "@dev/testing/map-screen";
 import { screen } from "@testing-library/react-native";
@@ -54,6 +55,15 @@ describe("opening view", () => {
     await openMap("/?lat=40.42&lng=-3.7&zoom=13");
 
     expect(getOpeningCenter()).toEqual(toLngLat(MADRID));
+  });
+
+  it("leaves the Routes chip usable after a launch link", async () => {
+    fakeApi.on("GET /routes", buildPage([]));
+    await openMap("/?lat=40.42&lng=-3.7");
+
+    await pressControl("Routes");
+
+    expect(screen.getByRole("button", { name: "Routes" })).toBeSelected();
   });
 
   it("makes one pin request", async () => {

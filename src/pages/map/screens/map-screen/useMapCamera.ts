@@ -1,13 +1,12 @@
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { calculateDistance } from "@/lib/geo/coordinates";
 import { useLastAreaStore } from "@/lib/geo/last-area-store";
 import { requestUserPosition, useLocationStore } from "@/lib/geo/user-location";
 import { findOpeningCamera } from "@/pages/map/opening-camera";
+import { clearLinkParams } from "@/shared/filters/clear-link-params";
 import { type MapCamera, type MapRegion, ZOOM } from "@/shared/map/camera";
 import type { MapHandle } from "@/shared/map/map-view/MapView";
-
-const NO_CAMERA_PARAMS = { lat: undefined, lng: undefined, zoom: undefined, bbox: undefined };
 
 const isSameView = (first: MapRegion, second: MapRegion) =>
   calculateDistance(first.center, second.center) < 1 && Math.abs(first.zoom - second.zoom) < 0.01;
@@ -47,27 +46,25 @@ export const useMapCamera = (requestedCamera: MapCamera | undefined) => {
     };
   }, [shouldOpen]);
 
-  const followRequest = useEffectEvent(() => {
+  const applyRequestedCamera = useEffectEvent(() => {
     if (!requestedCamera) return;
     hasMovedRef.current = true;
     if (openingCamera) moveCamera(requestedCamera);
     else setOpeningCamera(requestedCamera);
-    // Clearing the parameters lets the same link move the map again later.
-    router.setParams(NO_CAMERA_PARAMS);
+    clearLinkParams(["lat", "lng", "zoom", "bbox"]);
   });
 
   const hasRequest = isFocused && !!requestedCamera;
   useEffect(() => {
-    if (hasRequest) followRequest();
+    if (hasRequest) applyRequestedCamera();
   }, [hasRequest]);
 
   const handleRegionChange = (nextRegion: MapRegion) => {
     firstRegionRef.current ??= nextRegion;
     hasMovedRef.current ||= !isSameView(firstRegionRef.current, nextRegion);
-    // An untouched fallback is not stored, so that a home city chosen later still applies.
-    if (hasMovedRef.current) {
-      useLastAreaStore.setState({ area: { center: nextRegion.center, zoom: nextRegion.zoom } });
-    }
+    const visibleArea = { center: nextRegion.center, zoom: nextRegion.zoom };
+    // An unmoved opening view is not stored, so that a home city chosen later still applies.
+    useLastAreaStore.setState({ visibleArea, ...(hasMovedRef.current && { area: visibleArea }) });
     setRegion(nextRegion);
   };
 

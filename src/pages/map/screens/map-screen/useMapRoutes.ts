@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { getRouteOptions, listRoutesOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import type { RouteSummary } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
+import { listLegPoints } from "@/lib/geo/walking-line";
 import { FIT_PADDING } from "@/pages/map/camera-params";
 import { fitCamera, type MapCamera, type MapRegion } from "@/shared/map/camera";
 import { getPinViewport } from "@/shared/map/mural-pins/pin-viewport";
@@ -55,7 +56,10 @@ export const useMapRoutes = (
   if (chosenId && !region) selectRoute(undefined);
 
   const fitSelectedRoute = useEffectEvent(() => {
-    if (selectedRoute?.stops.length) moveCamera(fitCamera(selectedRoute.stops, FIT_PADDING));
+    if (!selectedRoute?.stops.length) return;
+    moveCamera(
+      fitCamera([...selectedRoute.stops, ...listLegPoints(selectedRoute.legs)], FIT_PADDING),
+    );
   });
   const fittedId = selectedRoute?.id === chosenId ? chosenId : undefined;
   useEffect(() => {

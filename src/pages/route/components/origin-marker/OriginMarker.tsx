@@ -8,7 +8,7 @@ import { Icon } from "@/shared/ui/icon/Icon";
 import { radius } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-const USER_CLEARANCE_METERS = 20;
+const MINIMUM_USER_DISTANCE_METERS = 20;
 
 /** Where a generated walk starts. Hidden while it would cover the user's own position. */
 export const OriginMarker = ({ position }: { position: Coordinates }) => {
@@ -16,7 +16,8 @@ export const OriginMarker = ({ position }: { position: Coordinates }) => {
   const styles = useStyles();
   const isUserAtOrigin = useLocationStore(
     (state) =>
-      !!state.position && calculateDistance(state.position, position) < USER_CLEARANCE_METERS,
+      !!state.position &&
+      calculateDistance(state.position, position) < MINIMUM_USER_DISTANCE_METERS,
   );
   if (isUserAtOrigin) return null;
 

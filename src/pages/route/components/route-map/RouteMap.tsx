@@ -5,10 +5,10 @@ import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import { listLegPoints, type WalkingLine } from "@/lib/geo/walking-line";
 import { OriginMarker } from "@/pages/route/components/origin-marker/OriginMarker";
-import { StopMarkers } from "@/pages/route/components/stop-markers/StopMarkers";
 import { fitCamera, type MapCamera, type MapRegion } from "@/shared/map/camera";
 import { MapView } from "@/shared/map/map-view/MapView";
 import { RouteLine } from "@/shared/map/route-line/RouteLine";
+import { StopMarkers } from "@/shared/map/stop-markers/StopMarkers";
 import { UserMarker } from "@/shared/map/user-marker/UserMarker";
 
 type RouteMapProps = {
@@ -23,8 +23,8 @@ type RouteMapProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-const MARKER_CLEARANCE = 28;
-const CROWDED_STOP_COUNT = 7;
+const MARKER_PADDING = 28;
+const COMPACT_MIN_STOP_COUNT = 7;
 
 /** A covered screen's map has no size to fit bounds to, so its camera waits for the focus. */
 const useFocusedCamera = (camera: MapCamera): MapCamera => {
@@ -45,7 +45,7 @@ export const RouteMap = ({
 }: RouteMapProps) => {
   const [region, setRegion] = useState<MapRegion>();
   const points = listLegPoints(line.legs);
-  const padding = { top: topInset + MARKER_CLEARANCE, bottom: MARKER_CLEARANCE };
+  const padding = { top: topInset + MARKER_PADDING, bottom: MARKER_PADDING };
   const camera = useFocusedCamera(fitCamera([...stops, ...points], padding));
 
   return (
@@ -54,7 +54,7 @@ export const RouteMap = ({
       <UserMarker />
       {origin && <OriginMarker position={origin} />}
       <StopMarkers
-        isCompact={stops.length >= CROWDED_STOP_COUNT}
+        isCompact={stops.length >= COMPACT_MIN_STOP_COUNT}
         stops={stops}
         region={region}
         onPress={canOpenStops ? ({ id }) => router.push(`/m/${id}`) : undefined}

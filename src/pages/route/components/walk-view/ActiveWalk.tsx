@@ -6,6 +6,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
+import { watchDeviceHeading } from "@/lib/geo/device-heading";
 import { requestUserPosition } from "@/lib/geo/user-location";
 import { NextStopPanel } from "@/pages/route/components/walk-view/NextStopPanel";
 import { StopsSheet } from "@/pages/route/components/walk-view/StopsSheet";
@@ -30,13 +31,16 @@ export const ActiveWalk = ({ session, nextStop }: ActiveWalkProps) => {
   const top = useSafeAreaInsets().top + spacing.sm;
   const [isListOpen, setIsListOpen] = useState(false);
   const [overlayHeight, setOverlayHeight] = useState<number>(controlHeight.regular);
-  const { permission } = useUserLocation({ shouldWatch: useIsFocused() });
+  const isFocused = useIsFocused();
+  const { permission } = useUserLocation({ shouldWatch: isFocused });
+  const canWatchHeading = isFocused && permission === "granted";
   const counts = { current: session.outcomes.size, total: session.walk.stops.length };
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     if (permission === "undetermined") void requestUserPosition();
   }, [permission]);
+  useEffect(() => (canWatchHeading ? watchDeviceHeading() : undefined), [canWatchHeading]);
 
   return (
     <Screen isFullBleed>

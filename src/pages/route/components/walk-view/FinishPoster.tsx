@@ -14,7 +14,7 @@ export const FinishPoster = ({ session }: { session: WalkSession }) => {
   const styles = useStyles();
   const { formatDistance, formatDuration } = useFormatters();
   const { walk, visitedStops, durationS } = session;
-  const figures = [
+  const stats = [
     { label: t("walk.finish.visited"), value: `${visitedStops.length}/${walk.stops.length}` },
     { label: t("common.distance"), value: formatDistance(walk.distance_m) },
     { label: t("walk.finish.time"), value: formatDuration(durationS) },
@@ -29,8 +29,8 @@ export const FinishPoster = ({ session }: { session: WalkSession }) => {
       <Text variant="bodyStrong" color="onFill">
         {walk.title}
       </Text>
-      <Row shouldWrap justify="space-between" style={styles.figures}>
-        {figures.map(({ label, value }) => (
+      <Row shouldWrap justify="space-between" style={styles.stats}>
+        {stats.map(({ label, value }) => (
           <Column key={label} accessible>
             <Text variant="figure" color="onFill">
               {value}
@@ -48,7 +48,7 @@ export const FinishPoster = ({ session }: { session: WalkSession }) => {
 const useStyles = createThemedStyles((colors) => ({
   poster: { padding: spacing.lg, borderRadius: radius.control, backgroundColor: colors.route },
   title: { marginTop: spacing.sm, fontSize: 34, lineHeight: 36 },
-  figures: {
+  stats: {
     marginTop: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: borderWidth,

@@ -1,9 +1,8 @@
-import Navigation2 from "lucide-react-native/icons/navigation-2";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useFormatters } from "@/lib/i18n/formatters";
+import { CompassArrow } from "@/pages/route/components/walk-view/CompassArrow";
 import type { Guidance } from "@/pages/route/walk/useGuidance";
-import { Icon } from "@/shared/ui/icon/Icon";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 
@@ -18,7 +17,6 @@ const COMPASS_POINTS = [
   "northWest",
 ] as const;
 
-/** The arrow agrees with the map, which always has north at the top. */
 export const LiveDistance = ({ distanceM, bearing, hasArrived }: Guidance) => {
   const { t } = useTranslation();
   const distance = useFormatters().formatDistance(distanceM);
@@ -37,9 +35,7 @@ export const LiveDistance = ({ distanceM, bearing, hasArrived }: Guidance) => {
       <Text variant="display" color="routeText" style={styles.distance}>
         {distance}
       </Text>
-      <View style={{ transform: [{ rotate: `${Math.round(bearing)}deg` }] }}>
-        <Icon icon={Navigation2} size="lg" color="routeText" />
-      </View>
+      <CompassArrow bearing={bearing} />
     </Row>
   );
 };

@@ -51,7 +51,7 @@ export const NextStopPanel = ({ session, stop }: NextStopPanelProps) => {
       <Animated.View key={stop.id} entering={FadeInRight}>
         <NextStopSummary session={session} stop={stop} />
       </Animated.View>
-      <Row align="stretch">
+      <Row shouldWrap align="stretch">
         <Button
           label={t("walk.skip")}
           onPress={() => session.completeStop(stop, "skipped", isSeen)}
@@ -99,5 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { paddingTop: spacing.lg, paddingHorizontal: screenMargin },
-  skip: { width: "30%", paddingHorizontal: spacing.sm },
+  skip: { minWidth: "30%", paddingHorizontal: spacing.sm },
 }));

@@ -33,7 +33,7 @@ export const StopsSheet = ({ session, isOpen, onClose }: StopsSheetProps) => {
       confirmLabel: t("common.startOver"),
       isDestructive: true,
     });
-    if (isConfirmed) session.restart();
+    if (isConfirmed) session.restartWalk();
   };
 
   const describeStop = (stop: MuralSummary) => {

@@ -1,8 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
+import Eye from "lucide-react-native/icons/eye";
 import Footprints from "lucide-react-native/icons/footprints";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { requireAccount } from "@/lib/auth/guest-prompt";
 import { useIsSignedIn } from "@/lib/auth/session-store";
 import { openDirections } from "@/lib/geo/directions";
 import { useFormatters } from "@/lib/i18n/formatters";
@@ -53,6 +55,13 @@ export const WalkFinish = ({ session, action, onDone }: WalkFinishProps) => {
             onPress={() => session.targetStops(skippedStops)}
           />
         )}
+        {!isSignedIn && visitedStops.length > 0 && (
+          <ListRow
+            icon={Eye}
+            label={t("walk.finish.signIn")}
+            onPress={() => requireAccount(() => {})}
+          />
+        )}
         <Row shouldWrap style={styles.grid}>
           {visitedStops.map((stop) => (
             <MuralTile key={stop.id} isPhotoOnly mural={stop} style={styles.tile} />
@@ -63,7 +72,7 @@ export const WalkFinish = ({ session, action, onDone }: WalkFinishProps) => {
         )}
       </ScrollBody>
       <Footer>
-        <Row align="stretch">
+        <Row shouldWrap align="stretch">
           {action && <Button isFlexible {...action} />}
           <Button isFlexible variant="route" label={t("common.done")} onPress={onDone} />
         </Row>

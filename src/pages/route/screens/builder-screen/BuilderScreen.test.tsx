@@ -79,6 +79,20 @@ describe("stops", () => {
     ]);
   });
 
+  it("adds a mural that shares its point with a stop", async () => {
+    const features = [KOI, FOX].map(({ id, title }) => buildPinFeature(KOI, { id, title }));
+    fakeApi.on("GET /murals/pins", { type: "FeatureCollection", features });
+    await openBuilder([]);
+    await pressButton("From map");
+    await loadMaps();
+    await moveMap({ center: KOI, zoom: 16, bounds: [2.188, 41.396, 2.192, 41.404] });
+    await flushTasks();
+
+    for (const name of ["Pin: 2 murals here", "Koi", "Stop 1: Koi", "Fox"]) await pressButton(name);
+
+    expect((await draftRecord.read())?.stops).toMatchObject([{ id: KOI.id }, { id: FOX.id }]);
+  });
+
   it("keeps the picked favourites, in order, across a restart", async () => {
     await openBuilder([]);
     for (const name of ["From favourites", /^Owl/, /^Koi/]) await pressButton(name);
@@ -110,12 +124,19 @@ describe("stops", () => {
     expect(listStopTitles()).toEqual(["Fox", "Koi", "Owl"]);
   });
 
-  it("applies the best order, and undoes it", async () => {
+  it("applies the best order", async () => {
     await openBuilder();
 
     await pressButton("Best order");
     expect(listStopTitles()).toEqual(["Koi", "Owl", "Fox"]);
+  });
+
+  it("undoes the best order", async () => {
+    await openBuilder();
+    await pressButton("Best order");
+
     await pressButton("Undo");
+
     expect(listStopTitles()).toEqual(["Koi", "Fox", "Owl"]);
   });
 
@@ -168,8 +189,8 @@ describe("bad input", () => {
 });
 
 describe("saving", () => {
-  it("sends trimmed text and the neighbourhood, and clears the draft", async () => {
-    const app = await openBuilder();
+  it("sends trimmed text and the neighbourhood", async () => {
+    await openBuilder();
     await pressButton("Next");
     enterText("Title", " Walls ");
     enterText("Neighbourhoods", "#La  Llacuna");
@@ -177,23 +198,42 @@ describe("saving", () => {
 
     await pressButton("Publish route");
 
-    const [body] = listCreatedRoutes();
-    expect(body).toMatchObject({
+    expect(listCreatedRoutes()[0]).toMatchObject({
       title: "Walls",
       theme: "animals",
       mural_ids: [KOI.id, FOX.id, OWL.id],
       tags: [{ name: "el poblenou" }, { name: "la llacuna" }],
     });
-    expect(app.getPathname()).toBe(`/r/${body?.id}`);
+  });
+
+  it("opens the published route", async () => {
+    const app = await openBuilder();
+
+    await submitRoute();
+
+    expect(app.getPathname()).toBe(`/r/${listCreatedRoutes()[0]?.id}`);
+  });
+
+  it("clears the stored draft", async () => {
+    await openBuilder();
+
+    await submitRoute();
+
     expect(await draftRecord.read()).toBeNull();
   });
 
-  it("opens a route made offline at once, and sends it on reconnection", async () => {
+  it("opens a route made offline at once", async () => {
     await setConnection({ isOnline: false });
     await openBuilder();
     await submitRoute();
     expect(screen.getByRole("heading", { name: "Walls" })).toBeOnTheScreen();
     expect(screen.getByText("Sends when you’re online")).toBeOnTheScreen();
+  });
+
+  it("sends a route made offline on reconnection", async () => {
+    await setConnection({ isOnline: false });
+    await openBuilder();
+    await submitRoute();
 
     await setConnection({ isOnline: true });
     await flushTasks();
@@ -238,55 +278,30 @@ describe("saving", () => {
     const [refused, corrected] = listCreatedRoutes();
     expect(corrected).toEqual({ ...refused, mural_ids: [KOI.id, OWL.id] });
   });
+});
 
-  it("shows an edit made offline, and leaves the stored draft alone", async () => {
-    const route = buildRoute({ stops: STOPS, can_edit: true });
+describe("editing", () => {
+  const route = buildRoute({ stops: STOPS, can_edit: true });
+
+  const renameRouteOffline = async () => {
     fakeApi.on("GET /routes/:id", route);
-    await draftRecord.write(createDraft([OWL]));
     await openPath(`/r/${route.id}`);
     await setConnection({ isOnline: false });
     await pressButton("Edit");
-
     await submitRoute("Renamed", "Save route");
-
-    expect(screen.getByRole("heading", { name: "Renamed" })).toBeOnTheScreen();
-    expect((await draftRecord.read())?.stops).toEqual([OWL]);
-  });
-});
-
-describe("add to route", () => {
-  const route = buildRoute({ title: "Walls", stops: [KOI, FOX], can_edit: true });
-
-  const openChoices = (mural: MuralSummary) => {
-    fakeApi.on(`GET /murals/${mural.id}`, buildMural(mural));
-    fakeApi.on("GET /me/routes", buildPage([route]));
-    fakeApi.on("GET /routes/:id", route);
-    fakeApi.on("PUT /routes/:id/stops/:muralId", route);
-    return openPath(`/add-to-route?mural_id=${mural.id}`);
   };
 
-  it("appends the mural to an existing route", async () => {
-    await openChoices(OWL);
+  it("shows an edit made offline", async () => {
+    await renameRouteOffline();
 
-    await pressButton(/^Walls/);
-
-    expect(fakeApi.getRequests(`PUT /routes/${route.id}/stops/${OWL.id}`)).toHaveLength(1);
+    expect(screen.getByRole("heading", { name: "Renamed" })).toBeOnTheScreen();
   });
 
-  it("refuses a repeated stop", async () => {
-    await openChoices(FOX);
+  it("keeps the stored draft of a new route", async () => {
+    await draftRecord.write(createDraft([OWL]));
 
-    await pressButton(/^Walls/);
+    await renameRouteOffline();
 
-    expect(screen.getByText(/already a stop on this route/)).toBeOnTheScreen();
-  });
-
-  it("appends the mural to the draft", async () => {
-    await draftRecord.write(createDraft([KOI]));
-    await openChoices(OWL);
-
-    await pressButton("Your draft · 1 stop");
-
-    expect(listStopTitles()).toEqual(["Koi", "Owl"]);
+    expect((await draftRecord.read())?.stops).toEqual([OWL]);
   });
 });

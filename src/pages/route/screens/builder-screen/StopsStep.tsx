@@ -72,7 +72,7 @@ export const StopsStep = ({ session }: { session: DraftSession }) => {
         header={line.is_approximate && !isLoading && <ApproximateNotice />}
       />
       <Footer>
-        <Row align="stretch">
+        <Row shouldWrap align="stretch">
           <Button
             isCompact
             isFlexible

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { WalkView } from "@/pages/route/components/walk-view/WalkView";
 import { useStoredRecord } from "@/pages/route/storage/useStoredRecord";
 import { generatedWalkRecord, saveWalkAsRoute } from "@/pages/route/walk/generated-walk";
+import type { Walk } from "@/pages/route/walk/walk";
+import { useOfflineRoute } from "@/shared/offline/useOfflineRoute";
 import { Screen } from "@/shared/ui/screen/Screen";
 
 const closeWalk = () => {
@@ -10,12 +12,17 @@ const closeWalk = () => {
   router.dismissTo("/");
 };
 
-export const GeneratedWalkScreen = () => {
+const GeneratedWalkView = ({ walk }: { walk: Walk }) => {
   const { t } = useTranslation();
-  const [walk] = useStoredRecord(generatedWalkRecord);
-  if (walk === undefined) return <Screen />;
-  if (walk === null) return <Redirect href="/walk-from-here" />;
+  useOfflineRoute(walk);
 
-  const save = { label: t("walk.plan.saveAsRoute"), onPress: () => saveWalkAsRoute(walk) };
-  return <WalkView walk={walk} finishAction={save} onDone={closeWalk} />;
+  const saveAction = { label: t("walk.plan.saveAsRoute"), onPress: () => saveWalkAsRoute(walk) };
+  return <WalkView walk={walk} finishAction={saveAction} onDone={closeWalk} />;
+};
+
+export const GeneratedWalkScreen = () => {
+  const [walk] = useStoredRecord(generatedWalkRecord);
+
+  if (walk === undefined) return <Screen />;
+  return walk ? <GeneratedWalkView walk={walk} /> : <Redirect href="/walk-from-here" />;
 };

@@ -29,7 +29,7 @@ export const RouteByline = ({ route, canEdit }: RouteBylineProps) => {
   return (
     <Row shouldWrap>
       {route.owner && <UserRow user={route.owner} detail={followerText} style={styles.owner} />}
-      <Row>
+      <Row style={styles.growing}>
         {route.can_follow && (
           <Button
             isCompact
@@ -37,10 +37,16 @@ export const RouteByline = ({ route, canEdit }: RouteBylineProps) => {
             selectedTone="route"
             label={t(isFollowing ? "route.detail.following" : "common.follow")}
             onPress={toggleFollow}
+            style={styles.growing}
           />
         )}
         {canEdit && (
-          <Button isCompact label={t("common.edit")} onPress={() => openRouteEditor(route.id)} />
+          <Button
+            isCompact
+            label={t("common.edit")}
+            onPress={() => openRouteEditor(route.id)}
+            style={styles.growing}
+          />
         )}
         <IconButton
           isCompact
@@ -64,5 +70,7 @@ export const RouteByline = ({ route, canEdit }: RouteBylineProps) => {
 };
 
 const styles = StyleSheet.create({
-  owner: { flexGrow: 1, flexBasis: 150, paddingHorizontal: 0, paddingVertical: 0 },
+  // The actions grow only when they have wrapped to a line of their own.
+  growing: { flexGrow: 1 },
+  owner: { flexGrow: 1000, flexBasis: 150, paddingHorizontal: 0, paddingVertical: 0 },
 });

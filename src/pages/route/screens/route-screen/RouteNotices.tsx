@@ -8,7 +8,13 @@ import { useFormatters } from "@/lib/i18n/formatters";
 import { ApproximateNotice } from "@/pages/route/components/notice/ApproximateNotice";
 import { Notice } from "@/pages/route/components/notice/Notice";
 
-export const RouteNotices = ({ route }: { route: RouteDetail }) => {
+export const RouteNotices = ({
+  route,
+  hasChanged,
+}: {
+  route: RouteDetail;
+  hasChanged: boolean;
+}) => {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const goneCount = route.stops.filter(({ is_gone }) => is_gone).length;
@@ -26,7 +32,7 @@ export const RouteNotices = ({ route }: { route: RouteDetail }) => {
         />
       )}
       {route.is_approximate && !route.is_incomplete && <ApproximateNotice />}
-      {route.has_changed && route.is_following && (
+      {hasChanged && (
         <Notice
           icon={RefreshCw}
           message={t("route.detail.changed", { timeAgo: formatTimeAgo(route.updated_at) })}

@@ -15,10 +15,10 @@ import { Text } from "@/shared/ui/text/Text";
 import { screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-type RouteOverviewProps = { route: RouteDetail; writes: PendingWrite[] };
+type RouteOverviewProps = { route: RouteDetail; writes: PendingWrite[]; hasChanged: boolean };
 
 /** Everything between the map and the stops. */
-export const RouteOverview = ({ route, writes: [nextWrite] }: RouteOverviewProps) => {
+export const RouteOverview = ({ route, writes: [nextWrite], hasChanged }: RouteOverviewProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { theme, visibility } = route;
@@ -42,9 +42,12 @@ export const RouteOverview = ({ route, writes: [nextWrite] }: RouteOverviewProps
       {nextWrite && <WriteStatus write={nextWrite} />}
       <RouteByline route={route} canEdit={route.can_edit && !hasStatusEditButton} />
       <LineStats line={route} style={styles.stats}>
-        <Stat value={String(route.stop_count)} label={t("route.stats.stops")} />
+        <Stat
+          value={String(route.stop_count)}
+          label={t("route.stats.stops", { count: route.stop_count })}
+        />
       </LineStats>
-      <RouteNotices route={route} />
+      <RouteNotices route={route} hasChanged={hasChanged} />
       {route.description !== "" && <Text color="textSecondary">{route.description}</Text>}
       {!nextWrite && !route.is_incomplete && <OfflineRouteBadge route={route} />}
     </Column>

@@ -6,6 +6,7 @@ import { RouteFooter } from "@/pages/route/screens/route-screen/RouteFooter";
 import { RouteHero } from "@/pages/route/screens/route-screen/RouteHero";
 import { RouteOverview } from "@/pages/route/screens/route-screen/RouteOverview";
 import { RouteStops } from "@/pages/route/screens/route-screen/RouteStops";
+import { useChangeNotice } from "@/pages/route/screens/route-screen/useChangeNotice";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
 import { useRefreshControl } from "@/shared/hooks/useRefreshControl";
 import { Screen } from "@/shared/ui/screen/Screen";
@@ -18,6 +19,7 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
   useAndroidBack(() => setIsMapExpanded(false), useIsFocused() && isMapExpanded);
 
   const route = query.data;
+  const hasChanged = useChangeNotice(route);
   if (!route) return <RoutePlaceholder query={query} />;
 
   return (
@@ -25,7 +27,7 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
       <RouteHero route={route} isExpanded={isMapExpanded} onExpand={setIsMapExpanded} />
       {!isMapExpanded && (
         <ScrollBody isFullBleed refreshControl={refreshControl}>
-          <RouteOverview route={route} writes={query.writes} />
+          <RouteOverview route={route} writes={query.writes} hasChanged={hasChanged} />
           <RouteStops route={route} />
         </ScrollBody>
       )}

@@ -39,21 +39,21 @@ export const WalkPlan = ({ generatedWalk, request, onBack }: WalkPlanProps) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const mapHeight = useMapHeight();
-  const [droppedIds, setDroppedIds] = useState<string[]>([]);
-  const { walk, totalDurationS, isRouting } = usePlannedWalk(generatedWalk, request, droppedIds);
+  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  const { walk, totalDurationS, isRouting } = usePlannedWalk(generatedWalk, request, removedIds);
 
-  const dropStop = ({ id }: MuralSummary) => {
-    if (walk.stops.length > MIN_STOP_COUNT) setDroppedIds([...droppedIds, id]);
+  const removeStop = ({ id }: MuralSummary) => {
+    if (walk.stops.length > MIN_STOP_COUNT) setRemovedIds([...removedIds, id]);
     else showValidationError(t("route.errors.too_few_stops"));
   };
 
   return (
     <Screen>
       <Header title={walk.title} onLeadingPress={onBack}>
-        {droppedIds.length > 0 && (
+        {removedIds.length > 0 && (
           <TextButton
             label={t("common.undo")}
-            onPress={() => setDroppedIds(droppedIds.slice(0, -1))}
+            onPress={() => setRemovedIds(removedIds.slice(0, -1))}
           />
         )}
       </Header>
@@ -76,13 +76,13 @@ export const WalkPlan = ({ generatedWalk, request, onBack }: WalkPlanProps) => {
             key={stop.id}
             stop={stop}
             number={index + 1}
-            trailing={<RemoveStopButton title={stop.title} onPress={() => dropStop(stop)} />}
+            trailing={<RemoveStopButton title={stop.title} onPress={() => removeStop(stop)} />}
             style={styles.row}
           />
         ))}
       </ScrollBody>
       <Footer>
-        <Row align="stretch">
+        <Row shouldWrap align="stretch">
           <Button
             isFlexible
             label={t("walk.plan.saveAsRoute")}
@@ -92,7 +92,7 @@ export const WalkPlan = ({ generatedWalk, request, onBack }: WalkPlanProps) => {
             isFlexible
             variant="route"
             icon={Footprints}
-            label={t("route.detail.startWalk")}
+            label={t("walk.plan.start")}
             isLoading={isRouting}
             onPress={() => startGeneratedWalk(walk)}
           />

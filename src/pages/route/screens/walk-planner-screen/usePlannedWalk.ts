@@ -1,23 +1,23 @@
 import { useQueries } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import type { GeneratedWalk, GenerateWalkRequest } from "@/lib/api/generated/types.gen";
+import { GENERATED_WALK_ID } from "@/lib/cache/offline-routes";
 import { estimateLine, joinLegs, listConsecutivePairs } from "@/lib/geo/walking-line";
 import { listNeighbourhoods } from "@/pages/route/draft/route-draft";
 import { getLineOptions } from "@/pages/route/hooks/useWalkingLine";
-import { GENERATED_WALK_ID } from "@/pages/route/walk/generated-walk";
 import type { Walk } from "@/pages/route/walk/walk";
 
-/** The generated walk without `droppedIds`. Only the legs that bridge a dropped stop are routed. */
+/** The generated walk without `removedIds`. Only the legs that bridge a removed stop are routed. */
 export const usePlannedWalk = (
   generatedWalk: GeneratedWalk,
   { lat, lng, is_loop }: GenerateWalkRequest,
-  droppedIds: string[],
+  removedIds: string[],
 ) => {
   const { t } = useTranslation();
   const origin = { id: "origin", lat, lng };
   const waypoints = [origin, ...generatedWalk.stops, ...(is_loop ? [origin] : [])]
     .map((position, index) => ({ ...position, index }))
-    .filter(({ id }) => !droppedIds.includes(id));
+    .filter(({ id }) => !removedIds.includes(id));
   const pairs = listConsecutivePairs(waypoints);
   const gaps = pairs.filter(([from, to]) => to.index > from.index + 1);
   const gapQueries = useQueries({ queries: gaps.map(getLineOptions) });
@@ -27,7 +27,7 @@ export const usePlannedWalk = (
     (pair) => gapLines[gaps.indexOf(pair)]?.legs ?? generatedWalk.legs[pair[0].index] ?? [],
   );
   const isApproximate = [generatedWalk, ...gapLines].some((line) => line.is_approximate);
-  const stops = generatedWalk.stops.filter(({ id }) => !droppedIds.includes(id));
+  const stops = generatedWalk.stops.filter(({ id }) => !removedIds.includes(id));
   const [area] = listNeighbourhoods(stops);
   const walk: Walk = {
     ...joinLegs(legs, isApproximate),

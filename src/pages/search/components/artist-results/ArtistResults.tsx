@@ -31,7 +31,7 @@ export const ArtistResults = ({ query, onClearQuery }: ResultsProps) => {
   const { t } = useTranslation();
   const users = useUserSearch(query ? { q: query } : { is_artist: true });
   const names = useArtistNameSearch(query);
-  const listProps = useResultListProps<ArtistItem>(query, users.isPlaceholderData);
+  const listProps = useResultListProps<ArtistItem>(query, users);
   const items = mergeItems(getPagedRows(users.data), names.data?.results ?? [], users.hasNextPage);
   const skeleton = <RowsSkeleton hasAvatar />;
 

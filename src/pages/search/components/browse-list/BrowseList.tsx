@@ -20,7 +20,7 @@ type BrowseListProps = { origin: Coordinates; header: ReactNode };
 export const BrowseList = ({ origin, header }: BrowseListProps) => {
   const { t } = useTranslation();
   const { styles, routes, artists, murals, isFarFromMurals } = useBrowseQueries(origin);
-  const listProps = useResultListProps<MuralSummary>(null, false);
+  const listProps = useResultListProps<MuralSummary>(null);
   const hasMurals = murals.isPending || getPagedRows(murals.data).length > 0;
 
   return (

@@ -10,7 +10,7 @@ import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { radius, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-/** Each style as a poster: its most popular mural, with the name pasted across a corner. */
+/** One card for each style, with its most popular mural as the background. */
 export const StyleRail = ({ covers }: { covers: StyleCover[] }) => {
   const { t } = useTranslation();
   const styles = useStyles();

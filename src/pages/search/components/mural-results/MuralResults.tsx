@@ -17,7 +17,7 @@ export const MuralResults = ({ query, origin, onClearQuery }: ResultsProps) => {
     ...buildMuralParameters(filters, origin),
     q: query || undefined,
   });
-  const listProps = useResultListProps<MuralSummary>([query, filters], murals.isPlaceholderData);
+  const listProps = useResultListProps<MuralSummary>([query, filters], murals);
 
   return (
     <MuralGrid

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
 import { resetFilters, updateFilters, useFilters } from "@/shared/filters/filter-store";
@@ -48,8 +49,15 @@ export const NoResults = ({ tab, query, onClearQuery }: NoResultsProps) => {
       />
     );
   }
-  if (query === "")
-    return <EmptyState {...stateProps} message={t("search.noResults.nothingYet")} />;
+  if (query === "") {
+    const action =
+      tab === "routes"
+        ? { label: t("route.actions.create"), onPress: () => router.push("/route-builder") }
+        : { label: t("common.addMural"), onPress: () => router.push("/upload") };
+    return (
+      <EmptyState {...stateProps} message={t("search.noResults.nothingYet")} action={action} />
+    );
+  }
   return (
     <EmptyState
       {...stateProps}

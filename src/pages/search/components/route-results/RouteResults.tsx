@@ -9,8 +9,12 @@ import type { ResultsProps } from "@/pages/search/results-props";
 import { RouteCard } from "@/shared/cards/route-card/RouteCard";
 import { buildRouteParameters } from "@/shared/filters/filter-parameters";
 import { useFilters } from "@/shared/filters/filter-store";
+import { Column } from "@/shared/ui/column/Column";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
+import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
 import { screenMargin, spacing } from "@/theme/scales";
+
+const CARD_HEIGHT = 186;
 
 export const RouteResults = ({ query, origin, onClearQuery }: ResultsProps) => {
   const { t } = useTranslation();
@@ -19,7 +23,7 @@ export const RouteResults = ({ query, origin, onClearQuery }: ResultsProps) => {
     ...buildRouteParameters(filters, origin),
     q: query || undefined,
   });
-  const listProps = useResultListProps<RouteSummary>([query, filters], routes.isPlaceholderData);
+  const listProps = useResultListProps<RouteSummary>([query, filters], routes);
 
   return (
     <PagedList
@@ -27,6 +31,12 @@ export const RouteResults = ({ query, origin, onClearQuery }: ResultsProps) => {
       query={routes}
       keyExtractor={(route) => route.id}
       renderItem={({ item }) => <RouteCard route={item} style={styles.card} />}
+      skeleton={
+        <Column gap="lg" style={styles.card}>
+          <Skeleton height={CARD_HEIGHT} />
+          <Skeleton height={CARD_HEIGHT} />
+        </Column>
+      }
       errorTitle={t("search.errorTitle")}
       ListHeaderComponent={routes.isLoadingError ? null : <ListOriginNote />}
       empty={<NoResults tab="routes" query={query} onClearQuery={onClearQuery} />}

@@ -20,7 +20,7 @@ const MAXIMUM_MURAL_COUNT = 100;
 export const TagResults = ({ query, onClearQuery }: ResultsProps) => {
   const { t } = useTranslation();
   const tags = useTagSearch(query);
-  const listProps = useResultListProps<TagResult>(query, tags.isPlaceholderData);
+  const listProps = useResultListProps<TagResult>(query, tags);
   const { styles, themes } = matchCategories(query);
   const hasCategories = styles.length + themes.length > 0;
   const hasTags = getPagedRows(tags.data).length > 0;

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { StyleSheet } from "react-native";
 import { NoMurals } from "@/pages/search/components/no-murals/NoMurals";
 import { WorksPinMap } from "@/pages/search/components/works-map/WorksPinMap";
-import { frameNearest, getNearestMuralsOptions } from "@/pages/search/map-navigation";
+import { fitNearest, getNearestMuralsOptions } from "@/pages/search/map-navigation";
 import type { MuralParameters } from "@/shared/filters/filter-parameters";
 import { QueryState } from "@/shared/ui/query-state/QueryState";
 import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
@@ -17,7 +17,7 @@ export const WorksMap = ({ parameters }: { parameters: MuralParameters }) => {
   return (
     <QueryState query={nearest} skeleton={<Skeleton style={styles.skeleton} />}>
       {({ results }) => {
-        const camera = frameNearest(results);
+        const camera = fitNearest(results);
         return camera ? (
           <WorksPinMap parameters={parameters} initialCamera={camera} fallbackPins={results} />
         ) : (

@@ -16,7 +16,8 @@ import {
   searchFor,
 } from "@dev/testing/search";
 import { FlashList } from "@shopify/flash-list";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { useLastAreaStore } from "@/lib/geo/last-area-store";
 import { updateFilters } from "@/shared/filters/filter-store";
 
@@ -134,6 +135,14 @@ describe("no results", () => {
     expect(getLastQuery("/murals")?.distance).toBe(expectedDistance);
   });
 
+  it("offers the builder when there is no route", async () => {
+    const app = await openPath("/search?tab=routes");
+
+    await pressControl("New route");
+
+    expect(app.getPathname()).toBe("/route-builder");
+  });
+
   it("clears the filters and keeps the text", async () => {
     updateFilters({ styles: ["mosaic"] });
     await openPath("/search");
@@ -165,6 +174,15 @@ describe("other tabs", () => {
     });
     expect(screen.getByLabelText("Filters, 1 active")).toBeOnTheScreen();
     expect(screen.queryByText("Mosaic")).toBeNull();
+  });
+
+  it("opens the tab of the launch link again", async () => {
+    await openPath("/search?tab=routes");
+    await pressControl("Murals", "tab");
+
+    await act(async () => router.setParams({ tab: "routes" }));
+
+    expect(screen.getByRole("tab", { name: "Routes" })).toBeSelected();
   });
 
   it("lists artists, then names without a profile, then other users", async () => {

@@ -15,7 +15,7 @@ import { Header } from "@/shared/ui/header/Header";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { NotAvailableState } from "@/shared/ui/states/NotAvailableState";
 
-/** Every mural of a tag, style, theme or artist's name. The shared filters do not apply. */
+/** Every mural of a tag, style, theme or artist's name, and a tag's routes. No shared filter applies. */
 export const WorksScreen = ({ subject }: { subject: WorksSubject | null }) => {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
