@@ -2,7 +2,11 @@ import { flushTasks } from "@dev/testing/async-utils";
 import { act, render } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactElement } from "react";
+import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 import { AppProviders } from "@/shared/app-providers/AppProviders";
+
+// The test renderer has no native tags, so Reanimated would warn about every scrollable ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Lets the persisted stores load from AsyncStorage. */
 const flushPromises = () => act(async () => {});

@@ -1,9 +1,5 @@
 import { buildMuralSummary } from "@dev/testing/factories";
-import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
-
-// The test renderer has no native tags, so Reanimated would warn about every scrollable ref.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const DEGREES_PER_500_METERS = 0.0044966;
 

@@ -43,11 +43,17 @@ describe("sending", () => {
     expect(keysDuringRequest).toContain(`user:${USER_ID}:outbox:${id}`);
   });
 
-  it("removes a sent mural and its files", async () => {
+  it("delivers a mural with each of its photos", async () => {
     await enqueueNewMural(2);
-    await restartOutbox();
 
     expect(server.getState().murals).toEqual({ new: 2 });
+  });
+
+  it("removes a sent mural and its files", async () => {
+    await enqueueNewMural(2);
+
+    await restartOutbox();
+
     expect(getWrites()).toEqual([]);
     expect(getDataFakes().documentFiles.paths.size).toBe(0);
   });

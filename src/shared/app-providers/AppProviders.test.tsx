@@ -65,9 +65,14 @@ it("hides a toast after its duration", async () => {
   expect(screen.queryByText("Saved to favourites")).toBeNull();
 });
 
-it("applies and stores the chosen theme", async () => {
+it("applies the chosen theme", async () => {
   await act(async () => setThemeMode("dark"));
 
   expect(screen.getByText("Search")).toHaveStyle({ color: "#928f87" });
+});
+
+it("stores the chosen theme", async () => {
+  await act(async () => setThemeMode("dark"));
+
   expect(await AsyncStorage.getItem("theme")).toContain('"mode":"dark"');
 });
