@@ -20,6 +20,7 @@ JPEG_QUALITY = 85
 BLURHASH_EDGE_PX = 32
 PROFILE_MODES = ("RGB", "CMYK", "L")
 DECODING_ERRORS = (EOFError, OSError, RuntimeError, SyntaxError, ValueError, struct.error)
+BOX_HEADER = struct.Struct(">I4sQ")
 
 register_heif_opener()
 
@@ -78,6 +79,8 @@ def _open_image(content: bytes) -> Iterator[Image.Image]:
         with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise Image.DecompressionBombError
+            if image.format == "HEIF" and _has_truncated_data_box(content):
+                raise EOFError
             yield image
     except Image.DecompressionBombError as error:
         message = f"file exceeds {MAX_IMAGE_PIXELS // 1_000_000} megapixels."
@@ -87,6 +90,18 @@ def _open_image(content: bytes) -> Iterator[Image.Image]:
         raise ApiError("photo_unsupported_format", message, field="file") from error
     except DECODING_ERRORS as error:
         raise ApiError("photo_corrupt", "file is truncated or corrupt.", field="file") from error
+
+
+def _has_truncated_data_box(content: bytes) -> bool:
+    """libheif decodes a truncated grid image without an error, with its missing tiles in green."""
+    offset = 0
+    while offset + BOX_HEADER.size <= len(content):
+        size, box_type, large_size = BOX_HEADER.unpack_from(content, offset)
+        # Size 1 means that a 64-bit size follows, and 0 that the box runs to the end of the file.
+        offset += (large_size if size == 1 else size) or len(content) - offset
+        if box_type == b"mdat" and offset > len(content):
+            return True
+    return False
 
 
 def _convert_to_opaque(image: Image.Image) -> Image.Image:

@@ -1,5 +1,4 @@
 import math
-import unicodedata
 from collections.abc import Mapping
 from copy import copy, deepcopy
 from functools import cached_property
@@ -7,6 +6,8 @@ from typing import Any
 
 from rest_framework import serializers
 from rest_framework.fields import Field, SkipField
+
+from murada.common.text import normalize_single_line
 
 COORDINATE_DECIMALS = 6
 JSON_SCALAR_TYPES = (str, int, bool)
@@ -49,10 +50,11 @@ class OutputSerializer(serializers.Serializer):
 
 
 class SingleLineField(serializers.CharField):
-    """Collapses white space and composes accents, so that equal text is stored equally."""
+    """Stores text that looks equal in one form."""
 
     def to_internal_value(self, data: Any) -> str:
-        return " ".join(unicodedata.normalize("NFC", super().to_internal_value(data)).split())
+        text = normalize_single_line(super().to_internal_value(data))
+        return text if text or self.allow_blank else self.fail("blank")
 
 
 class FiniteFloatField(serializers.FloatField):

@@ -86,6 +86,18 @@ def test_truncated_file_is_refused(image_format):
     assert get_refusal_code(content[: len(content) * 2 // 3]) == "photo_corrupt"
 
 
+def test_tiled_heic_is_accepted():
+    content = encode_image(Image.new("RGB", (256, 256), "red"), "HEIF", tile_size=64)
+
+    assert decode_photo(content).getpixel((250, 250)) == RED
+
+
+def test_truncated_tiled_heic_is_refused():
+    content = encode_image(Image.effect_noise((256, 256), 60).convert("RGB"), "HEIF", tile_size=64)
+
+    assert get_refusal_code(content[: len(content) * 2 // 3]) == "photo_corrupt"
+
+
 @pytest.mark.parametrize(
     "content", [b"<svg/>", encode_image(image_format="BMP")], ids=["svg", "bmp"]
 )

@@ -5,6 +5,8 @@ from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
 
+from murada.common.text import normalize_single_line
+
 MAX_TAG_LENGTH = 60
 MAX_TAGS_PER_MURAL = 10
 
@@ -12,7 +14,7 @@ MAX_TAGS_PER_MURAL = 10
 def normalize_tag_name(text: str) -> str:
     """Returns the stored form of a tag: lower case, without `#`, with one form of apostrophe."""
     name = unicodedata.normalize("NFKC", text.replace("´", "'")).lower().replace("’", "'")
-    return " ".join(name.replace("#", " ").split())
+    return normalize_single_line(name.replace("#", " "))
 
 
 def get_neighbourhood_tag_name(neighbourhood: str) -> str:

@@ -90,6 +90,7 @@ def test_mural_follows_the_owners_location_setting(user, post_mural):
         ("lng", "Infinity", "invalid"),
         ("lat", 91, "max_value"),
         ("title", "  ", "blank"),
+        ("title", "\u200b", "blank"),
         ("title", "x" * 81, "max_length"),
         ("title", "a\0b", "null_characters_not_allowed"),
         ("photo_ids", [], "min_length"),
@@ -113,7 +114,7 @@ def test_created_date_is_a_calendar_date(post_mural):
 
 def test_spellings_of_a_tag_share_one_row(post_mural):
     post_mural(tags=[{"name": "#Street  Art"}, {"name": "street art"}])
-    post_mural(tags=[{"name": " STREET ART ", "kind": "style"}])
+    post_mural(tags=[{"name": "\ufeff STREET ART ", "kind": "style"}])
 
     assert list(Tag.objects.values_list("name", flat=True)) == ["street art"]
 
