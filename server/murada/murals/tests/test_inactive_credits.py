@@ -1,8 +1,7 @@
 """A linked credit is shown only while the artist could be linked again."""
 
-from importlib import import_module
-
 import pytest
+from django.core.management import call_command
 from django.db import connection
 
 from murada.accounts.models import User
@@ -26,13 +25,16 @@ def mural(user, artist):
     return MuralFactory(owner=user, artist=artist)
 
 
+def migrate_stored_rows():
+    """Returns to the schema without inactive credits, and upgrades it with the test's rows."""
+    # PostgreSQL refuses to alter a table that has deferred constraint checks.
+    connection.check_constraints()
+    call_command("migrate", "murals", "0004", verbosity=0)
+    call_command("migrate", verbosity=0)
+
+
 def reinstate_artist(artist):
     update_user(user=artist, status="active", is_artist=True)
-
-
-def run_data_migration():
-    with connection.cursor() as cursor:
-        cursor.execute(import_module("murada.murals.migrations.0005_inactive_credit").MOVE_SQL)
 
 
 @for_each_change
@@ -114,7 +116,7 @@ def test_unblock_restores_the_credit(user_client, artist, mural):
 def test_migration_deactivates_a_stored_credit(artist, mural, change):
     User.objects.filter(id=artist.id).update(**change)
 
-    run_data_migration()
+    migrate_stored_rows()
 
     assert (reload_row(mural).artist, reload_row(mural).inactive_credit.artist) == (None, artist)
 
@@ -122,12 +124,12 @@ def test_migration_deactivates_a_stored_credit(artist, mural, change):
 def test_migration_removes_a_blocked_artist_from_search(guest_client, artist, mural):
     BlockFactory(blocker=artist, blocked=mural.owner)
 
-    run_data_migration()
+    migrate_stored_rows()
 
     assert guest_client.get("/murals", {"q": "kobalt"}).json()["results"] == []
 
 
 def test_migration_keeps_an_allowed_credit(artist, mural):
-    run_data_migration()
+    migrate_stored_rows()
 
     assert reload_row(mural).artist == artist
