@@ -7,13 +7,13 @@ from django.db import transaction
 from django.utils import timezone
 
 from murada.accounts.models import User
-from murada.accounts.models.content import Visibility
+from murada.accounts.models.content import ContentStatus, Visibility
 from murada.common.idempotency import find_replayed_row
 from murada.murals.models import Mural
 from murada.murals.models.tag import TagKind, get_neighbourhood_tag_name
 from murada.murals.services.tags import get_or_create_tags
-from murada.routes.models import Route
-from murada.routes.services.locks import lock_own_route
+from murada.routes.models import MAX_STOP_COUNT, Route
+from murada.routes.services.locks import lock_own_route, lock_stop_murals
 from murada.routes.services.stops import replace_stops
 from murada.routes.services.validation import check_stop_count, check_stop_limit, check_stops
 from murada.routes.signals import route_published, routes_changed
@@ -35,6 +35,7 @@ def create_route(
         return replayed_route
     route = Route(id=route_id, owner=owner, published_at=timezone.now(), **fields)
     check_stop_count(mural_ids, field="mural_ids")
+    lock_stop_murals(mural_ids)
     check_stops(route, mural_ids, field="mural_ids")
     route.save(force_insert=True)
     replace_stops(route=route, mural_ids=mural_ids)
@@ -54,6 +55,7 @@ def update_route(
     **fields: Any,
 ) -> Route:
     """A request that changes nothing, such as a replay, does not mark the route as changed."""
+    lock_stop_murals(mural_ids or [])
     route = lock_own_route(route_id=route_id, owner=owner)
     was_private = route.visibility == Visibility.PRIVATE
     has_new_fields = any(getattr(route, name) != value for name, value in fields.items())
@@ -71,6 +73,7 @@ def update_route(
 @transaction.atomic
 def add_stop(*, owner: User, route_id: UUID, mural_id: UUID) -> Route:
     """Appends the mural, unless it is a stop already."""
+    lock_stop_murals([mural_id])
     route = lock_own_route(route_id=route_id, owner=owner)
     mural_ids = list(route.stops.values_list("mural_id", flat=True))
     if mural_id not in mural_ids:
@@ -89,8 +92,17 @@ def _update_stops(route: Route, mural_ids: Sequence[UUID] | None) -> bool:
         return False
     check_stop_count(mural_ids, field="mural_ids")
     check_stops(route, mural_ids, field="mural_ids")
-    replace_stops(route=route, mural_ids=mural_ids)
+    replace_stops(route=route, mural_ids=_insert_hidden_stops(route, mural_ids))
     return True
+
+
+def _insert_hidden_stops(route: Route, mural_ids: Sequence[UUID]) -> list[UUID]:
+    """The owner cannot see a stop that reports hide, so an edit keeps it at its index."""
+    hidden_stops = route.stops.filter(mural__status=ContentStatus.HIDDEN)
+    all_ids = list(mural_ids)
+    for stop in hidden_stops.exclude(mural_id__in=mural_ids)[: MAX_STOP_COUNT - len(mural_ids)]:
+        all_ids.insert(stop.position, stop.mural_id)
+    return all_ids
 
 
 def _update_tags(route: Route, tags: Sequence[dict[str, str]]) -> bool:

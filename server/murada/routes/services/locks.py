@@ -1,8 +1,10 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from murada.accounts.models import User
 from murada.accounts.ownership import require_ownership
 from murada.common.locks import lock_row
+from murada.murals.models import Mural
 from murada.routes.models import Route
 
 
@@ -15,3 +17,12 @@ def lock_own_route(*, owner: User, route_id: UUID) -> Route:
     route = lock_visible_route(viewer=owner, route_id=route_id)
     require_ownership(route, owner)
     return route
+
+
+def lock_stop_murals(mural_ids: Iterable[UUID]) -> None:
+    """Makes an edit of these murals wait, so that it then finds their new stops.
+
+    Call it before locking the route: an edit of a mural locks in that order.
+    """
+    murals = Mural.objects.filter(id__in=mural_ids).order_by("id").select_for_update(no_key=True)
+    list(murals.values_list("id"))

@@ -11,8 +11,8 @@ from murada.accounts.tests.factories import BlockFactory, UserFollowFactory
 from murada.geo.tests.grid import import_grid
 from murada.murals.models import Mural
 from murada.murals.signals import murals_changed
-from murada.routes.models import Route
-from murada.routes.services.editing import create_route
+from murada.routes.models import MAX_STOP_COUNT, Route
+from murada.routes.services.editing import create_route, update_route
 from murada.routes.services.stops import MAX_INLINE_ROUTING_COUNT
 from murada.routes.tasks import retry_approximate_lines
 from murada.routes.tests.factories import RouteFactory, create_grid_mural, create_grid_murals
@@ -67,6 +67,28 @@ def test_dismissed_report_restores_the_stop_at_its_index():
 
     assert route.list_active_mural_ids() == [mural.id for mural in murals]
     assert get_measures(route) == (3, 200, False)
+
+
+def test_hidden_stop_returns_after_the_owner_has_reordered_the_others():
+    murals = create_grid_murals(3)
+    first, second, third = (mural.id for mural in murals)
+    route = RouteFactory(murals=murals)
+    change_mural(murals[1], status="hidden")
+    update_route(owner=route.owner, route_id=route.id, mural_ids=[third, first])
+
+    change_mural(murals[1], status="active")
+
+    assert route.list_active_mural_ids() == [third, second, first]
+
+
+def test_edit_that_fills_the_route_drops_its_hidden_stop():
+    hidden_mural, *murals = create_grid_murals(MAX_STOP_COUNT + 1)
+    route = RouteFactory(murals=[hidden_mural, murals[0]])
+    change_mural(hidden_mural, status="hidden")
+
+    update_route(owner=route.owner, route_id=route.id, mural_ids=[mural.id for mural in murals])
+
+    assert route.stops.count() == MAX_STOP_COUNT
 
 
 def test_unpublished_stop_joins_once_it_is_published(user):
