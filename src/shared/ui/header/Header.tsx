@@ -42,6 +42,8 @@ export const Header = ({
           role="heading"
           variant={leading === "none" ? "title" : "subheading"}
           numberOfLines={2}
+          // The system's navigation bars also limit their title.
+          maxFontSizeMultiplier={1.35}
           style={styles.title}
         >
           {title}

@@ -45,6 +45,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
           variant="mono"
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.label}
         >

@@ -15,7 +15,7 @@ const defaultColors: Partial<Record<TextVariant, ColorName>> = {
   label: "textTertiary",
 };
 
-// Both platforms scale headings less than body text. These follow Android's curve at 200 %.
+// Both platforms scale headings less than body text. These approximate Android's curve at 200 %.
 const maximumFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.15,
   title: 1.35,

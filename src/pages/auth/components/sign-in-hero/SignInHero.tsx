@@ -41,7 +41,7 @@ export const SignInHero = () => {
               Murada
             </Text>
           </Row>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
             {t("auth.signIn.tagline")}
           </Text>
         </View>

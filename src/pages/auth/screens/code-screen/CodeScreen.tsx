@@ -49,7 +49,7 @@ export const CodeScreen = ({ email }: { email: string }) => {
           <Text color="textSecondary" isCentered>
             {t("auth.code.message")}
           </Text>
-          <Text variant="bodyStrong" isCentered>
+          <Text variant="bodyStrong" isCentered style={styles.email}>
             {email}
           </Text>
         </Column>
@@ -82,6 +82,7 @@ export const CodeScreen = ({ email }: { email: string }) => {
 
 const styles = StyleSheet.create({
   introduction: { paddingBottom: spacing.lg },
+  email: { alignSelf: "stretch" },
   code: {
     minHeight: 60,
     fontFamily: fontFamilies.mono,
