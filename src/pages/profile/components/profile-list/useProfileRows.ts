@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import {
   listProfileMuralsInfiniteOptions,
   listProfileRoutesInfiniteOptions,
@@ -22,6 +23,16 @@ export type ProfileRow =
 /** Whole rows of the three-column grid. */
 const GRID_PAGE_QUERY = { limit: 48 };
 
+/** The profile reloads more often than its grid, so a new `count` shows that the grid is stale. */
+const useRefetchOnChange = (count: number, refetch: () => unknown) => {
+  const fetchedCountRef = useRef(count);
+
+  useEffect(() => {
+    if (count !== fetchedCountRef.current) refetch();
+    fetchedCountRef.current = count;
+  }, [count, refetch]);
+};
+
 /** The query of the selected tab, and its rows. A tab loads when it is first selected. */
 export const useProfileRows = (profile: Profile, tab: ProfileTab) => {
   const path = { handle: profile.user.handle };
@@ -36,6 +47,7 @@ export const useProfileRows = (profile: Profile, tab: ProfileTab) => {
     ...listSeenMuralsInfiniteOptions({ query: GRID_PAGE_QUERY }),
     enabled: tab === "seen",
   });
+  useRefetchOnChange(profile.mural_count, muralsQuery.refetch);
   const pendingMurals = usePendingMurals().map(({ mural }) => ({ item: mural }));
   const pendingRoutes = usePendingRoutes().map(({ route }) => ({ item: route }));
 
