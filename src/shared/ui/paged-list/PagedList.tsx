@@ -37,6 +37,8 @@ export const PagedList = <Item,>(props: PagedListProps<Item>) => {
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const rows = props.items ? props.items : props.query.data?.pages.flatMap((page) => page.results);
+  const isOnlySkeleton =
+    !query.data && !query.error && !rows?.length && !listProps.ListHeaderComponent;
 
   const loadNextPage = () => {
     const isIdle = query.fetchStatus === "idle" && !query.isFetchNextPageError;
@@ -46,6 +48,7 @@ export const PagedList = <Item,>(props: PagedListProps<Item>) => {
   return (
     <FlashList
       data={rows}
+      scrollEnabled={!isOnlySkeleton}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 export const settings = {
   title: "Settings",
-  offline: "Changes send later",
+  offline: "Changes will be sent later",
   app: {
     title: "App",
     language: "Language",
