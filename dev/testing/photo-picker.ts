@@ -4,32 +4,40 @@ import * as ImagePicker from "expo-image-picker";
 
 type Size = { width: number; height: number };
 
-/** Decodes the `<width>x<height>` of a URI as that size, and fails on any other URI. */
-const createContext = (source: string | Size) => {
-  const [, width, height] = /(\d+)x(\d+)/.exec(String(source)) ?? [];
-  let size = typeof source === "string" ? { width: Number(width), height: Number(height) } : source;
-  return {
-    resize: (newSize: Size) => {
-      size = newSize;
-    },
-    release: () => {},
-    renderAsync: async () => {
-      if (!size.width) throw new Error(`Source ${source} is not an image.`);
-      const saveAsync = async ({ format, base64 }: SaveOptions) => ({
-        ...size,
-        uri: `file:///cache/${size.width}x${size.height}.${format === "png" ? "png" : "jpg"}`,
-        // An incompressible RGB pixel takes four base64 characters.
-        ...(base64 && { base64: "AAAA".repeat(size.width * size.height) }),
-      });
-      return { ...size, release: () => {}, saveAsync };
-    },
+type FakeImage = Size & { isTransparent: boolean };
+
+/** The start of a WebP file's extended header, whose last byte holds the alpha flag. */
+const encodeWebpHeader = (isTransparent: boolean) =>
+  btoa(`RIFF....WEBPVP8X....${isTransparent ? "\x30" : "\x20"}`);
+
+/** Decodes a URI with `<width>x<height>`, and `transparent` if it is. Fails on any other URI. */
+const decodeUri = (uri: string): FakeImage => {
+  const [, width, height] = /(\d+)x(\d+)/.exec(uri) ?? [];
+  if (!width) throw new Error(`Source ${uri} is not an image.`);
+  return { width: Number(width), height: Number(height), isTransparent: /transparent/.test(uri) };
+};
+
+/** A saved file is named `<width>x<height>-<quality>.<format>`. */
+const createContext = (source: string | FakeImage) => {
+  const sizes: Size[] = [];
+  const renderAsync = async () => {
+    const image = { ...(typeof source === "string" ? decodeUri(source) : source), ...sizes.at(-1) };
+    const { width, height, isTransparent } = image;
+    const saveAsync = async ({ format, compress, base64 }: SaveOptions) => ({
+      width,
+      height,
+      uri: `file:///cache/ImageManipulator/${width}x${height}-${compress}.${format}`,
+      ...(base64 && { base64: encodeWebpHeader(isTransparent) }),
+    });
+    return { ...image, release: () => {}, saveAsync };
   };
+  return { resize: (size: Size) => sizes.push(size), release: () => {}, renderAsync };
 };
 
 export const buildAsset = (
   overrides: Partial<ImagePicker.ImagePickerAsset> = {},
 ): ImagePicker.ImagePickerAsset => ({
-  uri: "file:///picked/4000x3000.heic",
+  uri: "file:///cache/ImagePicker/4000x3000.heic",
   width: 0,
   height: 0,
   ...overrides,

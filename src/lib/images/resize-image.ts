@@ -1,46 +1,62 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 
-const JPEG_QUALITY = 0.85;
-const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
-const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+type Size = { width: number; height: number };
+
+const QUALITY = 0.85;
 const MIME_TYPES_WITH_ALPHA = ["image/gif", "image/png", "image/webp"];
 
-/** Decodes `source`, HEIC included. The caller must release the result. */
+/** Decodes `source`, HEIC included, and applies `sizes` in order. The caller must release the result. */
 export const renderImage = async (
   source: string | ImageRef,
-  size?: { width: number; height: number },
-) => {
+  sizes: Size[] = [],
+): Promise<ImageRef> => {
   const context = ImageManipulator.manipulate(source);
   try {
-    if (size) context.resize(size);
+    for (const size of sizes) context.resize(size);
     return await context.renderAsync();
   } finally {
     context.release();
   }
 };
 
+/** Android scales bilinearly, which aliases when one step more than halves the image. */
+const listResizeSteps = ({ width, height }: Size, maxEdgePx: number): Size[] => {
+  const finalScale = Math.min(1, maxEdgePx / Math.max(width, height));
+  const scales: number[] = [];
+  for (let scale = 1 / 2; scale > finalScale; scale /= 2) scales.push(scale);
+  return [...scales, finalScale].map((scale) => ({
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  }));
+};
+
+/** Reads the alpha flag of the VP8X chunk, which libwebp sets only if a pixel is not opaque. */
+const getHasTransparency = (webpBase64: string): boolean => {
+  const header = atob(webpBase64.slice(0, 28));
+  return header.slice(12, 16) === "VP8X" && (header.charCodeAt(20) & 0x10) !== 0;
+};
+
 const saveImage = async (image: ImageRef, sourceMimeType = "") => {
-  // Android's JPEG encoder turns transparent pixels black. The server puts them on white.
+  // Android's JPEG encoder turns transparent pixels black, and the module cannot fill them.
+  // The server puts them on white before it encodes its JPEG.
   if (MIME_TYPES_WITH_ALPHA.includes(sourceMimeType)) {
-    const { base64 = "", ...png } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
-    if (base64.length * BYTES_PER_BASE64_CHARACTER <= MAX_UPLOAD_BYTES) return png;
+    const options = { format: SaveFormat.WEBP, compress: QUALITY, base64: true };
+    const { base64 = "", ...webp } = await image.saveAsync(options);
+    if (getHasTransparency(base64)) return webp;
   }
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
 };
 
 /**
- * Saves an image that fits in `maxEdgePx`, without upscaling or EXIF. It is a JPEG, or a PNG
- * within the upload limit if `sourceMimeType` allows transparency.
+ * Saves an image that fits in `maxEdgePx`, without upscaling or EXIF. It is a JPEG, or a WebP if
+ * it has transparent pixels.
  */
 export const saveResizedImage = async (
   source: ImageRef,
   maxEdgePx: number,
   sourceMimeType?: string,
 ) => {
-  const scale = Math.min(1, maxEdgePx / Math.max(source.width, source.height));
-  const scaleEdge = (edgePx: number) => Math.max(1, Math.round(edgePx * scale));
-  const size = { width: scaleEdge(source.width), height: scaleEdge(source.height) };
-  const image = await renderImage(source, size);
+  const image = await renderImage(source, listResizeSteps(source, maxEdgePx));
   try {
     return await saveImage(image, sourceMimeType);
   } finally {

@@ -5,6 +5,7 @@ import { createId } from "@/lib/api/create-id";
 import { StorageFullError } from "@/lib/api/errors";
 import { getUserFilePath, getUserStorageKey } from "@/lib/auth/user-data";
 import { getDocumentUrl, resolvePhotoUri } from "@/lib/cache/usePhotoUri";
+import { removeTemporaryImage } from "@/lib/images/remove-temporary-image";
 import {
   createEmptyValues,
   type FormPhoto,
@@ -56,6 +57,7 @@ export const storeDraftPhoto = async (
   const copyFile = async (uri: string, fileName: string) => {
     const path = `${getPhotoDirectory(userId, muralId)}/${fileName}`;
     await getServices().documentFiles.copy(uri, path);
+    await removeTemporaryImage(uri);
     return getDocumentUrl(path);
   };
   try {

@@ -1,6 +1,7 @@
 import type { ImagePickerAsset } from "expo-image-picker";
 import { createId } from "@/lib/api/create-id";
 import { resolvePhotoUri } from "@/lib/cache/usePhotoUri";
+import { removeTemporaryImage } from "@/lib/images/remove-temporary-image";
 import { renderImage, saveResizedImage } from "@/lib/images/resize-image";
 import type { LocalPhoto } from "@/lib/outbox/actions/mural-photos";
 import type { FormPhoto } from "@/pages/upload/form/mural-form";
@@ -21,6 +22,7 @@ export const preparePhoto = async (asset: ImagePickerAsset): Promise<FormPhoto> 
   } finally {
     // A decoded 48 megapixel photo holds about 190 MB of native memory.
     original.release();
+    await removeTemporaryImage(asset.uri);
   }
 };
 
