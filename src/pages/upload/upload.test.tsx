@@ -1,6 +1,6 @@
 import { advanceTime, flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, getDataFakes, setConnection, signIn } from "@dev/testing/data-layer";
-import { buildMuralSummary, buildPage, buildUserSummary } from "@dev/testing/factories";
+import { buildMuralSummary, buildPage, buildUserSummary, USER_ID } from "@dev/testing/factories";
 import { replyWithError } from "@dev/testing/fake-api";
 import { createFakeServer } from "@dev/testing/fake-server";
 import { pressButton, typeText } from "@dev/testing/interactions";
@@ -8,8 +8,10 @@ import { setDevicePosition } from "@dev/testing/location";
 import { buildPinFeature, loadMaps } from "@dev/testing/map";
 import { addPhotos, buildAsset, setPickedAssets } from "@dev/testing/photo-picker";
 import { renderApp } from "@dev/testing/render";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
+import { getUserStorageKey } from "@/lib/auth/user-data";
 import { storeSeenPins } from "@/lib/cache/seen-pins";
 import { getServices } from "@/services/provider";
 
@@ -31,6 +33,14 @@ const publishWithTitle = async (title: string, buttonName = "Publish") => {
   await typeText("Title", title);
   await pressButton("Next");
   await pressButton(buttonName);
+};
+
+const createDeferred = <Value,>() => {
+  let resolve: (value: Value) => void = () => {};
+  const promise = new Promise<Value>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
 };
 
 const listCreatedMurals = () => fakeApi.getRequests("POST /murals").map(({ body }) => body);
@@ -78,7 +88,38 @@ describe("photos step", () => {
     expect(getServices().systemSettings.openAppSettings).toHaveBeenCalled();
   });
 
-  it("restores a draft after a restart", async () => {
+  it("offers the camera when the gallery is denied", async () => {
+    const denial = { granted: false } as ImagePicker.MediaLibraryPermissionResponse;
+    jest.mocked(ImagePicker.launchImageLibraryAsync).mockRejectedValue(new Error("Denied"));
+    jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue(denial);
+
+    await pressButton("Gallery");
+
+    expect(screen.getByText("Photo access is off")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Use the camera" })).toBeOnTheScreen();
+  });
+
+  it("accepts a pick that started while earlier photos were being stored", async () => {
+    const copies = createDeferred<number>();
+    const pick = createDeferred<ImagePicker.ImagePickerResult>();
+    jest.spyOn(getServices().documentFiles, "copy").mockReturnValue(copies.promise);
+    await addPhotos(Array(3).fill(buildAsset()));
+    jest.mocked(ImagePicker.launchImageLibraryAsync).mockReturnValue(pick.promise);
+    await pressButton("Gallery");
+    copies.resolve(1);
+    await flushTasks();
+
+    pick.resolve({ canceled: false, assets: Array(2).fill(buildAsset()) });
+    await flushTasks();
+
+    expect(screen.getByLabelText("Photo 5 of 5")).toBeOnTheScreen();
+  });
+});
+
+describe("the draft", () => {
+  beforeEach(() => renderApp("/upload"));
+
+  it("is restored after a restart", async () => {
     await openDetailsStep();
     await typeText("Title", "Koi");
     screen.unmount();
@@ -88,7 +129,19 @@ describe("photos step", () => {
     expect(await screen.findByDisplayValue("Koi")).toBeOnTheScreen();
   });
 
-  it("deletes the files of a discarded draft", async () => {
+  it("opens when it was stored without the newer fields", async () => {
+    await addPhotos();
+    screen.unmount();
+    const key = getUserStorageKey(USER_ID, "mural-draft");
+    const { id, photos } = JSON.parse((await AsyncStorage.getItem(key)) ?? "{}");
+    await AsyncStorage.setItem(key, JSON.stringify({ id, photos }));
+
+    await renderApp("/upload/location");
+
+    expect(await screen.findByText("Carrer de Pallars, 122")).toBeOnTheScreen();
+  });
+
+  it("loses its files when it is discarded", async () => {
     await addPhotos();
 
     await pressButton("Close");
@@ -105,27 +158,89 @@ describe("publishing", () => {
     app = await renderApp("/upload");
   });
 
-  it("sends the details at the device's position", async () => {
-    const artist = buildUserSummary({ display_name: "Lluna", is_artist: true });
-    fakeApi.on("GET /users", buildPage([artist]));
+  it("sends the trimmed text, the categories and the device's position", async () => {
     await openDetailsStep();
-    await typeText("Artist", "llu");
-    await advanceTime(300);
-    await pressButton(/^Lluna/);
+    await typeText("Description", " Five carp\n");
     await pressButton("Stencil");
-    await typeText("Tags", " #Street  Art,");
-    await typeText("Tags", "unconfirmed");
+    await pressButton("Portrait");
 
     await publishWithTitle(" Koi ");
 
-    const [mural] = listCreatedMurals();
-    expect(mural).toMatchObject({
-      ...DEVICE_POSITION,
-      title: "Koi",
-      artist_id: artist.id,
-      style: "stencil",
-      tags: [{ name: "street art" }, { name: "unconfirmed" }],
+    expect(listCreatedMurals()).toMatchObject([
+      {
+        ...DEVICE_POSITION,
+        title: "Koi",
+        description: "Five carp",
+        style: "stencil",
+        theme: "portrait",
+      },
+    ]);
+  });
+
+  it("sends normalised tags, with the one still in the field", async () => {
+    await openDetailsStep();
+    await typeText("Tags", " #Street  Art,");
+    await typeText("Tags", "unconfirmed");
+
+    await publishWithTitle("Koi");
+
+    expect(listCreatedMurals()).toMatchObject([
+      { tags: [{ name: "street art" }, { name: "unconfirmed" }] },
+    ]);
+  });
+
+  describe("with a suggested artist", () => {
+    const artist = buildUserSummary({ display_name: "Lluna", handle: "lluna", is_artist: true });
+
+    const typeArtist = async (text: string) => {
+      fakeApi.on("GET /users", buildPage([artist]));
+      await openDetailsStep();
+      await typeText("Artist", text);
+      await advanceTime(300);
+    };
+
+    it("links the chosen account", async () => {
+      await typeArtist("llu");
+      await pressButton(/^Lluna/);
+
+      await publishWithTitle("Koi");
+
+      expect(listCreatedMurals()).toMatchObject([{ artist_id: artist.id, artist_name: "" }]);
     });
+
+    it.each([
+      ["@Lluna ", { artist_id: artist.id, artist_name: "" }],
+      ["Lluna", { artist_id: null, artist_name: "Lluna" }],
+    ])("credits the typed text “%s” as %j", async (text, expectedCredit) => {
+      await typeArtist(text);
+      fireEvent(screen.getByLabelText("Artist"), "blur");
+
+      await publishWithTitle("Koi");
+
+      expect(listCreatedMurals()).toMatchObject([expectedCredit]);
+    });
+  });
+
+  it("shows the progress of the photos on the mural's screen", async () => {
+    fakeApi.on("POST /murals/:id/photos", () => new Promise(() => {}));
+    await openDetailsStep();
+
+    await publishWithTitle("Koi");
+
+    expect(screen.getByRole("progressbar", { name: "Upload progress" })).toBeOnTheScreen();
+  });
+
+  it("offers the previous mural's position in a series", async () => {
+    await openDetailsStep([buildAsset({ exif: { GPSLatitude: 40, GPSLongitude: 3 } })]);
+    await publishWithTitle("Koi", "Publish and add another");
+    await addPhotos();
+    await pressButton("Next");
+
+    await pressButton("Previous mural");
+    await pressButton("Next");
+    await publishWithTitle("Fox");
+
+    expect(listCreatedMurals()[1]).toMatchObject({ title: "Fox", lat: 40, lng: 3 });
   });
 
   it("opens the published mural", async () => {
@@ -146,7 +261,7 @@ describe("publishing", () => {
     expect(listCreatedMurals()).toMatchObject([{ lat: 40, lng: 3 }]);
   });
 
-  it("needs a pin placed by hand when location is denied", async () => {
+  it("needs a manual pin when location is denied", async () => {
     setDevicePosition(null);
     await openDetailsStep();
     expect(screen.getByText("Place the pin on the map.")).toBeOnTheScreen();

@@ -27,7 +27,7 @@ export const DraftProvider = ({ userId, initialValues, children }: DraftProvider
   const draft: Draft = {
     isRestored,
     storePhoto: (photo) => storeDraftPhoto(userId, getValues("id"), photo),
-    restart: async (carriedValues) => {
+    resetDraft: async (carriedValues) => {
       reset(await replaceDraft(userId, getValues(), carriedValues));
       setIsRestored(false);
     },

@@ -6,7 +6,7 @@ export type Draft = {
   isRestored: boolean;
   storePhoto: (photo: FormPhoto) => Promise<FormPhoto>;
   /** Empties the form and the stored draft, except for `carriedValues`. */
-  restart: (carriedValues?: Partial<MuralFormValues>) => Promise<void>;
+  resetDraft: (carriedValues?: Partial<MuralFormValues>) => Promise<void>;
 };
 
 export const DraftContext = createContext<Draft | null>(null);

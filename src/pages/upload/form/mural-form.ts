@@ -27,7 +27,7 @@ export type FormPhoto = {
   position?: Coordinates | null;
 };
 
-export type LocationSource = "photo" | "device" | "manual";
+export type LocationSource = "photo" | "device" | "previous" | "manual";
 
 export type FormLocation = Coordinates & { source: LocationSource };
 
@@ -47,6 +47,8 @@ export type MuralFormValues = {
   tagText: string;
   /** The tags of the user's previous murals, offered as suggestions. */
   recentTags: string[];
+  /** The position of the mural before this one in a series. */
+  previousPosition: Coordinates | null;
   visibility: Visibility;
 };
 
@@ -64,6 +66,7 @@ export const createEmptyValues = (id: string): MuralFormValues => ({
   tags: [],
   tagText: "",
   recentTags: [],
+  previousPosition: null,
   visibility: "public",
 });
 

@@ -1,5 +1,5 @@
 import type { ImagePickerAsset } from "expo-image-picker";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { getErrorMessage } from "@/lib/api/error-messages";
@@ -19,11 +19,18 @@ export const usePhotoImport = (storePhoto: StorePhoto = async (photo) => photo) 
   const { t } = useTranslation();
   const { getValues, setValue } = useMuralForm();
   const [pendingCount, setPendingCount] = useState(0);
+  // A pick outlasts its render, whose pendingCount is stale by the time the picker closes.
+  const pendingCountRef = useRef(0);
   const [errorMessage, setErrorMessage] = useState<string>();
   const limitMessage = t("upload.photos.limit", { count: MURAL_LIMITS.photoCount });
 
   const countRemainingPhotos = () =>
-    MURAL_LIMITS.photoCount - getValues("photos").length - pendingCount;
+    MURAL_LIMITS.photoCount - getValues("photos").length - pendingCountRef.current;
+
+  const changePendingCount = (difference: number) => {
+    pendingCountRef.current += difference;
+    setPendingCount(pendingCountRef.current);
+  };
 
   const reportError = (message: string) => {
     setErrorMessage(message);
@@ -40,14 +47,14 @@ export const usePhotoImport = (storePhoto: StorePhoto = async (photo) => photo) 
   const importAssets = async (assets: ImagePickerAsset[]) => {
     const acceptedAssets = assets.slice(0, countRemainingPhotos());
     if (acceptedAssets.length < assets.length) reportError(limitMessage);
-    setPendingCount((count) => count + acceptedAssets.length);
+    changePendingCount(acceptedAssets.length);
     let unreadableCount = 0;
     // One at a time, because each decoded photo takes a large share of a phone's memory.
     for (const asset of acceptedAssets) {
       const photo = await preparePhoto(asset).catch(() => null);
       if (photo) await appendPhoto(photo);
       else unreadableCount += 1;
-      setPendingCount((count) => count - 1);
+      changePendingCount(-1);
     }
     if (unreadableCount > 0) reportError(t("upload.photos.unreadable", { count: unreadableCount }));
   };

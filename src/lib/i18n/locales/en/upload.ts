@@ -47,7 +47,7 @@ export const upload = {
       deniedTitle: "Photo access is off",
       deniedMessage: "Murada needs access to add the photos you choose. Allow it in your settings.",
       alternative: "Use the camera",
-      failed: "The gallery couldn’t give us that photo. Try again.",
+      failed: "That photo couldn’t be loaded from the gallery. Try again.",
     },
   },
   location: {
@@ -58,7 +58,12 @@ export const upload = {
     change: "Change location",
     search: "Find a street",
     noPlaces: "No street or place with that name.",
-    sources: { photo: "From photo", device: "My position", manual: "Placed by hand" },
+    sources: {
+      photo: "From photo",
+      device: "My position",
+      previous: "Previous mural",
+      manual: "By hand",
+    },
     locating: "Finding your position…",
     unplaced: "Tap the map to place the pin",
     denied: "Location is off for Murada, so place the pin by hand.",
@@ -70,8 +75,8 @@ export const upload = {
   details: {
     title: "Tell its story",
     subtitle: "Only the title is required.",
-    namePlaceholder: "What do you see?",
-    nameRequired: "Give it a title.",
+    titlePlaceholder: "What do you see?",
+    titleRequired: "Give it a title.",
     artistPlaceholder: "Name or @handle",
     artistHint: "Pick an artist on Murada, or type any name.",
     ownWork: "It’s my work",

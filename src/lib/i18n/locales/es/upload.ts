@@ -20,7 +20,7 @@ export const upload: typeof english = {
   photos: {
     title: "Enseña el muro",
     subtitle:
-      "Hasta {{count}} fotos. Primero el conjunto y luego los detalles. Mantén pulsada una foto y arrástrala para ordenarlas.",
+      "Hasta {{count}} fotos. Primero el conjunto y luego los detalles. Mantén pulsada una para moverla.",
     empty: "Empieza por la obra entera",
     preparing: "Preparando las fotos…",
     camera: "Cámara",
@@ -43,14 +43,14 @@ export const upload: typeof english = {
     camera: {
       deniedTitle: "Sin acceso a la cámara",
       deniedMessage:
-        "Murada necesita la cámara para fotografiar el muro. Dale permiso en los ajustes.",
+        "Murada necesita la cámara para fotografiar el muro. Puedes permitirlo en los ajustes.",
       alternative: "Elegir de la galería",
       failed: "La cámara no se ha abierto. Prueba con la galería.",
     },
     gallery: {
       deniedTitle: "Sin acceso a las fotos",
       deniedMessage:
-        "Murada necesita acceso para añadir las fotos que elijas. Dale permiso en los ajustes.",
+        "Murada necesita acceso para añadir las fotos que elijas. Puedes permitirlo en los ajustes.",
       alternative: "Usar la cámara",
       failed: "No se ha podido obtener esa foto de la galería. Vuelve a intentarlo.",
     },
@@ -63,20 +63,25 @@ export const upload: typeof english = {
     change: "Cambiar la ubicación",
     search: "Buscar una calle",
     noPlaces: "No hay ninguna calle ni lugar con ese nombre.",
-    sources: { photo: "De la foto", device: "Mi posición", manual: "A mano" },
+    sources: {
+      photo: "De la foto",
+      device: "Mi posición",
+      previous: "Mural anterior",
+      manual: "A mano",
+    },
     locating: "Buscando tu posición…",
     unplaced: "Toca el mapa para poner el marcador",
     denied: "Murada no tiene acceso a tu ubicación, así que pon el marcador a mano.",
     required: "Pon el marcador en el mapa.",
     findingAddress: "Buscando la dirección…",
-    noAddress: "Aquí no hay dirección",
+    noAddress: "Este punto no tiene dirección",
     addressLater: "La dirección se añadirá al enviarlo",
   },
   details: {
     title: "Cuenta su historia",
     subtitle: "Solo el título es obligatorio.",
-    namePlaceholder: "¿Qué ves?",
-    nameRequired: "Ponle un título.",
+    titlePlaceholder: "¿Qué ves?",
+    titleRequired: "Ponle un título.",
     artistPlaceholder: "Nombre o @usuario",
     artistHint: "Elige a un artista de Murada o escribe cualquier nombre.",
     ownWork: "Es obra mía",

@@ -16,7 +16,7 @@ import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 
-/** Links an artist's account, or keeps the typed text as the credit. */
+/** Links an artist's account, chosen or typed as @handle, or keeps the typed text as the credit. */
 export const ArtistField = () => {
   const { t } = useTranslation();
   const { control, setValue } = useMuralForm();
@@ -31,6 +31,12 @@ export const ArtistField = () => {
     setValue("artistName", name);
     setSearchText("");
     Keyboard.dismiss();
+  };
+
+  const linkTypedHandle = () => {
+    const text = searchText.trim().toLowerCase();
+    const user = artists.find(({ handle }) => text === `@${handle.toLowerCase()}`);
+    if (user) setValue("artist", user);
   };
 
   if (artist) {
@@ -61,6 +67,7 @@ export const ArtistField = () => {
         autoCapitalize="words"
         autoCorrect={false}
         onChangeText={setSearchText}
+        onBlur={linkTypedHandle}
       />
       {artists.map((user) => (
         <UserRow

@@ -16,17 +16,20 @@ export const DetailsFields = () => {
   const style = useMuralValue("style");
   const theme = useMuralValue("theme");
   const createdDate = useMuralValue("createdDate");
+  const hasArtistInput = useMuralValue("artist") === null;
 
   return (
     <Column gap="xl">
       <FormTextField
         control={control}
         name="title"
-        rules={{ validate: (title) => title.trim() !== "" || t("upload.details.nameRequired") }}
+        rules={{ validate: (title) => title.trim() !== "" || t("upload.details.titleRequired") }}
         label={t("common.title")}
-        placeholder={t("upload.details.namePlaceholder")}
+        placeholder={t("upload.details.titlePlaceholder")}
         maxLength={MURAL_LIMITS.titleLength}
-        returnKeyType="next"
+        returnKeyType={hasArtistInput ? "next" : "done"}
+        // Keeps the keyboard open while the focus moves to the artist.
+        submitBehavior={hasArtistInput ? "submit" : "blurAndSubmit"}
         onSubmitEditing={() => setFocus("artistName")}
       />
       <ArtistField />

@@ -26,9 +26,18 @@ import { screenMargin, spacing } from "@/theme/scales";
 export const LocationField = () => {
   const { t } = useTranslation();
   const [cover] = useMuralValue("photos");
-  const { mapRef, ...field } = useLocationField();
-  const { location, photoPosition, initialCamera, setPinPosition, moveToPosition, moveToDevice } =
-    field;
+  const {
+    location,
+    photoPosition,
+    previousPosition,
+    error,
+    isLocating,
+    mapRef,
+    initialCamera,
+    setPinPosition,
+    moveToPosition,
+    moveToDevice,
+  } = useLocationField();
   const [mapCenter, setMapCenter] = useState(initialCamera.center);
 
   const searchPlace = async () => {
@@ -75,18 +84,20 @@ export const LocationField = () => {
         contentContainerStyle={styles.panelContent}
         alwaysBounceVertical={false}
       >
-        <Field error={field.error}>
-          {location && !field.isLocating ? (
+        <Field error={isLocating ? undefined : error}>
+          {location && !isLocating ? (
             <AddressLine position={location} />
           ) : (
             <LocationLine
-              title={t(field.isLocating ? "upload.location.locating" : "upload.location.unplaced")}
+              title={t(isLocating ? "upload.location.locating" : "upload.location.unplaced")}
             />
           )}
         </Field>
         <Row shouldWrap role="group" aria-label={t("upload.location.label")}>
           {photoPosition && renderSource("photo", () => moveToPosition(photoPosition, "photo"))}
           {renderSource("device", () => moveToDevice())}
+          {previousPosition &&
+            renderSource("previous", () => moveToPosition(previousPosition, "previous"))}
           {renderSource("manual", () => setPinPosition(location ?? mapCenter))}
         </Row>
         <LocationNotice hasLocation={location !== null} />

@@ -14,7 +14,7 @@ import { ZOOM } from "@/shared/map/camera";
 import { locateUser } from "@/shared/map/locate-button/locate-user";
 import type { MapHandle } from "@/shared/map/map-view/MapView";
 
-/** The mural's position, from its photo, the device or the user's hand, and the map that shows it. */
+/** The mural's position, the actions that set it from each source, and the map that shows it. */
 export const useLocationField = () => {
   const { t } = useTranslation();
   const { field, fieldState } = useController<MuralFormValues, "location">({
@@ -24,11 +24,12 @@ export const useLocationField = () => {
   const { value: location, onChange } = field;
   const { setValue } = useMuralForm();
   const photoPosition = findPhotoPosition(useMuralValue("photos"));
+  const previousPosition = useMuralValue("previousPosition");
   const mapRef = useRef<MapHandle>(null);
-  const latestChoiceRef = useRef(0);
+  const latestChoiceIdRef = useRef(0);
   const [isLocating, setIsLocating] = useState(false);
   const [initialCamera] = useState(() => {
-    const position = location ?? photoPosition;
+    const position = location ?? photoPosition ?? previousPosition;
     return {
       center: position ?? getDistanceOrigin(),
       zoom: position ? ZOOM.building : ZOOM.neighbourhood,
@@ -36,7 +37,7 @@ export const useLocationField = () => {
   });
 
   const setPinPosition = ({ lat, lng }: Coordinates, source: LocationSource = "manual") => {
-    latestChoiceRef.current += 1;
+    latestChoiceIdRef.current += 1;
     setIsLocating(false);
     onChange({ lat, lng, source });
   };
@@ -47,12 +48,12 @@ export const useLocationField = () => {
   };
 
   const moveToDevice = async (fetchPosition = locateUser) => {
-    latestChoiceRef.current += 1;
-    const choice = latestChoiceRef.current;
+    latestChoiceIdRef.current += 1;
+    const choiceId = latestChoiceIdRef.current;
     setIsLocating(true);
     const position = await fetchPosition();
     // A fix can take seconds, and must not undo a choice made meanwhile.
-    if (choice !== latestChoiceRef.current) return;
+    if (choiceId !== latestChoiceIdRef.current) return;
     setIsLocating(false);
     if (position) moveToPosition(position, "device");
   };
@@ -68,13 +69,14 @@ export const useLocationField = () => {
   useEffect(() => {
     chooseInitialLocation();
     return () => {
-      latestChoiceRef.current += 1;
+      latestChoiceIdRef.current += 1;
     };
   }, []);
 
   return {
     location,
     photoPosition,
+    previousPosition,
     error: fieldState.error?.message,
     isLocating,
     mapRef,

@@ -7,7 +7,7 @@ import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
 
-/** Why the pin needs placing by hand, or how much of its position others will see. */
+/** Why the user must place the pin, or how much of its position others will see. */
 export const LocationNotice = ({ hasLocation }: { hasLocation: boolean }) => {
   const { t } = useTranslation();
   const { permission } = useUserLocation();

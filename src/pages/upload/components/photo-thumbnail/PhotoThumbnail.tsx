@@ -30,9 +30,13 @@ export const PhotoThumbnail = ({
   const styles = useStyles();
   const actions = (
     [
-      { name: "moveEarlier", isAvailable: index > 0, run: () => onMove(index - 1) },
-      { name: "moveLater", isAvailable: index < photoCount - 1, run: () => onMove(index + 1) },
-      { name: "remove", isAvailable: true, run: onRemove },
+      { name: "moveEarlier", isAvailable: index > 0, onActivate: () => onMove(index - 1) },
+      {
+        name: "moveLater",
+        isAvailable: index < photoCount - 1,
+        onActivate: () => onMove(index + 1),
+      },
+      { name: "remove", isAvailable: true, onActivate: onRemove },
     ] as const
   ).filter(({ isAvailable }) => isAvailable);
 
@@ -46,7 +50,7 @@ export const PhotoThumbnail = ({
         label: t(`upload.photos.${name}`),
       }))}
       onAccessibilityAction={({ nativeEvent }) =>
-        actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+        actions.find(({ name }) => name === nativeEvent.actionName)?.onActivate()
       }
       style={styles.thumbnail}
     >

@@ -76,7 +76,7 @@ export const PhotosField = ({ photoImport }: { photoImport: PhotoImport }) => {
           onAdd={() => addPhotos("gallery")}
         />
       </Field>
-      <Row align="stretch">
+      <Row align="stretch" shouldWrap>
         <Button
           isFlexible
           icon={Camera}

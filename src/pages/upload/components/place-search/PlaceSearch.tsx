@@ -15,6 +15,7 @@ import { Text } from "@/shared/ui/text/Text";
 type PlaceSearchProps = { origin: Coordinates; onSelect: (place: Place) => void };
 
 const MAX_PLACE_COUNT = 4;
+const PLACE_ROW_HEIGHT = 57;
 
 /** Finds a street or city, for a photo that was taken far from the map's current view. */
 export const PlaceSearch = ({ origin: { lat, lng }, onSelect }: PlaceSearchProps) => {
@@ -53,4 +54,4 @@ export const PlaceSearch = ({ origin: { lat, lng }, onSelect }: PlaceSearchProps
 };
 
 // The sheet keeps its height while results arrive.
-const styles = StyleSheet.create({ results: { minHeight: MAX_PLACE_COUNT * 57 } });
+const styles = StyleSheet.create({ results: { minHeight: MAX_PLACE_COUNT * PLACE_ROW_HEIGHT } });

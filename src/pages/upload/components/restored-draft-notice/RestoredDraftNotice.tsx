@@ -13,17 +13,17 @@ import { createThemedStyles } from "@/theme/themed-styles";
 export const RestoredDraftNotice = () => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isRestored, restart } = useDraft();
+  const { isRestored, resetDraft } = useDraft();
   if (!isRestored) return null;
 
-  const confirmRestart = async () => {
+  const confirmReset = async () => {
     const isConfirmed = await confirmAction({
       title: t("common.discardDraftTitle"),
       message: t("upload.draft.discardMessage"),
       confirmLabel: t("common.discard"),
       isDestructive: true,
     });
-    if (isConfirmed) await restart().catch(reportStorageFull);
+    if (isConfirmed) await resetDraft().catch(reportStorageFull);
   };
 
   return (
@@ -32,7 +32,7 @@ export const RestoredDraftNotice = () => {
       <Text variant="caption" color="textPrimary" style={styles.text}>
         {t("upload.draft.restored")}
       </Text>
-      <TextButton label={t("common.startOver")} onPress={confirmRestart} style={styles.action} />
+      <TextButton label={t("common.startOver")} onPress={confirmReset} style={styles.action} />
     </Row>
   );
 };

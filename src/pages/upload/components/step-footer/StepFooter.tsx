@@ -26,18 +26,18 @@ const FIELDS_BY_STEP = {
 export const StepFooter = ({ step, children, ...buttonProps }: StepFooterProps) => {
   const { t } = useTranslation();
   const { trigger } = useMuralForm();
-  const index = STEPS.indexOf(step);
-  const previousStep = STEPS[index - 1];
+  const stepIndex = STEPS.indexOf(step);
+  const previousStep = STEPS[stepIndex - 1];
 
   const openNextStep = async () => {
     if (!(await trigger(FIELDS_BY_STEP[step], { shouldFocus: true }))) return playHaptic("error");
     Keyboard.dismiss();
-    router.navigate(STEP_PATHS[STEPS[index + 1] ?? step]);
+    router.navigate(STEP_PATHS[STEPS[stepIndex + 1] ?? step]);
   };
 
   return (
     <Footer>
-      <Row>
+      <Row shouldWrap>
         {previousStep && (
           <IconButton
             icon={ArrowLeft}

@@ -12,7 +12,7 @@ export const useLeaveWizard = () => {
   const { t } = useTranslation();
   const rootNavigation = useNavigation("/");
   const { getValues } = useMuralForm();
-  const { restart } = useDraft();
+  const { resetDraft } = useDraft();
   const leaveWizard = () => rootNavigation.goBack();
 
   return () => {
@@ -30,7 +30,7 @@ export const useLeaveWizard = () => {
           icon: Trash,
           label: t("common.discardDraft"),
           isDestructive: true,
-          onPress: () => restart().finally(leaveWizard),
+          onPress: () => resetDraft().finally(leaveWizard),
         },
       ],
     });

@@ -3,6 +3,7 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { DetailsFields } from "@/pages/upload/components/details-fields/DetailsFields";
+import { DETAILS_KEYBOARD_OFFSET } from "@/pages/upload/components/details-fields/keyboard-offset";
 import { LocationSummary } from "@/pages/upload/components/location-summary/LocationSummary";
 import { PhotosField } from "@/pages/upload/components/photos-field/PhotosField";
 import { VisibilityField } from "@/pages/upload/components/visibility-field/VisibilityField";
@@ -29,7 +30,7 @@ export const EditScreen = () => {
     <Screen>
       <Header leading="close" title={t("upload.edit.title")} />
       <OfflineBanner message={t("upload.review.offline")} />
-      <ScrollBody contentContainerStyle={styles.content}>
+      <ScrollBody bottomOffset={DETAILS_KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
         <PhotosField photoImport={photoImport} />
         <DetailsFields />
         <Field label={t("upload.location.label")}>

@@ -9,8 +9,7 @@ import { toLocalPhoto } from "@/pages/upload/photos/prepare-photo";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
 import { goBack } from "@/shared/ui/header/go-back";
-import { showErrorToast } from "@/shared/ui/toast/error-toast";
-import { showToast } from "@/shared/ui/toast/toast-store";
+import { showErrorToast, showValidationError } from "@/shared/ui/toast/error-toast";
 
 const getHasChanges = (initial: MuralFormValues, edited: MuralFormValues) =>
   Object.keys(toMuralChanges(initial, edited)).length > 0;
@@ -47,9 +46,9 @@ export const useEditSubmission = () => {
   };
 
   const reportInvalidField = (errors: FieldErrors<MuralFormValues>) => {
-    playHaptic("error");
     // The photos have no input that could take the focus and scroll into view.
-    if (errors.photos) showToast(t("upload.photos.required"), { tone: "error" });
+    if (errors.photos) showValidationError(t("upload.photos.required"));
+    else playHaptic("error");
   };
 
   return () => handleSubmit(saveEdit, reportInvalidField)().catch(showErrorToast);

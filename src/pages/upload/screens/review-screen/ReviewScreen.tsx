@@ -15,7 +15,7 @@ import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 
 export const ReviewScreen = () => {
   const { t } = useTranslation();
-  const { publish, activeDestination } = usePublish();
+  const { publishMural, activeDestination } = usePublish();
 
   return (
     <WizardStep step="review">
@@ -30,7 +30,7 @@ export const ReviewScreen = () => {
         step="review"
         label={t("upload.review.publish")}
         isLoading={activeDestination === "detail"}
-        onPress={() => publish("detail")}
+        onPress={() => publishMural("detail")}
       >
         <Button
           variant="ghost"
@@ -38,7 +38,7 @@ export const ReviewScreen = () => {
           icon={Plus}
           label={t("upload.review.publishAndAdd")}
           isLoading={activeDestination === "nextMural"}
-          onPress={() => publish("nextMural")}
+          onPress={() => publishMural("nextMural")}
         />
       </StepFooter>
     </WizardStep>

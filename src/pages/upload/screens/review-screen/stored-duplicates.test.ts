@@ -4,13 +4,13 @@ import { listStoredDuplicates } from "@/pages/upload/screens/review-screen/store
 
 const POSITION = { lat: 41.4, lng: 2.19 };
 
-describe("stored duplicates", () => {
+describe("listStoredDuplicates", () => {
   it.each([
     ["VEINA del quart", 41.40013, 1],
     ["Veïna amb gat", 41.4, 1],
     ["La balena del port", 41.4, 0],
     ["La veïna del quart", 41.40014, 0],
-  ])("of “%s” at latitude %d number %d", (title, lat, expectedCount) => {
+  ])("for “%s” at latitude %d has length %d", (title, lat, expectedCount) => {
     storeSeenPins([buildPinFeature(POSITION, { title: "La veïna del quart" })]);
 
     expect(listStoredDuplicates(title, { ...POSITION, lat })).toHaveLength(expectedCount);

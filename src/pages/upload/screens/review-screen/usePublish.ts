@@ -30,18 +30,18 @@ const enqueueDraft = async (values: MuralFormValues): Promise<string[]> => {
 export const usePublish = () => {
   const { t } = useTranslation();
   const { getValues } = useMuralForm();
-  const { restart } = useDraft();
+  const { resetDraft } = useDraft();
   const [activeDestination, setActiveDestination] = useState<Destination | null>(null);
   const isPublishingRef = useRef(false);
 
   const openExistingMural = (muralId: string) => {
     router.replace(`/m/${muralId}`);
     showToast(t("upload.duplicate.draftKept"), {
-      action: { label: t("common.discard"), onPress: () => restart() },
+      action: { label: t("common.discard"), onPress: () => resetDraft() },
     });
   };
 
-  const publishDraft = async (destination: Destination) => {
+  const submitDraft = async (destination: Destination) => {
     const values = getValues();
     const answer = await askAboutDuplicates(values);
     if (!answer) return;
@@ -49,7 +49,8 @@ export const usePublish = () => {
 
     const recentTags = await enqueueDraft(values);
     const isSeries = destination === "nextMural";
-    await restart({ recentTags, ...(isSeries && { visibility: values.visibility }) });
+    const seriesValues = { visibility: values.visibility, previousPosition: values.location };
+    await resetDraft({ recentTags, ...(isSeries && seriesValues) });
     if (isSeries) router.dismissTo(STEP_PATHS.photos);
     else router.replace(`/m/${values.id}`);
 
@@ -64,14 +65,14 @@ export const usePublish = () => {
     showToast(message, { tone: "success", action: isSeries ? undefined : addAnother });
   };
 
-  const publish = async (destination: Destination) => {
+  const publishMural = async (destination: Destination) => {
     if (isPublishingRef.current) return;
     isPublishingRef.current = true;
     setActiveDestination(destination);
-    await publishDraft(destination).catch(showErrorToast);
+    await submitDraft(destination).catch(showErrorToast);
     isPublishingRef.current = false;
     setActiveDestination(null);
   };
 
-  return { publish, activeDestination };
+  return { publishMural, activeDestination };
 };
