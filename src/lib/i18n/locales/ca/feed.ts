@@ -15,12 +15,12 @@ export const feed: typeof english = {
   save: "Desa {{title}}",
   prompt: {
     title: "Segueix artistes per veure’n l’obra",
-    message: "Aquí en veuràs els murals i les rutes nous.",
+    message: "Aquí veuràs els murals i les rutes que publiquin.",
     action: "Cerca",
   },
   quiet: {
     title: "Encara no hi ha novetats",
     message: "La gent que segueixes encara no ha publicat res.",
   },
-  guestMessage: "Inicia la sessió per veure’n aquí els murals i les rutes nous.",
+  guestMessage: "Inicia la sessió i aquí veuràs els murals i les rutes que publiquin.",
 };

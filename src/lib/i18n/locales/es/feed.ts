@@ -15,12 +15,12 @@ export const feed: typeof english = {
   save: "Guardar {{title}}",
   prompt: {
     title: "Sigue a artistas para ver su obra",
-    message: "Aquí verás sus nuevos murales y rutas.",
+    message: "Aquí verás los murales y las rutas que publiquen.",
     action: "Buscar",
   },
   quiet: {
     title: "Aún no hay novedades",
     message: "La gente a la que sigues todavía no ha publicado nada.",
   },
-  guestMessage: "Inicia sesión para ver aquí sus nuevos murales y rutas.",
+  guestMessage: "Inicia sesión y aquí verás los murales y las rutas que publiquen.",
 };

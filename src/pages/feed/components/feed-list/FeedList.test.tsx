@@ -31,7 +31,7 @@ const openFeed = async (rowCount: number) => {
   await signIn();
   await renderApp("/feed");
   await screen.findByText("Mural 2");
-  // Rows that stay in view re-render once, to sharpen their photo.
+  // Lets the thumbnails load, and any timer that could request a larger photo expire.
   await advanceTime(2000);
 };
 
@@ -46,6 +46,13 @@ describe("FeedList", () => {
     await waitFor(() => expect(getWrites()).toEqual([]));
 
     expect([...mockRenderedTitles]).toEqual(["Mural 1"]);
+  });
+
+  it("loads thumbnails only", async () => {
+    await openFeed(3);
+
+    expect(fakeApi.getRequests("GET /photos/[^/]+/.+")).toHaveLength(3);
+    expect(fakeApi.getRequests("GET /photos/[^/]+")).toEqual([]);
   });
 
   it("renders only the rows near the viewport of a 1,000-row list", async () => {

@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { listFeedInfiniteOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
@@ -15,14 +15,10 @@ import { Button } from "@/shared/ui/button/Button";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { spacing } from "@/theme/scales";
 
-// Scrolling loads thumbnails only: a photo sharpens once the reader stops on it.
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 800 };
-
 export const FeedList = () => {
   const { t } = useTranslation();
   const query = usePagedQuery(listFeedInfiniteOptions());
   const listRef = useRef<FlashListRef<FeedItem>>(null);
-  const [viewedIds, setViewedIds] = useState<ReadonlySet<string>>(new Set());
   const newItemsIndicator = useNewItemsIndicator(listRef, query.data?.pages[0]?.results[0]?.id);
   useScrollToTop(listRef);
 
@@ -36,11 +32,7 @@ export const FeedList = () => {
         empty={<EmptyFeed />}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <FeedPost item={item} isViewed={viewedIds.has(item.id)} />}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setViewedIds((ids) => new Set([...ids, ...viewableItems.map(({ key }) => key)]))
-        }
+        renderItem={({ item }) => <FeedPost item={item} />}
       />
       {newItemsIndicator.isVisible && (
         <Button

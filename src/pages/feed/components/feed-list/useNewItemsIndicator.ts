@@ -5,13 +5,13 @@ import type { FeedItem } from "@/lib/api/generated/types.gen";
 import { invalidateOperations } from "@/lib/cache/update-cache";
 import { useRealtimeEvent } from "@/lib/realtime/useRealtime";
 
-/** Reloads on a `feed` event if no row would move under the reader, and otherwise shows a cue. */
+/** Reloads on a `feed` event if no row would move under the reader, and otherwise shows the indicator. */
 export const useNewItemsIndicator = (
   listRef: RefObject<FlashListRef<FeedItem> | null>,
   firstItemId: string | undefined,
 ) => {
   const isFocused = useIsFocused();
-  // Any reload that changes the first row also hides the cue.
+  // Any reload that changes the first row also hides the indicator.
   const [outdatedFirstItemId, setOutdatedFirstItemId] = useState<string | null>(null);
 
   useRealtimeEvent("feed", () => {

@@ -12,7 +12,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { screenMargin, spacing } from "@/theme/scales";
 
-export const FeedPost = memo(({ item, isViewed }: { item: FeedItem; isViewed: boolean }) => {
+export const FeedPost = memo(({ item }: { item: FeedItem }) => {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const { mural, route } = item;
@@ -33,7 +33,7 @@ export const FeedPost = memo(({ item, isViewed }: { item: FeedItem; isViewed: bo
           <Text variant="mono">{formatAge(item.published_at)}</Text>
         </Touchable>
       )}
-      {mural && <MuralPost mural={mural} isViewed={isViewed} />}
+      {mural && <MuralPost mural={mural} />}
       {route && <RouteCard route={route} style={styles.route} />}
     </View>
   );

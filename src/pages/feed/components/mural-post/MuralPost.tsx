@@ -1,20 +1,19 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { PostActions } from "@/pages/feed/components/post-actions/PostActions";
+import { PostPhoto } from "@/pages/feed/components/post-photo/PostPhoto";
 import { useArtistName, useDistanceText } from "@/shared/cards/mural-text";
-import { Photo } from "@/shared/ui/photo/Photo";
+import { PhotoCounter } from "@/shared/cards/photo-counter/PhotoCounter";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { minimumTouchSize, radius, screenMargin, spacing } from "@/theme/scales";
-import { createThemedStyles } from "@/theme/themed-styles";
+import { minimumTouchSize, screenMargin, spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
-export const PHOTO_ASPECT_RATIO = 4 / 3;
-
-export const MuralPost = ({ mural, isViewed }: { mural: MuralSummary; isViewed: boolean }) => {
-  const styles = useStyles();
+export const MuralPost = ({ mural }: { mural: MuralSummary }) => {
+  const isLargeText = useIsLargeText();
   const artistName = useArtistName(mural);
   const detail = joinDetails(mural.neighbourhood || artistName, useDistanceText(mural));
   const openMural = () => router.push(`/m/${mural.id}`);
@@ -23,22 +22,14 @@ export const MuralPost = ({ mural, isViewed }: { mural: MuralSummary; isViewed: 
     <View>
       {/* The title below is the same link for screen readers. */}
       <Touchable aria-hidden tabIndex={-1} onPress={openMural}>
-        <Photo
-          photo={mural.cover_photo}
-          size={isViewed ? "large" : "thumbnail"}
-          style={styles.photo}
-        />
-        {mural.photo_count > 1 && (
-          <Text variant="mono" color="onScrim" style={styles.photoCount}>
-            {`1 / ${mural.photo_count}`}
-          </Text>
-        )}
+        <PostPhoto photo={mural.cover_photo} />
+        <PhotoCounter index={0} photoCount={mural.photo_count} />
       </Touchable>
-      <Row gap="xs" style={styles.footer}>
+      <Row gap="xs" shouldWrap style={styles.footer}>
         <Touchable
           aria-label={`${mural.title}, ${detail}`}
           onPress={openMural}
-          style={styles.caption}
+          style={[styles.caption, isLargeText && styles.wideCaption]}
         >
           <Text variant="subheading" numberOfLines={2}>
             {mural.title}
@@ -53,17 +44,13 @@ export const MuralPost = ({ mural, isViewed }: { mural: MuralSummary; isViewed: 
   );
 };
 
-const useStyles = createThemedStyles((colors) => ({
-  photo: { aspectRatio: PHOTO_ASPECT_RATIO, backgroundColor: colors.surfaceRaised },
-  photoCount: {
-    position: "absolute",
-    right: spacing.md,
-    bottom: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radius.control,
-    backgroundColor: colors.scrim,
+const styles = StyleSheet.create({
+  footer: {
+    paddingLeft: screenMargin,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
   },
-  footer: { paddingLeft: screenMargin, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   caption: { flex: 1, justifyContent: "center", gap: 2, minHeight: minimumTouchSize },
-}));
+  wideCaption: { minWidth: "100%" },
+});

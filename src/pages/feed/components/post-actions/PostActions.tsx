@@ -34,9 +34,7 @@ export const PostActions = ({ mural }: { mural: MuralSummary }) => {
         <Animated.View style={like.heartStyle}>
           <Icon icon={Heart} color={likeColor} isFilled={like.isLiked} />
         </Animated.View>
-        <Text color={likeColor} maxFontSizeMultiplier={1.3}>
-          {formatCount(like.likeCount)}
-        </Text>
+        <Text color={likeColor}>{formatCount(like.likeCount)}</Text>
       </Touchable>
       <Touchable
         aria-label={t("feed.comments", { title, count: mural.comment_count })}
@@ -44,7 +42,7 @@ export const PostActions = ({ mural }: { mural: MuralSummary }) => {
         style={styles.counter}
       >
         <Icon icon={MessageCircle} />
-        <Text maxFontSizeMultiplier={1.3}>{formatCount(mural.comment_count)}</Text>
+        <Text>{formatCount(mural.comment_count)}</Text>
       </Touchable>
       <IconButton
         variant="plain"

@@ -51,6 +51,14 @@ describe("FeedScreen", () => {
     expect(await screen.findByText("Follow artists to see their work")).toBeOnTheScreen();
   });
 
+  it("leads from the prompt to the artists in Search", async () => {
+    const app = await openFeed([]);
+
+    fireEvent.press(await screen.findByRole("button", { name: "Search" }));
+
+    expect(app.getPathname()).toBe("/search");
+  });
+
   it("offers artists to follow in an empty feed", async () => {
     fakeApi.on("GET /users", buildPage([buildUserResult({ id: "lluna", display_name: "Lluna" })]));
 
@@ -59,17 +67,18 @@ describe("FeedScreen", () => {
     expect(await screen.findByRole("button", { name: "Follow Lluna" })).toBeOnTheScreen();
   });
 
-  it("names the artist of a credited work and the owner of a route", async () => {
-    const credit = {
-      ...buildItem({ artist: buildUserSummary({ display_name: "Lluna" }) }),
-      is_credit: true,
-    };
-    const route = buildRouteSummary();
+  it("names the artist of a credited work", async () => {
+    const artist = buildUserSummary({ display_name: "Lluna" });
 
-    await openFeed([credit, { ...buildItem(), type: "route", mural: null, route }]);
+    await openFeed([{ ...buildItem({ artist }), is_credit: true }]);
 
     expect(await screen.findByText("New work by Lluna")).toBeOnTheScreen();
-    expect(screen.getByText("Kobalt made a route")).toBeOnTheScreen();
+  });
+
+  it("names the owner of a route", async () => {
+    await openFeed([{ ...buildItem(), type: "route", mural: null, route: buildRouteSummary() }]);
+
+    expect(await screen.findByText("Kobalt made a route")).toBeOnTheScreen();
   });
 
   it("shows the unread count on the bell", async () => {
@@ -90,7 +99,7 @@ describe("FeedScreen", () => {
     expect(await screen.findByRole("button", { name: "Like La veïna, 63 likes" })).toBeSelected();
   });
 
-  it("keeps its rows until the reader presses the new posts cue", async () => {
+  it("keeps its rows until the reader presses the New posts button", async () => {
     await openFeed([buildItem()]);
     await screen.findByText("La veïna");
     await publishItem(buildItem({ title: "Four roses" }));
