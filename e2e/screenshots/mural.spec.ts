@@ -103,6 +103,9 @@ defineScreenshots("own mural and comments", async ({ openApp, t, capture }) => {
   await getExactButton(page, t("common.more")).click();
   await capture(page, "mural-menu");
 
+  await getExactButton(page, t("common.delete")).click();
+  await capture(page, "mural-delete");
+
   await page.goto(`/m/${mural.id}/comments`);
   await expect(page.getByText(t("mural.comments.emptyTitle"))).toBeVisible();
   await getExactButton(page, t("mural.comments.send")).click();
@@ -132,6 +135,26 @@ defineScreenshots("own mural and comments", async ({ openApp, t, capture }) => {
   await sendComment("There is a second piece round the corner.");
   await page.getByRole("textbox").fill("A long story. ".repeat(37));
   await capture(page, "mural-comments-offline");
+});
+
+defineScreenshots("comments while loading and failing", async ({ openApp, t, capture }) => {
+  const account = await createAccount();
+  const mural = await publishMural(account, { title: "Nine walls" });
+  const commentsUrl = `${API_URL}/murals/${mural.id}/comments`;
+  const page = await openApp(`/m/${mural.id}`, { account });
+  await page.route(commentsUrl, () => undefined);
+  await page.goto(`/m/${mural.id}/comments`);
+  await capture(page, "mural-comments-loading");
+
+  await page.route(commentsUrl, (route) => route.fulfill({ status: 403, json: {} }));
+  await page.reload();
+  await expect(page.getByText(t("mural.comments.loadError"))).toBeVisible();
+  await capture(page, "mural-comments-error");
+
+  await page.getByRole("textbox").fill("Go after five: the whole wall turns gold.");
+  await getExactButton(page, t("mural.comments.send")).click();
+  await expect(getExactButton(page, t("common.discard"))).toBeVisible();
+  await capture(page, "mural-comments-refused");
 });
 
 defineScreenshots("mural offline", async ({ openApp, t, capture }) => {

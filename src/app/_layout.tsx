@@ -30,7 +30,7 @@ const TASK_ROUTES = [
 ];
 
 // A contained modal stays below the dialogs and toasts of the root view on iOS.
-const sheetOptions = {
+const overlayOptions = {
   presentation: "containedTransparentModal",
   animation: "fade",
   contentStyle: { backgroundColor: "transparent" },
@@ -53,12 +53,12 @@ const RootLayout = () => {
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <AppStack>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="m/[id]/photos" options={{ animation: "fade" }} />
+        <Stack.Screen name="m/[id]/photos" options={overlayOptions} />
         {TASK_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={{ animation: "slide_from_bottom" }} />
         ))}
         {SHEET_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} options={sheetOptions} />
+          <Stack.Screen key={name} name={name} options={overlayOptions} />
         ))}
       </AppStack>
       <GuestSheet />

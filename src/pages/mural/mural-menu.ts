@@ -44,7 +44,7 @@ const confirmDeletion = async (mural: MuralDetail) => {
   }
 };
 
-const confirmRemoveCredit = async ({ id, title }: MuralDetail) => {
+const confirmCreditRemoval = async ({ id, title }: MuralDetail) => {
   const isConfirmed = await confirmAction({
     title: i18n.t("mural.removeCredit.title"),
     message: i18n.t("mural.removeCredit.message", { title }),
@@ -71,7 +71,7 @@ export const showMuralMenu = (mural: MuralDetail): Promise<void> =>
       mural.can_remove_credit && {
         label: i18n.t("notification.removeCredit"),
         icon: UserX,
-        onPress: () => confirmRemoveCredit(mural),
+        onPress: () => confirmCreditRemoval(mural),
       },
       mural.can_report && {
         label: i18n.t("common.report"),

@@ -17,7 +17,7 @@ export const mural: typeof english = {
   },
   notices: {
     unpublished: "Pendent de publicar",
-    unpublishedMessage: "Només el veus tu fins que n’arribin les fotos.",
+    unpublishedMessage: "Només el veus tu mentre s’envia.",
     edited: "Els teus canvis encara no s’han publicat",
     failedPhoto: "No s’ha pogut processar una foto",
     failedPhotoMessage: "Edita el mural per canviar-la o treure-la.",
@@ -52,7 +52,7 @@ export const mural: typeof english = {
     emptyTitle: "Encara no hi ha comentaris",
     emptyMessage:
       "Coneixes la història d’aquest mur o la millor hora per veure’l? Explica-ho aquí sota.",
-    loadError: "No s’han pogut carregar els comentaris",
+    loadError: "No s’han carregat els comentaris",
     addLabel: "Afegeix un comentari",
     editLabel: "Edita el teu comentari",
     send: "Envia el comentari",

@@ -17,7 +17,7 @@ export const mural: typeof english = {
   },
   notices: {
     unpublished: "Aún sin publicar",
-    unpublishedMessage: "Solo lo ves tú hasta que lleguen sus fotos.",
+    unpublishedMessage: "Solo lo ves tú mientras se envía.",
     edited: "Tus cambios aún no se han publicado",
     failedPhoto: "No se ha podido procesar una foto",
     failedPhotoMessage: "Edita el mural para cambiarla o quitarla.",
@@ -52,7 +52,7 @@ export const mural: typeof english = {
     emptyTitle: "Aún no hay comentarios",
     emptyMessage:
       "¿Conoces la historia de este muro o la mejor hora para verlo? Cuéntalo aquí abajo.",
-    loadError: "No se han podido cargar los comentarios",
+    loadError: "No se han cargado los comentarios",
     addLabel: "Añade un comentario",
     editLabel: "Edita tu comentario",
     send: "Enviar comentario",

@@ -19,7 +19,7 @@ export const ActionRow = ({ mural }: { mural: MuralDetail }) => {
   const commentCount = useCommentCount(mural);
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" shouldWrap>
       <LikeButton mural={mural} style={styles.action} />
       <Button
         icon={MessageCircle}
@@ -41,6 +41,6 @@ export const ActionRow = ({ mural }: { mural: MuralDetail }) => {
 };
 
 const styles = StyleSheet.create({
-  // Equal widths where the labels fit; a longer label takes width from its siblings.
+  // Equal widths where the labels fit; a longer label takes width from its siblings, or wraps.
   action: { flexGrow: 1, flexShrink: 1, minWidth: "25%", paddingHorizontal: spacing.sm },
 });

@@ -23,7 +23,7 @@ type CollapsingHeaderProps = {
   actions?: (HeaderAction | false)[];
 };
 
-const measureFade = (offset: number | undefined, startOffset: number) => {
+const calculateFade = (offset: number | undefined, startOffset: number) => {
   "worklet";
   return interpolate(offset ?? 0, [startOffset, startOffset + FADE_DISTANCE], [0, 1], "clamp");
 };
@@ -36,13 +36,13 @@ export const CollapsingHeader = ({ title, scrollOffset, actions = [] }: Collapsi
   const barOffset = useHeroHeight() - top - BAR_HEIGHT - FADE_DISTANCE;
 
   const barStyle = useAnimatedStyle(() => ({
-    opacity: measureFade(scrollOffset?.get(), barOffset),
+    opacity: calculateFade(scrollOffset?.get(), barOffset),
   }));
   const buttonFrameStyle = useAnimatedStyle(() => ({
-    opacity: 1 - measureFade(scrollOffset?.get(), barOffset),
+    opacity: 1 - calculateFade(scrollOffset?.get(), barOffset),
   }));
   const titleStyle = useAnimatedStyle(() => {
-    const progress = measureFade(scrollOffset?.get(), barOffset + FADE_DISTANCE);
+    const progress = calculateFade(scrollOffset?.get(), barOffset + FADE_DISTANCE);
     return { opacity: progress, transform: [{ translateY: (1 - progress) * spacing.sm }] };
   });
 

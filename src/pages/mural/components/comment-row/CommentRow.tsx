@@ -67,7 +67,11 @@ export const CommentRow = ({ mural, entry, onEdit }: CommentRowProps) => {
         <Text selectable color="textSecondary">
           {comment.body}
         </Text>
-        {write && <WriteStatus write={write} />}
+        {write && (
+          <View style={styles.status}>
+            <WriteStatus write={write} />
+          </View>
+        )}
       </Column>
       <IconButton
         variant="plain"
@@ -84,6 +88,7 @@ export const CommentRow = ({ mural, entry, onEdit }: CommentRowProps) => {
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingVertical: spacing.sm },
   text: { flex: 1 },
+  status: { marginTop: spacing.xs },
   removedMark: {
     width: 32,
     height: 32,

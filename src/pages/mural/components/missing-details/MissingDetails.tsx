@@ -8,7 +8,7 @@ import { ParagraphSkeleton } from "@/pages/mural/components/paragraph-skeleton/P
 import { Button } from "@/shared/ui/button/Button";
 import type { QueryStatus } from "@/shared/ui/query-state/QueryPlaceholder";
 
-/** Stands for the description and comments while only a list row of the mural is known. */
+/** The placeholder for the description and comments while only a list row of the mural is known. */
 export const MissingDetails = ({ query }: { query: QueryStatus }) => {
   const { t } = useTranslation();
   if (!query.error || query.fetchStatus !== "idle") return <ParagraphSkeleton />;

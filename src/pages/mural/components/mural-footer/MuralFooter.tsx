@@ -3,6 +3,7 @@ import Navigation from "lucide-react-native/icons/navigation";
 import Route from "lucide-react-native/icons/route";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { requireAccount } from "@/lib/auth/guest-prompt";
 import { openDirections } from "@/lib/geo/directions";
@@ -13,13 +14,17 @@ import { spacing } from "@/theme/scales";
 
 export const MuralFooter = ({ mural }: { mural: MuralDetail }) => {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const canAddToRoute = !mural.is_gone && mural.status === "active";
   const addToRoute = () =>
     requireAccount(() => router.push(`/add-to-route?mural_id=${mural.id}`), "post");
 
+  // A footer rises with the keyboard, and would take the space of the comment being typed.
+  if (isKeyboardVisible) return null;
+
   return (
     <Footer>
-      <Row align="stretch">
+      <Row align="stretch" shouldWrap>
         {canAddToRoute && (
           <Button
             isFlexible

@@ -5,10 +5,11 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 import { Carousel, type CarouselPanGesture } from "react-native-reanimated-carousel";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
+import { PhotoCounter } from "@/shared/cards/photo-counter/PhotoCounter";
 import { Photo } from "@/shared/ui/photo/Photo";
 import { Text } from "@/shared/ui/text/Text";
 import { VerticalFade } from "@/shared/ui/vertical-fade/VerticalFade";
-import { radius, screenMargin, spacing } from "@/theme/scales";
+import { screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
 const PAN_THRESHOLD = 10;
@@ -27,8 +28,8 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
   const [snappedIndex, setSnappedIndex] = useState(0);
   const { photos } = mural;
   // A list row has only the cover, but knows how many photos follow.
-  const total = Math.max(photos.length, mural.photo_count);
-  const currentIndex = Math.min(snappedIndex, total - 1);
+  const photoCount = Math.max(photos.length, mural.photo_count);
+  const currentIndex = Math.min(snappedIndex, photoCount - 1);
 
   return (
     <View style={[styles.hero, { height }]}>
@@ -43,7 +44,7 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
-            aria-label={t("mural.photos.position", { current: index + 1, total })}
+            aria-label={t("mural.photos.position", { current: index + 1, total: photoCount })}
             accessibilityHint={t("mural.photos.openHint")}
             onPress={() => router.push(`/m/${mural.id}/photos?index=${index}`)}
             style={styles.photo}
@@ -64,11 +65,7 @@ export const PhotoCarousel = ({ mural, height }: { mural: MuralDetail; height: n
           {t("common.muralStatus.gone")}
         </Text>
       )}
-      {total > 1 && (
-        <Text aria-hidden variant="mono" color="onScrim" style={styles.counter}>
-          {`${currentIndex + 1} / ${total}`}
-        </Text>
-      )}
+      <PhotoCounter index={currentIndex} photoCount={photoCount} />
     </View>
   );
 };
@@ -77,16 +74,6 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { overflow: "hidden", backgroundColor: colors.surfaceRaised },
   photo: { flex: 1 },
   statusBarFade: { position: "absolute", top: 0, right: 0, left: 0, pointerEvents: "none" },
-  counter: {
-    position: "absolute",
-    right: screenMargin,
-    bottom: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radius.control,
-    backgroundColor: colors.scrim,
-    pointerEvents: "none",
-  },
   goneStamp: {
     position: "absolute",
     left: screenMargin,

@@ -1,41 +1,32 @@
 import { StatusBar } from "expo-status-bar";
-import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { clamp, FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { scheduleOnRN } from "react-native-worklets";
-import { Gallery, type GalleryRefType, type VerticalPullOptions } from "react-native-zoom-toolkit";
+import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 import type { MuralDetail } from "@/lib/api/generated/types.gen";
 import { FittedPhoto } from "@/pages/mural/components/photo-viewer/FittedPhoto";
 import { ThumbnailStrip } from "@/pages/mural/components/photo-viewer/ThumbnailStrip";
+import { usePullToClose } from "@/pages/mural/components/photo-viewer/usePullToClose";
+import { ViewerHeader } from "@/pages/mural/components/photo-viewer/ViewerHeader";
 import { goBack } from "@/shared/ui/header/go-back";
-import { IconButton } from "@/shared/ui/icon-button/IconButton";
-import { Row } from "@/shared/ui/row/Row";
-import { Text } from "@/shared/ui/text/Text";
-import { screenMargin, spacing } from "@/theme/scales";
+import { spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
 
-const MAX_SCALE = 5;
-const CLOSING_PULL_DISTANCE = 100;
-
-const closeOnPullRelease = ({ translateY, released }: VerticalPullOptions) => {
-  "worklet";
-  if (released && Math.abs(translateY) > CLOSING_PULL_DISTANCE) scheduleOnRN(goBack);
-};
+/** Also Gallery's scale after a double tap. It shows about every pixel of a 2048 px photo. */
+const MAX_SCALE = 2.5;
 
 type PhotoViewerProps = { mural: MuralDetail; initialIndex: number };
 
 /** Dark in both themes. Pinch or double tap zooms, a tap hides the controls, a pull closes. */
 export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
-  const { photos } = mural;
+  const { photos, title } = mural;
   const [currentIndex, setCurrentIndex] = useState(clamp(initialIndex, 0, photos.length - 1));
   const [hasControls, setHasControls] = useState(true);
+  const { backdropStyle, controlsStyle, handlePull } = usePullToClose();
 
   const selectPhoto = (index: number) => {
     setCurrentIndex(index);
@@ -43,8 +34,16 @@ export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
   };
 
   return (
-    <View style={styles.viewer}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={goBack}
+      style={styles.viewer}
+    >
       <StatusBar style="light" hidden={!hasControls} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      {/* Gallery resets its zoom when it renders again, so its props must not depend on hasControls. */}
       <Gallery
         ref={galleryRef}
         data={photos}
@@ -54,59 +53,34 @@ export const PhotoViewer = ({ mural, initialIndex }: PhotoViewerProps) => {
         tapOnEdgeToItem={false}
         keyExtractor={(photo) => photo.id}
         renderItem={(photo, index) => (
-          <FittedPhoto photo={photo} label={mural.title} isOpen={index === currentIndex} />
+          <FittedPhoto photo={photo} label={title} isOpen={index === currentIndex} />
         )}
         onIndexChange={setCurrentIndex}
         onTap={() => setHasControls((hadControls) => !hadControls)}
-        onVerticalPull={closeOnPullRelease}
+        onVerticalPull={handlePull}
       />
-      {hasControls && (
-        <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.topBar}>
-          <Row style={[styles.header, { paddingTop: top + spacing.xs }]}>
-            <IconButton
-              variant="plain"
-              icon={X}
-              color="onScrim"
-              label={t("common.close")}
-              onPress={goBack}
-            />
-            <Text
-              role="heading"
-              variant="itemTitle"
-              color="onScrim"
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {mural.title}
-            </Text>
-            {photos.length > 1 && (
-              <Text variant="mono" color="onScrim">{`${currentIndex + 1} / ${photos.length}`}</Text>
-            )}
-          </Row>
-        </Animated.View>
-      )}
-      {hasControls && photos.length > 1 && (
-        <Animated.View
-          entering={FadeIn}
-          exiting={FadeOut}
-          style={[styles.strip, { bottom: bottom + spacing.lg }]}
-        >
-          <ThumbnailStrip photos={photos} selectedIndex={currentIndex} onSelect={selectPhoto} />
-        </Animated.View>
-      )}
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, controlsStyle]}>
+        {hasControls && (
+          <Animated.View entering={FadeIn} exiting={FadeOut}>
+            <ViewerHeader title={title} index={currentIndex} photoCount={photos.length} />
+          </Animated.View>
+        )}
+        {hasControls && photos.length > 1 && (
+          <Animated.View
+            entering={FadeIn}
+            exiting={FadeOut}
+            style={[styles.strip, { bottom: bottom + spacing.lg }]}
+          >
+            <ThumbnailStrip photos={photos} selectedIndex={currentIndex} onSelect={selectPhoto} />
+          </Animated.View>
+        )}
+      </Animated.View>
     </View>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  viewer: { flex: 1, backgroundColor: colors.onFill },
-  topBar: { position: "absolute", top: 0, right: 0, left: 0 },
+  viewer: { flex: 1 },
+  backdrop: { backgroundColor: colors.onFill },
   strip: { position: "absolute", alignSelf: "center" },
-  header: {
-    paddingBottom: spacing.xs,
-    paddingLeft: spacing.xs,
-    paddingRight: screenMargin,
-    backgroundColor: colors.scrim,
-  },
-  title: { flex: 1 },
 }));

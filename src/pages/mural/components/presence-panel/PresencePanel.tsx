@@ -38,7 +38,7 @@ export const PresencePanel = ({ mural }: { mural: MuralDetail }) => {
 
   return (
     <Notice {...describePresence()} message={message}>
-      <Row align="stretch">
+      <Row align="stretch" shouldWrap>
         <Button
           isCompact
           isFlexible

@@ -33,7 +33,7 @@ export const CommentsScreen = ({ muralId }: { muralId: string }) => {
   const detail = useMural(muralId).state?.mural;
   const query = usePagedQuery(listCommentsInfiniteOptions({ path: { mural_id: muralId } }));
   const isAvailable = !isNotFoundError(query.error);
-  // The mural's latest comments stand in until the first page arrives, and offline.
+  // The mural's latest comments are the fallback until the first page arrives, and offline.
   const comments = query.data ? getPagedRows(query.data) : (detail?.latest_comments ?? []);
   const entries = useCommentEntries(muralId, comments);
   const mural = { id: muralId, title: detail?.title ?? "" };

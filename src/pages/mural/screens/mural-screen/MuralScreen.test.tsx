@@ -13,6 +13,7 @@ import { renderApp } from "@dev/testing/render";
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Dimensions } from "react-native";
+import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { enqueueMural } from "@/lib/outbox/pending-murals";
 
 jest.mock("expo-clipboard");
@@ -135,6 +136,50 @@ describe("a signed-in user", () => {
     expect(fakeApi.getRequests("(PUT /likes|GET /murals/.*)")).toHaveLength(2);
   });
 
+  it("saves the mural", async () => {
+    fakeApi.on("PUT /saves", { is_saved: true });
+    await openMural();
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("button", { name: "Saved" })).toBeSelected();
+    expect(fakeApi.getRequests("PUT /saves")).toHaveLength(1);
+  });
+
+  it("adds the mural to a route", async () => {
+    const { mural, view } = await openMural();
+
+    await pressButton("Add to route");
+
+    expect(view.getPathnameWithParams()).toBe(`/add-to-route?mural_id=${mural.id}`);
+  });
+
+  it.each([
+    { role: "owner", expectedActions: ["Edit", "Delete"] },
+    { role: "visitor", expectedActions: ["Report"] },
+  ])("is offered $expectedActions as the $role", async ({ role, expectedActions }) => {
+    const isOwner = role === "owner";
+    await openMural({ can_edit: isOwner, can_delete: isOwner, can_report: !isOwner });
+
+    await pressButton("More options");
+
+    const actions = screen.getAllByText(/^(Edit|Report|Delete)$/);
+    expect(actions.map(({ props }) => props.children)).toEqual(expectedActions);
+  });
+
+  it("has no footer above the keyboard while typing a comment", async () => {
+    const keyboardState = jest.mocked(useKeyboardState);
+    const readClosedState = keyboardState.getMockImplementation();
+    keyboardState.mockImplementation((select) =>
+      select?.({ ...KeyboardController.state(), isVisible: true, height: 300 }),
+    );
+
+    await openMural();
+    keyboardState.mockImplementation(readClosedState);
+
+    expect(screen.queryByRole("button", { name: "Directions" })).toBeNull();
+  });
+
   it("learns that one report of a gone mural is not enough", async () => {
     fakeApi.on("PUT /murals/:id/sighting", { is_gone: false, sighting_state: "gone" });
     await openMural();
@@ -196,7 +241,7 @@ describe("the photo viewer", () => {
     await openMural({ photos: [buildPhoto({ width: 2040, height: 340 })] }, "/photos");
 
     const { width } = Dimensions.get("window");
-    expect(screen.getByLabelText("La veïna")).toHaveStyle({ width, height: width / 6 });
+    expect(screen.getAllByLabelText("La veïna").at(-1)).toHaveStyle({ width, height: width / 6 });
   });
 
   it("loads only the open photo at full size on cellular", async () => {

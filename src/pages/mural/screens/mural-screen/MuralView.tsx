@@ -16,6 +16,7 @@ import { MuralHeading } from "@/pages/mural/components/mural-heading/MuralHeadin
 import { MuralNotices } from "@/pages/mural/components/mural-notices/MuralNotices";
 import { PhotoCarousel } from "@/pages/mural/components/photo-carousel/PhotoCarousel";
 import { PresencePanel } from "@/pages/mural/components/presence-panel/PresencePanel";
+import { PublicationNotice } from "@/pages/mural/components/publication-notice/PublicationNotice";
 import { RelatedMurals } from "@/pages/mural/components/related-murals/RelatedMurals";
 import { useHeroHeight } from "@/pages/mural/hooks/useHeroHeight";
 import type { MuralState } from "@/pages/mural/hooks/useMural";
@@ -66,8 +67,9 @@ export const MuralView = ({ mural, source, writes, query }: MuralViewProps) => {
         <PhotoCarousel mural={mural} height={heroHeight} />
         <Column gap="lg" style={styles.content}>
           <OfflineBanner style={styles.banner} />
+          <PublicationNotice mural={mural} writes={writes} />
           <MuralHeading mural={mural} />
-          <MuralNotices mural={mural} writes={writes} />
+          <MuralNotices mural={mural} />
           <Column gap="md">
             <ArtistRow mural={mural} canFollow={isComplete} />
             {source !== "outbox" && <ActionRow mural={mural} />}
