@@ -15,9 +15,9 @@ export const useDataLayer = (): { isReady: boolean } => {
 
   useEffect(() => {
     if (!isReady) return;
-    const stops = [startDataNotices(), startRealtime(), startPush(), startFavouritesSync()];
+    const stopFunctions = [startDataNotices(), startRealtime(), startPush(), startFavouritesSync()];
     return () => {
-      for (const stop of stops) stop();
+      for (const stopTask of stopFunctions) stopTask();
     };
   }, [isReady]);
 

@@ -10,6 +10,7 @@ import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { minimumTouchSize, screenMargin, spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 type UserRowProps = {
   user: UserSummary;
@@ -24,14 +25,15 @@ type UserRowProps = {
 /** An avatar beside the name, within the screen margin. */
 export const UserRow = ({ user, detail, trailing, onPress, style }: UserRowProps) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const detailText = detail ?? joinDetails(`@${user.handle}`, user.is_artist && t("common.artist"));
 
   return (
-    <Row style={[styles.row, style]}>
+    <Row shouldWrap style={[styles.row, style]}>
       <Touchable
         aria-label={`${user.display_name}, ${detailText}`}
         onPress={onPress ?? (() => router.push(`/u/${user.handle}`))}
-        style={styles.content}
+        style={[styles.content, isLargeText && styles.wideContent]}
       >
         <Avatar name={user.display_name} url={user.avatar_url} />
         <Column isFlexible>
@@ -57,4 +59,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: minimumTouchSize,
   },
+  // Wraps a trailing text button to the next line.
+  wideContent: { minWidth: "70%" },
 });

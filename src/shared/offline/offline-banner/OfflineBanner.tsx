@@ -10,9 +10,10 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { borderWidth, minimumTouchSize, radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 type OfflineBannerProps = {
-  /** What the screen shows meanwhile. */
+  /** What the screen shows meanwhile. Large text leaves no room for it. */
   message?: string;
   /** Replaces the default screen margins. */
   style?: StyleProp<ViewStyle>;
@@ -25,6 +26,7 @@ export const OfflineBanner = ({ message, style }: OfflineBannerProps) => {
   const isOnline = useIsOnline();
   const unsentCount = useUnsentCount();
   const failedCount = useFailedCount();
+  const isLargeText = useIsLargeText();
   if (isOnline && failedCount === 0) return null;
 
   const bannerStyle = [styles.banner, style ?? styles.margins];
@@ -37,7 +39,7 @@ export const OfflineBanner = ({ message, style }: OfflineBannerProps) => {
             ? t("offline.banner.failed", { count: failedCount })
             : t("offline.banner.title")}
         </Text>
-        {!isOnline && (
+        {!isOnline && !isLargeText && (
           <Text color="warning" style={styles.label}>
             {message ?? t("offline.banner.message")}
           </Text>

@@ -37,12 +37,7 @@ export const FailedWriteActions = ({ write, failure }: FailedWriteActionsProps) 
           label={t("common.retry")}
           onPress={() => retryWrite(write.id)}
         />
-        <Button
-          isCompact
-          variant="ghost"
-          label={t("common.discard")}
-          onPress={() => confirmDiscard(write.id)}
-        />
+        <Button isCompact label={t("common.discard")} onPress={() => confirmDiscard(write.id)} />
       </Row>
     </Column>
   );

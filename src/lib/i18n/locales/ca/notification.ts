@@ -5,7 +5,7 @@ export const notification: typeof english = {
   errorTitle: "No s’han pogut carregar les notificacions",
   unread_one: "Notificacions, {{count}} sense llegir",
   unread_other: "Notificacions, {{count}} sense llegir",
-  markRead: "Marca llegides",
+  markRead: "Marca com a llegides",
   sections: {
     unread: "Noves",
     read: "Anteriors",
@@ -20,8 +20,9 @@ export const notification: typeof english = {
     like: "A {{name}} li agrada {{title}}",
     follow: "{{name}} ha començat a seguir-te",
     follow_request: "{{name}} et vol seguir",
-    credit: "{{name}} t’ha atribuït {{title}}",
+    credit: "{{name}} t’ha atribuït l’obra {{title}}",
   },
+  quotedComment: "«{{text}}»",
   removeCredit: "Treu l’atribució",
   creditRemoved: "Atribució retirada",
   requests: {

@@ -20,6 +20,7 @@ export const notification = {
     follow_request: "{{name}} asked to follow you",
     credit: "{{name}} credited you as the artist of {{title}}",
   },
+  quotedComment: "“{{text}}”",
   removeCredit: "Remove credit",
   creditRemoved: "Credit removed",
   requests: {

@@ -5,7 +5,7 @@ export const notification: typeof english = {
   errorTitle: "No se han podido cargar las notificaciones",
   unread_one: "Notificaciones, {{count}} sin leer",
   unread_other: "Notificaciones, {{count}} sin leer",
-  markRead: "Marcar leídas",
+  markRead: "Marcar como leídas",
   sections: {
     unread: "Nuevas",
     read: "Anteriores",
@@ -20,8 +20,9 @@ export const notification: typeof english = {
     like: "A {{name}} le gusta {{title}}",
     follow: "{{name}} ha empezado a seguirte",
     follow_request: "{{name}} quiere seguirte",
-    credit: "{{name}} te ha atribuido {{title}}",
+    credit: "{{name}} te ha atribuido la obra {{title}}",
   },
+  quotedComment: "«{{text}}»",
   removeCredit: "Quitar la atribución",
   creditRemoved: "Atribución retirada",
   requests: {

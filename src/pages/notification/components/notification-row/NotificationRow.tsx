@@ -19,6 +19,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 const getTargetPath = ({ type, target_type, target_id, actor }: Notification) => {
   if (target_type === "user") return `/u/${actor.handle}`;
@@ -34,6 +35,8 @@ export const NotificationRow = ({ notification }: { notification: Notification }
   const isRemovingCredit = Boolean(
     usePendingPayload(removeCreditAction, ({ muralId }) => muralId === notification.target_id),
   );
+  const isLargeText = useIsLargeText();
+  const followButton = type === "follow" && <FollowButton user={actor} isCompact />;
   const messageKey =
     type === "new_mural" && notification.is_actor_artist ? "new_credited_mural" : type;
 
@@ -49,15 +52,16 @@ export const NotificationRow = ({ notification }: { notification: Notification }
             />
             {commentBody ? (
               <Text variant="caption" color="textSecondary" numberOfLines={2}>
-                {`“${commentBody}”`}
+                {t("notification.quotedComment", { text: commentBody })}
               </Text>
             ) : null}
             <Text variant="mono">{formatAge(notification.created_at)}</Text>
           </Column>
-          {photo && <Photo photo={photo} style={styles.photo} />}
+          {photo && !isLargeText && <Photo photo={photo} style={styles.photo} />}
         </Touchable>
-        {type === "follow" && <FollowButton user={actor} isCompact />}
+        {!isLargeText && followButton}
       </Row>
+      {isLargeText && followButton && <Row style={styles.actions}>{followButton}</Row>}
       {type === "follow_request" && (
         <View style={styles.actions}>
           <RequestButtons user={actor} />

@@ -23,6 +23,8 @@ describe("NotificationsScreen", () => {
     ["new_mural", "mural", "Kobalt added La veïna", "/m/target"],
     ["new_route", "route", "Kobalt made La veïna", "/r/target"],
     ["comment", "mural", "Kobalt commented on La veïna", "/m/target/comments"],
+    ["like", "mural", "Kobalt liked La veïna", "/m/target"],
+    ["credit", "mural", "Kobalt credited you as the artist of La veïna", "/m/target"],
     ["follow", "user", "Kobalt started following you", "/u/kobalt"],
   ] as const)(
     "opens the target of a %s notification",
@@ -54,6 +56,17 @@ describe("NotificationsScreen", () => {
     );
 
     expect(await screen.findByText("Kobalt liked La veïna")).toBeOnTheScreen();
+  });
+
+  it("returns to the tabs, without a second copy of them, to find artists", async () => {
+    fakeApi.on("GET /notifications", buildPage([]));
+    await signIn();
+    const app = await renderApp("/notifications");
+
+    await pressButton("Find artists");
+
+    expect(app.getPathname()).toBe("/search");
+    expect(router.canDismiss()).toBe(false);
   });
 
   it("moves rows to Earlier when they are marked read offline", async () => {

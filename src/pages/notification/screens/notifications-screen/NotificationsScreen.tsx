@@ -36,7 +36,7 @@ export const NotificationsScreen = () => {
               message={t("notification.emptyMessage")}
               action={{
                 label: t("profile.findArtists"),
-                onPress: () => router.navigate("/search?tab=artists"),
+                onPress: () => router.dismissTo("/search?tab=artists"),
               }}
             />
           }

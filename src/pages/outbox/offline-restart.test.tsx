@@ -2,24 +2,15 @@ import { flushTasks } from "@dev/testing/async-utils";
 import { fakeApi, restartDataLayer, setConnection, signIn } from "@dev/testing/data-layer";
 import { buildRoute } from "@dev/testing/factories";
 import { createFakeServer } from "@dev/testing/fake-server";
-import { renderApp } from "@dev/testing/render";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { pressButton } from "@dev/testing/interactions";
+import { openPath } from "@dev/testing/render";
+import { screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
-
-const openApp = async (url: string) => {
-  await renderApp(url);
-  await flushTasks();
-};
 
 const restartApp = async (url: string) => {
   screen.unmount();
   await restartDataLayer();
-  await openApp(url);
-};
-
-const pressButton = async (name: string) => {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await flushTasks();
+  await openPath(url);
 };
 
 const listShownImageUris = () =>
@@ -27,10 +18,10 @@ const listShownImageUris = () =>
 
 beforeEach(() => signIn());
 
-it("acceptance check 8: an opened route can be walked offline after a restart", async () => {
+it("an opened route can be walked offline after a restart", async () => {
   const route = buildRoute();
   fakeApi.on("GET /routes/:id", route);
-  await openApp(`/r/${route.id}`);
+  await openPath(`/r/${route.id}`);
   await screen.findByText("Ready offline");
   await setConnection({ isOnline: false });
   await restartApp(`/r/${route.id}`);
@@ -46,10 +37,10 @@ it("acceptance check 8: an opened route can be walked offline after a restart", 
   }
 });
 
-it("acceptance check 9: a like made offline syncs once after a restart", async () => {
+it("a like made offline syncs once after a restart", async () => {
   const server = createFakeServer(["mural-1"]);
   server.install();
-  await openApp("/m/mural-1");
+  await openPath("/m/mural-1");
   await setConnection({ isOnline: false });
   await pressButton("Like, 0 likes");
   await restartApp("/m/mural-1");
