@@ -202,7 +202,7 @@ defineScreenshots("walk from here", async ({ openApp, t, capture }) => {
   await expect(page.getByText(t("walk.plan.totalTime"))).toBeVisible();
   await capture(page, "walk-plan");
 
-  await pressButton(page, t("route.detail.startWalk"));
+  await pressButton(page, t("walk.plan.start"));
   await pressButton(page, t("walk.markVisited"));
   await capture(page, "walk-generated");
 

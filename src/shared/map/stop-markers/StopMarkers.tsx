@@ -17,7 +17,7 @@ type StopMarkersProps = {
 };
 
 /** Badges closer than this cover each other's number. */
-const BADGE_SPACING_POINTS = 24;
+const BADGE_SPACING_POINTS = { regular: 24, compact: 20 };
 
 export const StopMarkers = ({
   stops,
@@ -29,7 +29,8 @@ export const StopMarkers = ({
 }: StopMarkersProps) => {
   const { t } = useTranslation();
   const rankedStops = priorityStop ? [priorityStop, ...stops] : stops;
-  const numberedStops = region ? omitOverlapping(rankedStops, region, BADGE_SPACING_POINTS) : stops;
+  const spacing = BADGE_SPACING_POINTS[isCompact ? "compact" : "regular"];
+  const numberedStops = region ? omitOverlapping(rankedStops, region, spacing) : stops;
 
   return stops.map((stop, index) => {
     const label = t("route.stop", { number: index + 1, title: stop.title });

@@ -45,8 +45,8 @@ export const map: typeof english = {
     message: "Aquesta zona necessita connexió.",
   },
   error: {
-    murals: "No es carreguen els murals",
-    routes: "No es carreguen les rutes",
+    murals: "Error de càrrega",
+    routes: "Error de càrrega",
     message: "Prova-ho d’aquí a un moment.",
   },
 };

@@ -45,8 +45,8 @@ export const map: typeof english = {
     message: "Esta zona necesita conexión.",
   },
   error: {
-    murals: "No se cargan los murales",
-    routes: "No se cargan las rutas",
+    murals: "Error de carga",
+    routes: "Error de carga",
     message: "Inténtalo en un momento.",
   },
 };

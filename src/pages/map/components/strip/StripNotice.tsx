@@ -37,7 +37,12 @@ export const StripNotice = ({ icon, title, message, action }: StripNoticeProps) 
 };
 
 const styles = StyleSheet.create({
-  notice: { flex: undefined, marginHorizontal: screenMargin, paddingHorizontal: spacing.md },
+  notice: {
+    flex: undefined,
+    marginHorizontal: screenMargin,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   text: { gap: 2 },
   action: { maxWidth: "45%" },
 });
