@@ -9,6 +9,7 @@ import { TEXT_INSET } from "@/pages/notification/row-layout";
 import { AccountGate } from "@/shared/account-gate/AccountGate";
 import { UserRow } from "@/shared/cards/user-row/UserRow";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
+import { goBack } from "@/shared/ui/header/go-back";
 import { Header } from "@/shared/ui/header/Header";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { Screen } from "@/shared/ui/screen/Screen";
@@ -35,6 +36,7 @@ export const FollowRequestsScreen = () => {
               icon={UserPlus}
               title={t("notification.requests.emptyTitle")}
               message={t("notification.requests.emptyMessage")}
+              action={{ label: t("common.goBack"), onPress: goBack }}
             />
           }
           keyExtractor={(user) => user.id}
