@@ -67,7 +67,7 @@ test("an approved follow request opens a private profile", async ({ openApp }) =
     account: await createAccount({ display_name: "Biel" }),
   });
   await getButton(page, "Follow Ona").click();
-  await expect(page.getByText("Request sent")).toBeVisible();
+  await expect(page.getByText("Request pending")).toBeVisible();
   const ownerPage = await openApp("/notifications", { account: owner });
 
   await getButton(ownerPage, "Approve Biel").click();

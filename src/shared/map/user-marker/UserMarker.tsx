@@ -18,9 +18,10 @@ export const UserMarker = () => {
           id: "user-halo",
           type: "circle",
           paint: {
-            "circle-radius": 19,
+            // Wider than a stop's badge, which covers the dot when the user stands at that stop.
+            "circle-radius": 26,
             "circle-color": colors.userPosition,
-            "circle-opacity": 0.22,
+            "circle-opacity": 0.25,
           },
         },
         {

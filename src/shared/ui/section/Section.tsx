@@ -5,6 +5,7 @@ import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
 import { spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 type SectionProps = {
   title: string;
@@ -14,20 +15,26 @@ type SectionProps = {
 };
 
 /** A monospace section label, with an optional action at its end, above `children`. */
-export const Section = ({ title, action, children, style }: SectionProps) => (
-  <Column style={style}>
-    <Row justify="space-between" style={styles.header}>
-      <Text role="heading" variant="label" style={styles.title}>
-        {title}
-      </Text>
-      {action && <TextButton {...action} style={styles.action} />}
-    </Row>
-    {children}
-  </Column>
-);
+export const Section = ({ title, action, children, style }: SectionProps) => {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Column style={style}>
+      <Row shouldWrap={isLargeText} justify="space-between" style={styles.header}>
+        <Text role="heading" variant="label" style={styles.shrinking}>
+          {title}
+        </Text>
+        {action && (
+          <TextButton {...action} style={isLargeText ? styles.shrinking : styles.action} />
+        )}
+      </Row>
+      {children}
+    </Column>
+  );
+};
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.sm },
-  title: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   action: { marginVertical: -spacing.lg, alignItems: "flex-end" },
 });

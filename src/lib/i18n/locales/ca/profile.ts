@@ -49,7 +49,7 @@ export const profile: typeof english = {
   locked: {
     title: "Aquest perfil és privat",
     message: "Demana seguir {{name}} per veure’n els murals i les rutes.",
-    requestedTitle: "Sol·licitud enviada",
+    requestedTitle: "Sol·licitud pendent",
     requestedMessage: "Veuràs els murals i les rutes quan {{name}} l’accepti.",
   },
   follow: {

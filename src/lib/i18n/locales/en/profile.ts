@@ -47,7 +47,7 @@ export const profile = {
   locked: {
     title: "This profile is private",
     message: "Ask to follow {{name}} to see their murals and routes.",
-    requestedTitle: "Request sent",
+    requestedTitle: "Request pending",
     requestedMessage: "You’ll see the murals and routes once {{name}} approves it.",
   },
   follow: {

@@ -49,7 +49,7 @@ export const profile: typeof english = {
   locked: {
     title: "Este perfil es privado",
     message: "Pide seguir a {{name}} para ver sus murales y rutas.",
-    requestedTitle: "Solicitud enviada",
+    requestedTitle: "Solicitud pendiente",
     requestedMessage: "Verás los murales y las rutas cuando {{name}} la acepte.",
   },
   follow: {

@@ -59,7 +59,7 @@ describe("another user's profile", () => {
 
     await pressButton("Follow Kobalt");
 
-    await expectText("Request sent");
+    await expectText("Request pending");
   });
 
   it("asks before unfollowing a private profile", async () => {

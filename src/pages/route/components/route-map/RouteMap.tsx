@@ -24,6 +24,7 @@ type RouteMapProps = {
 };
 
 const MARKER_PADDING = 28;
+const ATTRIBUTION_PADDING = 38;
 const COMPACT_MIN_STOP_COUNT = 7;
 
 /** A covered screen's map has no size to fit bounds to, so its camera waits for the focus. */
@@ -45,7 +46,7 @@ export const RouteMap = ({
 }: RouteMapProps) => {
   const [region, setRegion] = useState<MapRegion>();
   const points = listLegPoints(line.legs);
-  const padding = { top: topInset + MARKER_PADDING, bottom: MARKER_PADDING };
+  const padding = { top: topInset + MARKER_PADDING, bottom: ATTRIBUTION_PADDING };
   const camera = useFocusedCamera(fitCamera([...stops, ...points], padding));
 
   return (
