@@ -7,6 +7,7 @@ import { useArtistName, useDistanceText } from "@/shared/cards/mural-text";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 export const TILE_ASPECT_RATIO = 7 / 6;
 
@@ -22,6 +23,7 @@ type MuralTileProps = {
 /** A cover photo above the title. It opens the mural. */
 export const MuralTile = ({ mural, detail, isPhotoOnly, style }: MuralTileProps) => {
   const defaultDetail = joinDetails(useArtistName(mural), useDistanceText(mural));
+  const lineCount = useIsLargeText() ? 3 : 1;
 
   return (
     <Touchable
@@ -32,10 +34,10 @@ export const MuralTile = ({ mural, detail, isPhotoOnly, style }: MuralTileProps)
       <MuralCover mural={mural} style={isPhotoOnly ? styles.square : styles.cover} />
       {!isPhotoOnly && (
         <>
-          <Text variant="itemTitle" numberOfLines={1}>
+          <Text variant="itemTitle" numberOfLines={lineCount}>
             {mural.title}
           </Text>
-          <Text variant="mono" numberOfLines={1}>
+          <Text variant="mono" numberOfLines={lineCount}>
             {detail ?? defaultDetail}
           </Text>
         </>

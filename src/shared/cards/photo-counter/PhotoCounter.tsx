@@ -10,7 +10,13 @@ export const PhotoCounter = ({ index, photoCount }: PhotoCounterProps) => {
   if (photoCount <= 1) return null;
 
   return (
-    <Text aria-hidden variant="mono" color="onScrim" style={styles.counter}>
+    <Text
+      aria-hidden
+      variant="mono"
+      color="onScrim"
+      maxFontSizeMultiplier={1.2}
+      style={styles.counter}
+    >
       {`${index + 1} / ${photoCount}`}
     </Text>
   );

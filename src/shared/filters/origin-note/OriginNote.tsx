@@ -9,20 +9,26 @@ import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
 import { spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 /** Says where distances are measured from, and offers the user's position if it is unknown. */
 export const OriginNote = ({ style }: { style?: StyleProp<ViewStyle> }) => {
   const { t } = useTranslation();
   const { isUserPosition } = useDistanceOrigin();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Row style={style}>
+    <Row shouldWrap={isLargeText} style={style}>
       <Icon icon={isUserPosition ? Crosshair : MapIcon} size="xs" color="textTertiary" />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" style={[styles.text, isLargeText && styles.wideText]}>
         {t(isUserPosition ? "search.origin.user" : "search.origin.mapCenter")}
       </Text>
       {!isUserPosition && (
-        <TextButton label={t("search.origin.locate")} onPress={locateUser} style={styles.action} />
+        <TextButton
+          label={t("search.origin.locate")}
+          onPress={locateUser}
+          style={!isLargeText && styles.action}
+        />
       )}
     </Row>
   );
@@ -30,5 +36,6 @@ export const OriginNote = ({ style }: { style?: StyleProp<ViewStyle> }) => {
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
+  wideText: { minWidth: "80%" },
   action: { marginVertical: -spacing.md },
 });

@@ -11,6 +11,7 @@ import { TextButton } from "@/shared/ui/text-button/TextButton";
 import { hideToast, useToastStore } from "@/shared/ui/toast/toast-store";
 import { borderWidth, controlHeight, radius, screenMargin, spacing } from "@/theme/scales";
 import { createThemedStyles } from "@/theme/themed-styles";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6500;
@@ -25,6 +26,7 @@ const toneIcons = {
 
 export const ToastHost = () => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const toast = useToastStore((state) => state.toast);
   const footerHeight = useToastStore((state) => state.footerHeight);
   const { bottom } = useSafeAreaInsets();
@@ -48,11 +50,12 @@ export const ToastHost = () => {
       entering={FadeInDown.duration(180)}
       style={[
         styles.toast,
+        isLargeText && styles.stacked,
         !action && styles.passive,
         { bottom: Math.max(bottom, keyboardHeight) + offset },
       ]}
     >
-      <Icon {...toneIcons[tone]} size="sm" />
+      {!isLargeText && <Icon {...toneIcons[tone]} size="sm" />}
       <Text style={styles.message}>{message}</Text>
       {action && (
         <TextButton
@@ -82,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surfaceRaised,
   },
+  stacked: { flexDirection: "column", alignItems: "flex-start", gap: 0 },
   passive: { pointerEvents: "none" },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 }));

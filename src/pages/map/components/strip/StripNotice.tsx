@@ -7,6 +7,7 @@ import { Icon } from "@/shared/ui/icon/Icon";
 import type { StateAction } from "@/shared/ui/states/EmptyState";
 import { Text } from "@/shared/ui/text/Text";
 import { screenMargin, spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 type StripNoticeProps = { icon?: LucideIcon; title: string; message: string; action?: StateAction };
 
@@ -14,11 +15,12 @@ type StripNoticeProps = { icon?: LucideIcon; title: string; message: string; act
 export const StripNotice = ({ icon, title, message, action }: StripNoticeProps) => {
   const cardStyles = useStripCardStyles();
   const minHeight = useStripHeight();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={[cardStyles.card, styles.notice, { minHeight }]}>
-      {icon && <Icon icon={icon} color="accentText" />}
-      <Column isFlexible style={styles.text}>
+    <View style={[cardStyles.card, styles.notice, isLargeText && styles.wrapping, { minHeight }]}>
+      {icon && !isLargeText && <Icon icon={icon} color="accentText" />}
+      <Column isFlexible style={[styles.text, isLargeText && styles.wideText]}>
         <Text variant="itemTitle">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {message}
@@ -29,7 +31,7 @@ export const StripNotice = ({ icon, title, message, action }: StripNoticeProps) 
           isCompact
           label={action.label}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={!isLargeText && styles.action}
         />
       )}
     </View>
@@ -43,6 +45,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  wrapping: { flexWrap: "wrap" },
   text: { gap: 2 },
+  wideText: { minWidth: "100%" },
   action: { maxWidth: "45%" },
 });

@@ -85,5 +85,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   action: { flexShrink: 1, minWidth: 110 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: "100%" },
 }));

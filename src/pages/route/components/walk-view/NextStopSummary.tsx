@@ -15,7 +15,8 @@ import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { TextButton } from "@/shared/ui/text-button/TextButton";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { spacing } from "@/theme/scales";
+import { minimumTouchSize, spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 type NextStopSummaryProps = { session: WalkSession; stop: MuralSummary };
 
@@ -25,7 +26,8 @@ const PHOTO_WIDTH_FRACTION = 0.27;
 export const NextStopSummary = ({ session: { walk, outcomes }, stop }: NextStopSummaryProps) => {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const photoSize = Math.round(useWindowDimensions().width * PHOTO_WIDTH_FRACTION);
+  const { width } = useWindowDimensions();
+  const photoSize = useIsLargeText() ? minimumTouchSize : Math.round(width * PHOTO_WIDTH_FRACTION);
   const isDenied = useLocationStore(({ permission }) => permission === "denied");
   const guidance = useGuidance(stop);
   const leg = getArrivalLeg(walk, walk.stops.indexOf(stop));

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import type { MuralSummary } from "@/lib/api/generated/types.gen";
 import { sortStops } from "@/pages/route/draft/draft-store";
 import { SortableStopRow } from "@/pages/route/screens/builder-screen/SortableStopRow";
 import { playHaptic } from "@/shared/ui/haptics/haptics";
-import { screenMargin, spacing } from "@/theme/scales";
+import { spacing } from "@/theme/scales";
 
 type SortableStopsProps = { stops: MuralSummary[]; header: ReactNode };
 
@@ -22,7 +22,7 @@ export const SortableStops = ({ stops, header }: SortableStopsProps) => {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {header && <View style={styles.header}>{header}</View>}
+      {header}
       <Sortable.Grid
         customHandle
         data={stops}
@@ -48,5 +48,4 @@ export const SortableStops = ({ stops, header }: SortableStopsProps) => {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingBottom: spacing.sm },
-  header: { paddingHorizontal: screenMargin, paddingBottom: spacing.xs },
 });

@@ -3,7 +3,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import MapIcon from "lucide-react-native/icons/map";
 import RouteIcon from "lucide-react-native/icons/route";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MIN_STOP_COUNT } from "@/lib/outbox/pending-routes";
 import { LineStats } from "@/pages/route/components/line-stats/LineStats";
 import { ApproximateNotice } from "@/pages/route/components/notice/ApproximateNotice";
@@ -23,6 +23,7 @@ import { ScrollBody } from "@/shared/ui/scroll-body/ScrollBody";
 import { EmptyState } from "@/shared/ui/states/EmptyState";
 import { showValidationError } from "@/shared/ui/toast/error-toast";
 import { screenMargin, spacing } from "@/theme/scales";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 const openMapPicker = () => router.push("/route-builder/map");
 const openFavouritesPicker = () => router.push("/route-builder/favourites");
@@ -32,6 +33,8 @@ export const StopsStep = ({ session }: { session: DraftSession }) => {
   const { stops } = session.draft;
   const { line, isLoading } = useWalkingLine(stops);
   const mapHeight = useMapHeight();
+  // Large text would leave the list no height below a fixed map.
+  const isOverviewInList = useIsLargeText();
   useDiscardGuard(session.mode === "edit" && session.isDirty);
 
   if (stops.length === 0) {
@@ -60,16 +63,31 @@ export const StopsStep = ({ session }: { session: DraftSession }) => {
     else router.push("/route-builder/details");
   };
 
-  return (
-    <Screen>
-      <BuilderHeader session={session} />
+  const overview = (
+    <>
       <RouteMap stops={stops} line={line} style={{ height: mapHeight }} />
       <LineStats line={line} style={styles.stats}>
         {stops.length > MIN_STOP_COUNT && <BestOrderButton stops={stops} line={line} />}
       </LineStats>
+    </>
+  );
+
+  return (
+    <Screen>
+      <BuilderHeader session={session} />
+      {!isOverviewInList && overview}
       <SortableStops
         stops={stops}
-        header={line.is_approximate && !isLoading && <ApproximateNotice />}
+        header={
+          <>
+            {isOverviewInList && overview}
+            {line.is_approximate && !isLoading && (
+              <View style={styles.notice}>
+                <ApproximateNotice />
+              </View>
+            )}
+          </>
+        }
       />
       <Footer>
         <Row shouldWrap align="stretch">
@@ -96,4 +114,5 @@ export const StopsStep = ({ session }: { session: DraftSession }) => {
 
 const styles = StyleSheet.create({
   stats: { paddingHorizontal: screenMargin, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  notice: { paddingHorizontal: screenMargin, paddingBottom: spacing.xs },
 });

@@ -12,13 +12,16 @@ import { formatSubject } from "@/shared/filters/search-subject";
 import { OfflineBanner } from "@/shared/offline/offline-banner/OfflineBanner";
 import { Button } from "@/shared/ui/button/Button";
 import { Header } from "@/shared/ui/header/Header";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { NotAvailableState } from "@/shared/ui/states/NotAvailableState";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 /** Every mural of a tag, style, theme or artist's name, and a tag's routes. No shared filter applies. */
 export const WorksScreen = ({ subject }: { subject: WorksSubject | null }) => {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
+  const ViewButton = useIsLargeText() ? IconButton : Button;
   const [isMap, setIsMap] = useState(false);
   const [sort, setSort] = useState<Filters["sort"]>("popular");
 
@@ -38,7 +41,7 @@ export const WorksScreen = ({ subject }: { subject: WorksSubject | null }) => {
   return (
     <Screen>
       <Header title={formatSubject(subject, t)}>
-        <Button
+        <ViewButton
           isCompact
           icon={isMap ? LayoutGrid : MapIcon}
           label={t(isMap ? "search.works.grid" : "common.tabs.index")}
