@@ -1,5 +1,6 @@
 import { resetDataLayer } from "@dev/testing/data-layer";
 import { createFakeServices } from "@dev/testing/fake-services";
+import { setFontScale } from "@dev/testing/font-scale";
 import { resetLocation } from "@dev/testing/location";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { stopDataLayer } from "@/lib/data-layer/start-data-layer";
@@ -13,6 +14,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   provideServices(createFakeServices());
   resetLocation();
+  setFontScale(1);
   useDialogStore.setState({ dialog: null });
   hideToast();
   useLanguageStore.setState({ chosenLanguage: null });
