@@ -49,6 +49,7 @@ MURAL_PROBES = [
     Probe("GET", f"/murals?{POSITION}&sort=nearest&distance=1", rules.is_listed),
     Probe("GET", f"/murals?bbox={BBOX}&sort=popular&tag={MARKER}", rules.is_listed),
     Probe("GET", f"/murals/pins?bbox={BBOX}&zoom=17", rules.is_listed),
+    Probe("GET", f"/murals/pins?bbox={BBOX}&zoom=17&profile={{owner.handle}}", rules.is_listed),
     Probe("GET", "/tags", rules.is_listed),
     Probe("GET", "/styles", rules.is_listed),
     Probe("GET", f"/artist-names?q={MARKER}", rules.is_listed),
