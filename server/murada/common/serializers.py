@@ -6,12 +6,18 @@ from typing import Any
 
 from rest_framework import serializers
 from rest_framework.fields import Field, SkipField
+from rest_framework.request import Request
 
 from murada.common.text import normalize_single_line
 
 COORDINATE_DECIMALS = 6
 JSON_SCALAR_TYPES = (str, int, bool)
 CONTAINER_FIELD_TYPES = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
+
+
+def get_base_url(request: Request) -> str:
+    """Returns the scheme and host. Prefixing it is faster than `build_absolute_uri` on each row."""
+    return request.build_absolute_uri("/").removesuffix("/")
 
 
 class OutputSerializer(serializers.Serializer):
@@ -27,6 +33,10 @@ class OutputSerializer(serializers.Serializer):
         for field in fields.values():
             field.read_only = True
         return fields
+
+    @cached_property
+    def base_url(self) -> str:
+        return get_base_url(self.context["request"])
 
     @cached_property
     def bound_fields(self) -> list[tuple[str, Field]]:

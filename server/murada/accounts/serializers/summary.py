@@ -14,4 +14,4 @@ class UserSummarySerializer(OutputSerializer):
     def get_avatar_url(self, user: User) -> str | None:
         if user.avatar_id is None:
             return None
-        return str(self.context["request"].build_absolute_uri(f"/avatars/{user.avatar_id}.jpg"))
+        return f"{self.base_url}/avatars/{user.avatar_id}.jpg"

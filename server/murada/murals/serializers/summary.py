@@ -22,10 +22,10 @@ class PhotoSerializer(OutputSerializer):
     upload_state = serializers.ChoiceField(UploadState.choices)
 
     def get_url(self, photo: Photo) -> str:
-        return str(self.context["request"].build_absolute_uri(get_photo_path(photo.id)))
+        return self.base_url + get_photo_path(photo.id)
 
     def get_thumbnail_url(self, photo: Photo) -> str:
-        return str(self.context["request"].build_absolute_uri(get_thumbnail_path(photo.id)))
+        return self.base_url + get_thumbnail_path(photo.id)
 
 
 class PhotoContainerSerializer(OutputSerializer):

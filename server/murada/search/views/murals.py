@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from murada.accounts.viewer import get_viewer
-from murada.common.serializers import validate_input
+from murada.common.serializers import get_base_url, validate_input
 from murada.murals.serializers.summary import MuralSummarySerializer
 from murada.murals.views.murals import MuralCollectionView
 from murada.search.pagination import IndexOrderPagination
@@ -51,5 +51,5 @@ class PinsView(APIView):
         content = get_map_content(
             viewer=viewer, filters=filters, box=filters.bbox, zoom=query["zoom"]
         )
-        base_url = request.build_absolute_uri("/").removesuffix("/")
+        base_url = get_base_url(request)
         return Response(build_feature_collection(content, viewer=viewer, base_url=base_url))
