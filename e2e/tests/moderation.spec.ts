@@ -69,10 +69,11 @@ const swipeCard = async (card: Locator, startX: number, endX: number) => {
 };
 
 test("a swipe to the right restores a hidden mural", async ({ openApp }) => {
-  const { card, getGuestStatus } = await openReportedMural(openApp, 3);
+  const { page, card, getGuestStatus } = await openReportedMural(openApp, 3);
 
   await swipeCard(card, 40, 360);
 
+  await expect(page.getByText("Reports dismissed")).toBeVisible();
   await expect.poll(getGuestStatus).toBe(200);
   await expect(card).toBeHidden();
 });
